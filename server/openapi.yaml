@@ -14,4 +14,3680 @@ paths:
       responses:
         '204':
           description: No response body
-components: {}
+  /sync:
+    post:
+      operationId: sync_create
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncRequest'
+        required: true
+      security:
+      - memberToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncResponse'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+components:
+  schemas:
+    AiFillPatchRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        source:
+          enum:
+          - voice
+          - photo
+          - text
+          - correction
+          type: string
+          x-spec-enum-id: 58498a806d4af278
+        snapshotBefore: {}
+        fieldsFilled:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 200
+      required:
+      - id
+    Appointment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        orderId:
+          type: string
+          format: uuid
+          nullable: true
+        customerId:
+          type: string
+          format: uuid
+          nullable: true
+        memberId:
+          type: string
+          format: uuid
+          nullable: true
+        title:
+          type: string
+          maxLength: 200
+        notes:
+          type: string
+          maxLength: 20000
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        reminderMinutes:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          nullable: true
+        version:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+      required:
+      - createdAt
+      - customerId
+      - end
+      - id
+      - memberId
+      - notes
+      - orderId
+      - reminderMinutes
+      - start
+      - title
+      - version
+    AppointmentPatchRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        orderId:
+          type: string
+          format: uuid
+          nullable: true
+        customerId:
+          type: string
+          format: uuid
+          nullable: true
+        memberId:
+          type: string
+          format: uuid
+          nullable: true
+        title:
+          type: string
+          maxLength: 200
+        notes:
+          type: string
+          maxLength: 20000
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        reminderMinutes:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          nullable: true
+      required:
+      - id
+    Asset:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        customerId:
+          type: string
+          format: uuid
+          nullable: true
+        kind:
+          enum:
+          - vehicle
+          - device
+          - equipment
+          type: string
+          x-spec-enum-id: 366eef8247e8efcf
+        label:
+          type: string
+          maxLength: 200
+        plate:
+          type: string
+          nullable: true
+          maxLength: 20
+        serial:
+          type: string
+          nullable: true
+          maxLength: 100
+        deletedAt:
+          type: string
+          format: date-time
+          nullable: true
+        version:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+      required:
+      - createdAt
+      - customerId
+      - deletedAt
+      - id
+      - kind
+      - label
+      - plate
+      - serial
+      - version
+    AssetPatchRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        customerId:
+          type: string
+          format: uuid
+          nullable: true
+        kind:
+          enum:
+          - vehicle
+          - device
+          - equipment
+          type: string
+          x-spec-enum-id: 366eef8247e8efcf
+        label:
+          type: string
+          maxLength: 200
+        plate:
+          type: string
+          nullable: true
+          maxLength: 20
+        serial:
+          type: string
+          nullable: true
+          maxLength: 100
+      required:
+      - id
+    Attachment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          maxLength: 255
+        mime:
+          type: string
+          maxLength: 255
+        size:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        internal:
+          type: boolean
+        orderId:
+          type: string
+          format: uuid
+        uploaded:
+          type: boolean
+        url:
+          type: string
+          nullable: true
+          description: A path on the API server.
+        thumbnailUrl:
+          type: string
+          nullable: true
+          description: A path on the API server.
+        version:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+      required:
+      - createdAt
+      - id
+      - internal
+      - mime
+      - name
+      - orderId
+      - size
+      - thumbnailUrl
+      - uploaded
+      - url
+      - version
+    AttachmentPatchRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          maxLength: 255
+        mime:
+          type: string
+          minLength: 1
+          maxLength: 255
+        size:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        internal:
+          type: boolean
+      required:
+      - id
+    CancelPaymentRequestMutationRequest:
+      type: object
+      properties:
+        mutationId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        paymentRequestId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - cancelPaymentRequest
+          type: string
+          x-spec-enum-id: f3d8689752fecb7a
+      required:
+      - createdAt
+      - mutationId
+      - paymentRequestId
+      - type
+    CatalogAssetAlias:
+      type: object
+      properties:
+        phrase:
+          type: string
+          maxLength: 500
+        assetLabel:
+          type: string
+          maxLength: 200
+      required:
+      - assetLabel
+      - phrase
+    CatalogAssetAliasRequest:
+      type: object
+      properties:
+        phrase:
+          type: string
+          minLength: 1
+          maxLength: 500
+        assetLabel:
+          type: string
+          maxLength: 200
+      required:
+      - assetLabel
+      - phrase
+    CatalogItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        type:
+          enum:
+          - service
+          - part
+          type: string
+          x-spec-enum-id: 7e067c989f4af2bf
+        name:
+          type: string
+          maxLength: 500
+        priceCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+        unit:
+          type: string
+          maxLength: 20
+        aliases:
+          type: array
+          items:
+            type: string
+            maxLength: 500
+        assetAliases:
+          type: array
+          items:
+            $ref: '#/components/schemas/CatalogAssetAlias'
+        version:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+      required:
+      - aliases
+      - assetAliases
+      - createdAt
+      - id
+      - name
+      - priceCents
+      - type
+      - unit
+      - version
+    CatalogItemPatchRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        type:
+          enum:
+          - service
+          - part
+          type: string
+          x-spec-enum-id: 7e067c989f4af2bf
+        name:
+          type: string
+          minLength: 1
+          maxLength: 500
+        priceCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+        unit:
+          type: string
+          maxLength: 20
+        aliases:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 500
+        assetAliases:
+          type: array
+          items:
+            $ref: '#/components/schemas/CatalogAssetAliasRequest'
+      required:
+      - id
+    Changes:
+      type: object
+      properties:
+        workspaces:
+          type: array
+          items:
+            $ref: '#/components/schemas/Workspace'
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/Member'
+        customers:
+          type: array
+          items:
+            $ref: '#/components/schemas/Customer'
+        assets:
+          type: array
+          items:
+            $ref: '#/components/schemas/Asset'
+        catalogItems:
+          type: array
+          items:
+            $ref: '#/components/schemas/CatalogItem'
+        checklistTemplates:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistTemplate'
+        stages:
+          type: array
+          items:
+            $ref: '#/components/schemas/Stage'
+        contracts:
+          type: array
+          items:
+            $ref: '#/components/schemas/Contract'
+        orders:
+          type: array
+          items:
+            $ref: '#/components/schemas/Order'
+        orderItems:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderItem'
+        orderEvents:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderEvent'
+        checklistEntries:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistEntry'
+        attachments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
+        appointments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Appointment'
+        paymentRequests:
+          type: array
+          items:
+            $ref: '#/components/schemas/PaymentRequest'
+        payments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Payment'
+        invoices:
+          type: array
+          items:
+            $ref: '#/components/schemas/Invoice'
+      required:
+      - appointments
+      - assets
+      - attachments
+      - catalogItems
+      - checklistEntries
+      - checklistTemplates
+      - contracts
+      - customers
+      - invoices
+      - members
+      - orderEvents
+      - orderItems
+      - orders
+      - paymentRequests
+      - payments
+      - stages
+      - workspaces
+    ChecklistEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        item:
+          type: string
+          maxLength: 500
+        state:
+          enum:
+          - ok
+          - fail
+          - na
+          - null
+          type: string
+          x-spec-enum-id: 5a203f2da80732c0
+          nullable: true
+        note:
+          type: string
+          maxLength: 2000
+        position:
+          type: integer
+          maximum: 2147483647
+          minimum: -2147483648
+        orderId:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+      required:
+      - createdAt
+      - id
+      - item
+      - note
+      - orderId
+      - position
+      - state
+      - version
+    ChecklistEntryPatchRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        item:
+          type: string
+          minLength: 1
+          maxLength: 500
+        state:
+          enum:
+          - ok
+          - fail
+          - na
+          - null
+          type: string
+          x-spec-enum-id: 5a203f2da80732c0
+          nullable: true
+        note:
+          type: string
+          maxLength: 2000
+        position:
+          type: integer
+          maximum: 2147483647
+          minimum: -2147483648
+      required:
+      - id
+    ChecklistTemplate:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          maxLength: 200
+        items:
+          type: array
+          items:
+            type: string
+            maxLength: 500
+        version:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+      required:
+      - createdAt
+      - id
+      - items
+      - name
+      - version
+    ChecklistTemplatePatchRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        items:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 500
+      required:
+      - id
+    ConfirmPaymentRequestMutationRequest:
+      type: object
+      properties:
+        mutationId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        paymentRequestId:
+          type: string
+          format: uuid
+        paymentId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - confirmPaymentRequest
+          type: string
+          x-spec-enum-id: b60695c2db219830
+      required:
+      - createdAt
+      - mutationId
+      - paymentId
+      - paymentRequestId
+      - type
+    Contract:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        customerId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 200
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+          nullable: true
+        recurrence:
+          enum:
+          - weekly
+          - monthly
+          - quarterly
+          - semiannual
+          - yearly
+          - null
+          type: string
+          x-spec-enum-id: 23301bbdfb3a3676
+          nullable: true
+        valueCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+        lastPeriod:
+          type: string
+          format: date
+          nullable: true
+        version:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+      required:
+      - createdAt
+      - customerId
+      - endDate
+      - id
+      - lastPeriod
+      - recurrence
+      - startDate
+      - title
+      - valueCents
+      - version
+    ContractPatchRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        customerId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+          nullable: true
+        recurrence:
+          enum:
+          - weekly
+          - monthly
+          - quarterly
+          - semiannual
+          - yearly
+          - null
+          type: string
+          x-spec-enum-id: 23301bbdfb3a3676
+          nullable: true
+        valueCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+      required:
+      - id
+    CreatePaymentRequestMutationRequest:
+      type: object
+      properties:
+        mutationId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        paymentRequestId:
+          type: string
+          format: uuid
+        orderId:
+          type: string
+          format: uuid
+        amountCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 1
+          format: int64
+        type:
+          enum:
+          - createPaymentRequest
+          type: string
+          x-spec-enum-id: 4f98ebb8aab1ce42
+      required:
+      - amountCents
+      - createdAt
+      - mutationId
+      - orderId
+      - paymentRequestId
+      - type
+    Customer:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          maxLength: 200
+        phone:
+          type: string
+          nullable: true
+          maxLength: 40
+        email:
+          type: string
+          nullable: true
+          maxLength: 254
+        taxId:
+          type: string
+          nullable: true
+          maxLength: 32
+        address:
+          type: string
+          maxLength: 500
+        notes:
+          type: string
+          maxLength: 20000
+        deletedAt:
+          type: string
+          format: date-time
+          nullable: true
+        version:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+      required:
+      - address
+      - createdAt
+      - deletedAt
+      - email
+      - id
+      - name
+      - notes
+      - phone
+      - taxId
+      - version
+    CustomerPatchRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        phone:
+          type: string
+          nullable: true
+          maxLength: 40
+        email:
+          type: string
+          nullable: true
+          maxLength: 254
+        taxId:
+          type: string
+          nullable: true
+          maxLength: 32
+        address:
+          type: string
+          maxLength: 500
+        notes:
+          type: string
+          maxLength: 20000
+      required:
+      - id
+    DeleteAppointmentMutationRequest:
+      type: object
+      properties:
+        mutationId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - deleteAppointment
+          type: string
+          x-spec-enum-id: cd3d5f769ab7d3e4
+      required:
+      - createdAt
+      - id
+      - mutationId
+      - type
+    DeleteAssetMutationRequest:
+      type: object
+      properties:
+        mutationId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - deleteAsset
+          type: string
+          x-spec-enum-id: e367dcadefcc7f7d
+      required:
+      - createdAt
+      - id
+      - mutationId
+      - type
+    DeleteCatalogItemMutationRequest:
+      type: object
+      properties:
+        mutationId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - deleteCatalogItem
+          type: string
+          x-spec-enum-id: 4a8a21dd99eccd77
+      required:
+      - createdAt
+      - id
+      - mutationId
+      - type
+    DeleteChecklistTemplateMutationRequest:
+      type: object
+      properties:
+        mutationId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - deleteChecklistTemplate
+          type: string
+          x-spec-enum-id: e96aeb2634d9b0c6
+      required:
+      - createdAt
+      - id
+      - mutationId
+      - type
+    DeleteContractMutationRequest:
+      type: object
+      properties:
+        mutationId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - deleteContract
+          type: string
+          x-spec-enum-id: 2ebe91c1f53ebb6a
+      required:
+      - createdAt
+      - id
+      - mutationId
+      - type
+    DeleteCustomerMutationRequest:
+      type: object
+      properties:
+        mutationId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - deleteCustomer
+          type: string
+          x-spec-enum-id: 922c29dbeef3dad5
+      required:
+      - createdAt
+      - id
+      - mutationId
+      - type
+    DeleteOrderMutationRequest:
+      type: object
+      properties:
+        mutationId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        orderId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - deleteOrder
+          type: string
+          x-spec-enum-id: 151c0c1ef6872aff
+      required:
+      - createdAt
+      - mutationId
+      - orderId
+      - type
+    DeleteStageMutationRequest:
+      type: object
+      properties:
+        mutationId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - deleteStage
+          type: string
+          x-spec-enum-id: 77105aeb01f81320
+      required:
+      - createdAt
+      - id
+      - mutationId
+      - type
+    EpochChange:
+      type: object
+      properties:
+        kind:
+          enum:
+          - permissions
+          - restore
+          type: string
+          x-spec-enum-id: 5af7a9fecd273441
+        backupVersion:
+          type: integer
+          nullable: true
+      required:
+      - backupVersion
+      - kind
+    Error:
+      type: object
+      description: The body of every error response.
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        fields:
+          type: object
+          additionalProperties: {}
+      required:
+      - code
+      - message
+    Invoice:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        orderId:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - draft
+          - sent
+          - issued
+          - rejected
+          - cancelled
+          type: string
+          x-spec-enum-id: 815f118c260ed409
+        number:
+          type: string
+          nullable: true
+          maxLength: 20
+        pdfUrl:
+          type: string
+          nullable: true
+          maxLength: 500
+        errorMsg:
+          type: string
+        version:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+      required:
+      - createdAt
+      - errorMsg
+      - id
+      - number
+      - orderId
+      - pdfUrl
+      - status
+      - version
+    MarkOrderSentMutationRequest:
+      type: object
+      properties:
+        mutationId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        orderId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - markOrderSent
+          type: string
+          x-spec-enum-id: 402864725f996a8a
+      required:
+      - createdAt
+      - mutationId
+      - orderId
+      - type
+    Member:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+        name:
+          type: string
+          maxLength: 200
+        email:
+          type: string
+        role:
+          enum:
+          - owner
+          - tech
+          type: string
+          x-spec-enum-id: 8e6d502804591118
+        permissions:
+          type: array
+          items:
+            enum:
+            - finance
+            - price_edits
+            - deleting
+            type: string
+            x-spec-enum-id: 8c3efd683a177f22
+        active:
+          type: boolean
+        version:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+      required:
+      - active
+      - createdAt
+      - email
+      - id
+      - name
+      - permissions
+      - role
+      - userId
+      - version
+    MutationRequest:
+      oneOf:
+      - $ref: '#/components/schemas/SaveOrderMutationRequest'
+      - $ref: '#/components/schemas/TransitionOrderMutationRequest'
+      - $ref: '#/components/schemas/MarkOrderSentMutationRequest'
+      - $ref: '#/components/schemas/SignOrderMutationRequest'
+      - $ref: '#/components/schemas/ReplaceLinkTokenMutationRequest'
+      - $ref: '#/components/schemas/DeleteOrderMutationRequest'
+      - $ref: '#/components/schemas/RecordPaymentMutationRequest'
+      - $ref: '#/components/schemas/VoidPaymentMutationRequest'
+      - $ref: '#/components/schemas/CreatePaymentRequestMutationRequest'
+      - $ref: '#/components/schemas/ConfirmPaymentRequestMutationRequest'
+      - $ref: '#/components/schemas/CancelPaymentRequestMutationRequest'
+      - $ref: '#/components/schemas/UpdateWorkspaceMutationRequest'
+      - $ref: '#/components/schemas/RemoveLogoMutationRequest'
+      - $ref: '#/components/schemas/ResendRecordsMutationRequest'
+      - $ref: '#/components/schemas/SaveCustomerMutationRequest'
+      - $ref: '#/components/schemas/DeleteCustomerMutationRequest'
+      - $ref: '#/components/schemas/SaveAssetMutationRequest'
+      - $ref: '#/components/schemas/DeleteAssetMutationRequest'
+      - $ref: '#/components/schemas/SaveCatalogItemMutationRequest'
+      - $ref: '#/components/schemas/DeleteCatalogItemMutationRequest'
+      - $ref: '#/components/schemas/SaveChecklistTemplateMutationRequest'
+      - $ref: '#/components/schemas/DeleteChecklistTemplateMutationRequest'
+      - $ref: '#/components/schemas/SaveAppointmentMutationRequest'
+      - $ref: '#/components/schemas/DeleteAppointmentMutationRequest'
+      - $ref: '#/components/schemas/SaveStageMutationRequest'
+      - $ref: '#/components/schemas/DeleteStageMutationRequest'
+      - $ref: '#/components/schemas/SaveContractMutationRequest'
+      - $ref: '#/components/schemas/DeleteContractMutationRequest'
+      discriminator:
+        propertyName: type
+        mapping:
+          saveOrder: '#/components/schemas/SaveOrderMutationRequest'
+          transitionOrder: '#/components/schemas/TransitionOrderMutationRequest'
+          markOrderSent: '#/components/schemas/MarkOrderSentMutationRequest'
+          signOrder: '#/components/schemas/SignOrderMutationRequest'
+          replaceLinkToken: '#/components/schemas/ReplaceLinkTokenMutationRequest'
+          deleteOrder: '#/components/schemas/DeleteOrderMutationRequest'
+          recordPayment: '#/components/schemas/RecordPaymentMutationRequest'
+          voidPayment: '#/components/schemas/VoidPaymentMutationRequest'
+          createPaymentRequest: '#/components/schemas/CreatePaymentRequestMutationRequest'
+          confirmPaymentRequest: '#/components/schemas/ConfirmPaymentRequestMutationRequest'
+          cancelPaymentRequest: '#/components/schemas/CancelPaymentRequestMutationRequest'
+          updateWorkspace: '#/components/schemas/UpdateWorkspaceMutationRequest'
+          removeLogo: '#/components/schemas/RemoveLogoMutationRequest'
+          resendRecords: '#/components/schemas/ResendRecordsMutationRequest'
+          saveCustomer: '#/components/schemas/SaveCustomerMutationRequest'
+          deleteCustomer: '#/components/schemas/DeleteCustomerMutationRequest'
+          saveAsset: '#/components/schemas/SaveAssetMutationRequest'
+          deleteAsset: '#/components/schemas/DeleteAssetMutationRequest'
+          saveCatalogItem: '#/components/schemas/SaveCatalogItemMutationRequest'
+          deleteCatalogItem: '#/components/schemas/DeleteCatalogItemMutationRequest'
+          saveChecklistTemplate: '#/components/schemas/SaveChecklistTemplateMutationRequest'
+          deleteChecklistTemplate: '#/components/schemas/DeleteChecklistTemplateMutationRequest'
+          saveAppointment: '#/components/schemas/SaveAppointmentMutationRequest'
+          deleteAppointment: '#/components/schemas/DeleteAppointmentMutationRequest'
+          saveStage: '#/components/schemas/SaveStageMutationRequest'
+          deleteStage: '#/components/schemas/DeleteStageMutationRequest'
+          saveContract: '#/components/schemas/SaveContractMutationRequest'
+          deleteContract: '#/components/schemas/DeleteContractMutationRequest'
+    MutationResult:
+      type: object
+      properties:
+        mutationId:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - applied
+          - rejected
+          - retry
+          type: string
+          x-spec-enum-id: 54a657936eba7a81
+        error:
+          allOf:
+          - $ref: '#/components/schemas/Error'
+          nullable: true
+      required:
+      - error
+      - mutationId
+      - status
+    Order:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        customerId:
+          type: string
+          format: uuid
+          nullable: true
+        assetId:
+          type: string
+          format: uuid
+          nullable: true
+        assigneeId:
+          type: string
+          format: uuid
+          nullable: true
+        stageId:
+          type: string
+          format: uuid
+          nullable: true
+        discountCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+        customerNotes:
+          type: string
+          maxLength: 20000
+        internalNotes:
+          type: string
+          maxLength: 20000
+        number:
+          type: integer
+          maximum: 999999999
+          minimum: 1
+        status:
+          enum:
+          - quote
+          - approved
+          - in_progress
+          - completed
+          - cancelled
+          type: string
+          x-spec-enum-id: 00772ad7f2b78168
+        revision:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        sentAt:
+          type: string
+          format: date-time
+          nullable: true
+        approvedAt:
+          type: string
+          format: date-time
+          nullable: true
+        startedAt:
+          type: string
+          format: date-time
+          nullable: true
+        completedAt:
+          type: string
+          format: date-time
+          nullable: true
+        cancelledAt:
+          type: string
+          format: date-time
+          nullable: true
+        signaturePath:
+          oneOf:
+          - type: string
+            pattern: ^[MmLlHhVvCcSsQqTtAaZz0-9eE ,.+-]*$
+            maxLength: 100000
+          - type: string
+            maxLength: 0
+        signerName:
+          type: string
+          maxLength: 200
+        signedAt:
+          type: string
+          format: date-time
+          nullable: true
+        totalCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+        paidCents:
+          type: integer
+          nullable: true
+          description: Null for a member without the finance permission.
+        linkToken:
+          type: string
+          pattern: ^[A-Za-z0-9_-]{32,}$
+          maxLength: 64
+        linkUrl:
+          type: string
+        countedMonth:
+          type: string
+          maxLength: 7
+        rejectedAt:
+          type: string
+          format: date-time
+          nullable: true
+        rejectionComment:
+          type: string
+          maxLength: 2000
+        rating:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+        ratingComment:
+          type: string
+          maxLength: 2000
+        contractId:
+          type: string
+          format: uuid
+          nullable: true
+        contractPeriod:
+          type: string
+          format: date
+          nullable: true
+        updatedAt:
+          type: string
+          format: date-time
+        version:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+      required:
+      - approvedAt
+      - assetId
+      - assigneeId
+      - cancelledAt
+      - completedAt
+      - contractId
+      - contractPeriod
+      - countedMonth
+      - createdAt
+      - customerId
+      - customerNotes
+      - discountCents
+      - id
+      - internalNotes
+      - linkToken
+      - linkUrl
+      - number
+      - paidCents
+      - rating
+      - ratingComment
+      - rejectedAt
+      - rejectionComment
+      - revision
+      - sentAt
+      - signaturePath
+      - signedAt
+      - signerName
+      - stageId
+      - startedAt
+      - status
+      - totalCents
+      - updatedAt
+      - version
+    OrderEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        type:
+          enum:
+          - created
+          - sent
+          - approved
+          - rejected
+          - started
+          - completed
+          - cancelled
+          - reset_to_quote
+          - rated
+          - signed
+          - link_replaced
+          - payment_recorded
+          - payment_voided
+          - payment_requested
+          - payment_reported
+          type: string
+          x-spec-enum-id: 81a10d82735c7657
+        amountCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+          nullable: true
+        comment:
+          type: string
+          maxLength: 2000
+        orderId:
+          type: string
+          format: uuid
+        position:
+          type: integer
+          maximum: 2147483647
+          minimum: -2147483648
+        mutationId:
+          type: string
+          format: uuid
+          nullable: true
+        actorType:
+          enum:
+          - member
+          - api_key
+          - customer
+          - system
+          type: string
+          x-spec-enum-id: 2f89b47811032e9f
+        actorMemberId:
+          type: string
+          format: uuid
+          nullable: true
+        rating:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+        version:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+      required:
+      - actorMemberId
+      - actorType
+      - amountCents
+      - comment
+      - createdAt
+      - id
+      - mutationId
+      - orderId
+      - position
+      - rating
+      - type
+      - version
+    OrderEventPatchRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        type:
+          enum:
+          - created
+          - sent
+          - approved
+          - rejected
+          - started
+          - completed
+          - cancelled
+          - reset_to_quote
+          - rated
+          - signed
+          - link_replaced
+          - payment_recorded
+          - payment_voided
+          - payment_requested
+          - payment_reported
+          type: string
+          x-spec-enum-id: 81a10d82735c7657
+        amountCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+          nullable: true
+        comment:
+          type: string
+          maxLength: 2000
+      required:
+      - id
+    OrderHistoryRequest:
+      type: object
+      description: What happened to a guest's order before its upload. Read only when
+        the order is new.
+      properties:
+        number:
+          type: integer
+          maximum: 999999999
+          minimum: 1
+        status:
+          enum:
+          - quote
+          - approved
+          - in_progress
+          - completed
+          - cancelled
+          type: string
+          x-spec-enum-id: 00772ad7f2b78168
+        revision:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        sentAt:
+          type: string
+          format: date-time
+          nullable: true
+        approvedAt:
+          type: string
+          format: date-time
+          nullable: true
+        startedAt:
+          type: string
+          format: date-time
+          nullable: true
+        completedAt:
+          type: string
+          format: date-time
+          nullable: true
+        cancelledAt:
+          type: string
+          format: date-time
+          nullable: true
+        signaturePath:
+          oneOf:
+          - type: string
+            pattern: ^[MmLlHhVvCcSsQqTtAaZz0-9eE ,.+-]*$
+            maxLength: 100000
+          - type: string
+            maxLength: 0
+        signerName:
+          type: string
+          maxLength: 200
+        signedAt:
+          type: string
+          format: date-time
+          nullable: true
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderEventPatchRequest'
+        payments:
+          type: array
+          items:
+            $ref: '#/components/schemas/PaymentPatchRequest'
+    OrderItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        catalogItemId:
+          type: string
+          format: uuid
+          nullable: true
+        type:
+          enum:
+          - service
+          - part
+          type: string
+          x-spec-enum-id: 7e067c989f4af2bf
+        name:
+          type: string
+          maxLength: 500
+        qty:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,3})?$
+        unit:
+          type: string
+          maxLength: 20
+        unitPriceCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+        priceMissing:
+          type: boolean
+        aiFilled:
+          type: boolean
+        position:
+          type: integer
+          maximum: 2147483647
+          minimum: -2147483648
+        orderId:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+      required:
+      - aiFilled
+      - catalogItemId
+      - createdAt
+      - id
+      - name
+      - orderId
+      - position
+      - priceMissing
+      - qty
+      - type
+      - unit
+      - unitPriceCents
+      - version
+    OrderItemPatchRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        catalogItemId:
+          type: string
+          format: uuid
+          nullable: true
+        type:
+          enum:
+          - service
+          - part
+          type: string
+          x-spec-enum-id: 7e067c989f4af2bf
+        name:
+          type: string
+          minLength: 1
+          maxLength: 500
+        qty:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,3})?$
+        unit:
+          type: string
+          maxLength: 20
+        unitPriceCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+        priceMissing:
+          type: boolean
+        aiFilled:
+          type: boolean
+        position:
+          type: integer
+          maximum: 2147483647
+          minimum: -2147483648
+      required:
+      - id
+    OrderPatchRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        customerId:
+          type: string
+          format: uuid
+          nullable: true
+        assetId:
+          type: string
+          format: uuid
+          nullable: true
+        assigneeId:
+          type: string
+          format: uuid
+          nullable: true
+        stageId:
+          type: string
+          format: uuid
+          nullable: true
+        discountCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+        customerNotes:
+          type: string
+          maxLength: 20000
+        internalNotes:
+          type: string
+          maxLength: 20000
+      required:
+      - id
+    Payment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        amountCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 1
+          format: int64
+        method:
+          enum:
+          - cash
+          - card
+          - transfer
+          - pix
+          - link
+          type: string
+          x-spec-enum-id: 372f8b29089f21b1
+        paidAt:
+          type: string
+          format: date-time
+        voidedAt:
+          type: string
+          format: date-time
+          nullable: true
+        orderId:
+          type: string
+          format: uuid
+        receivedById:
+          type: string
+          format: uuid
+          nullable: true
+        paymentRequestId:
+          type: string
+          format: uuid
+          nullable: true
+        version:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+      required:
+      - amountCents
+      - createdAt
+      - id
+      - method
+      - orderId
+      - paidAt
+      - paymentRequestId
+      - receivedById
+      - version
+      - voidedAt
+    PaymentPatchRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        amountCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 1
+          format: int64
+        method:
+          enum:
+          - cash
+          - card
+          - transfer
+          - pix
+          - link
+          type: string
+          x-spec-enum-id: 372f8b29089f21b1
+        paidAt:
+          type: string
+          format: date-time
+        voidedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - id
+    PaymentRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        orderId:
+          type: string
+          format: uuid
+        amountCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 1
+          format: int64
+        providerRef:
+          type: string
+          maxLength: 25
+        status:
+          enum:
+          - pending
+          - paid
+          - expired
+          type: string
+          x-spec-enum-id: ef43f6619223c79b
+        reportedPaidAt:
+          type: string
+          format: date-time
+          nullable: true
+        version:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+      required:
+      - amountCents
+      - createdAt
+      - id
+      - orderId
+      - providerRef
+      - reportedPaidAt
+      - status
+      - version
+    RecordPaymentMutationRequest:
+      type: object
+      properties:
+        mutationId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        orderId:
+          type: string
+          format: uuid
+        paymentId:
+          type: string
+          format: uuid
+        amountCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 1
+          format: int64
+        method:
+          enum:
+          - cash
+          - card
+          - transfer
+          - pix
+          - link
+          type: string
+          x-spec-enum-id: 372f8b29089f21b1
+        paidAt:
+          type: string
+          format: date-time
+        type:
+          enum:
+          - recordPayment
+          type: string
+          x-spec-enum-id: 146023b271ea7fdb
+      required:
+      - amountCents
+      - createdAt
+      - method
+      - mutationId
+      - orderId
+      - paidAt
+      - paymentId
+      - type
+    RemoveLogoMutationRequest:
+      type: object
+      properties:
+        mutationId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        type:
+          enum:
+          - removeLogo
+          type: string
+          x-spec-enum-id: b9c0877d72a61b9b
+      required:
+      - createdAt
+      - mutationId
+      - type
+    ReplaceLinkTokenMutationRequest:
+      type: object
+      properties:
+        mutationId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        orderId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - replaceLinkToken
+          type: string
+          x-spec-enum-id: f373585eef6bed98
+      required:
+      - createdAt
+      - mutationId
+      - orderId
+      - type
+    ResendRecordsMutationRequest:
+      type: object
+      properties:
+        mutationId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        records:
+          $ref: '#/components/schemas/ResentRecordsRequest'
+        type:
+          enum:
+          - resendRecords
+          type: string
+          x-spec-enum-id: 682113937f59501d
+      required:
+      - createdAt
+      - mutationId
+      - records
+      - type
+    ResentAppointmentRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        orderId:
+          type: string
+          format: uuid
+          nullable: true
+        customerId:
+          type: string
+          format: uuid
+          nullable: true
+        memberId:
+          type: string
+          format: uuid
+          nullable: true
+        title:
+          type: string
+          maxLength: 200
+        notes:
+          type: string
+          maxLength: 20000
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        reminderMinutes:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          nullable: true
+        version:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+      required:
+      - createdAt
+      - customerId
+      - end
+      - id
+      - memberId
+      - notes
+      - orderId
+      - reminderMinutes
+      - start
+      - title
+      - version
+    ResentAssetRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        customerId:
+          type: string
+          format: uuid
+          nullable: true
+        kind:
+          enum:
+          - vehicle
+          - device
+          - equipment
+          type: string
+          x-spec-enum-id: 366eef8247e8efcf
+        label:
+          type: string
+          maxLength: 200
+        plate:
+          type: string
+          nullable: true
+          maxLength: 20
+        serial:
+          type: string
+          nullable: true
+          maxLength: 100
+        deletedAt:
+          type: string
+          format: date-time
+          nullable: true
+        version:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+      required:
+      - createdAt
+      - customerId
+      - deletedAt
+      - id
+      - kind
+      - label
+      - plate
+      - serial
+      - version
+    ResentAttachmentRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          maxLength: 255
+        mime:
+          type: string
+          minLength: 1
+          maxLength: 255
+        size:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        internal:
+          type: boolean
+        orderId:
+          type: string
+          format: uuid
+        uploaded:
+          type: boolean
+        url:
+          type: string
+          nullable: true
+          minLength: 1
+          description: A path on the API server.
+        thumbnailUrl:
+          type: string
+          nullable: true
+          minLength: 1
+          description: A path on the API server.
+        version:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+      required:
+      - createdAt
+      - id
+      - internal
+      - mime
+      - name
+      - orderId
+      - size
+      - thumbnailUrl
+      - uploaded
+      - url
+      - version
+    ResentCatalogItemRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        type:
+          enum:
+          - service
+          - part
+          type: string
+          x-spec-enum-id: 7e067c989f4af2bf
+        name:
+          type: string
+          minLength: 1
+          maxLength: 500
+        priceCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+        unit:
+          type: string
+          maxLength: 20
+        aliases:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 500
+        assetAliases:
+          type: array
+          items:
+            $ref: '#/components/schemas/CatalogAssetAliasRequest'
+        version:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+      required:
+      - aliases
+      - assetAliases
+      - createdAt
+      - id
+      - name
+      - priceCents
+      - type
+      - unit
+      - version
+    ResentChecklistEntryRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        item:
+          type: string
+          minLength: 1
+          maxLength: 500
+        state:
+          enum:
+          - ok
+          - fail
+          - na
+          - null
+          type: string
+          x-spec-enum-id: 5a203f2da80732c0
+          nullable: true
+        note:
+          type: string
+          maxLength: 2000
+        position:
+          type: integer
+          maximum: 2147483647
+          minimum: -2147483648
+        orderId:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+      required:
+      - createdAt
+      - id
+      - item
+      - note
+      - orderId
+      - position
+      - state
+      - version
+    ResentChecklistTemplateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        items:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 500
+        version:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+      required:
+      - createdAt
+      - id
+      - items
+      - name
+      - version
+    ResentContractRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        customerId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+          nullable: true
+        recurrence:
+          enum:
+          - weekly
+          - monthly
+          - quarterly
+          - semiannual
+          - yearly
+          - null
+          type: string
+          x-spec-enum-id: 23301bbdfb3a3676
+          nullable: true
+        valueCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+        lastPeriod:
+          type: string
+          format: date
+          nullable: true
+        version:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+      required:
+      - createdAt
+      - customerId
+      - endDate
+      - id
+      - lastPeriod
+      - recurrence
+      - startDate
+      - title
+      - valueCents
+      - version
+    ResentCustomerRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        phone:
+          type: string
+          nullable: true
+          maxLength: 40
+        email:
+          type: string
+          nullable: true
+          maxLength: 254
+        taxId:
+          type: string
+          nullable: true
+          maxLength: 32
+        address:
+          type: string
+          maxLength: 500
+        notes:
+          type: string
+          maxLength: 20000
+        deletedAt:
+          type: string
+          format: date-time
+          nullable: true
+        version:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+      required:
+      - address
+      - createdAt
+      - deletedAt
+      - email
+      - id
+      - name
+      - notes
+      - phone
+      - taxId
+      - version
+    ResentOrderEventRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        type:
+          enum:
+          - created
+          - sent
+          - approved
+          - rejected
+          - started
+          - completed
+          - cancelled
+          - reset_to_quote
+          - rated
+          - signed
+          - link_replaced
+          - payment_recorded
+          - payment_voided
+          - payment_requested
+          - payment_reported
+          type: string
+          x-spec-enum-id: 81a10d82735c7657
+        amountCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+          nullable: true
+        comment:
+          type: string
+          maxLength: 2000
+        orderId:
+          type: string
+          format: uuid
+        position:
+          type: integer
+          maximum: 2147483647
+          minimum: -2147483648
+        mutationId:
+          type: string
+          format: uuid
+          nullable: true
+        actorType:
+          enum:
+          - member
+          - api_key
+          - customer
+          - system
+          type: string
+          x-spec-enum-id: 2f89b47811032e9f
+        actorMemberId:
+          type: string
+          format: uuid
+          nullable: true
+        rating:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+        version:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+      required:
+      - actorMemberId
+      - actorType
+      - amountCents
+      - comment
+      - createdAt
+      - id
+      - mutationId
+      - orderId
+      - position
+      - rating
+      - type
+      - version
+    ResentOrderItemRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        catalogItemId:
+          type: string
+          format: uuid
+          nullable: true
+        type:
+          enum:
+          - service
+          - part
+          type: string
+          x-spec-enum-id: 7e067c989f4af2bf
+        name:
+          type: string
+          minLength: 1
+          maxLength: 500
+        qty:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,3})?$
+        unit:
+          type: string
+          maxLength: 20
+        unitPriceCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+        priceMissing:
+          type: boolean
+        aiFilled:
+          type: boolean
+        position:
+          type: integer
+          maximum: 2147483647
+          minimum: -2147483648
+        orderId:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+      required:
+      - aiFilled
+      - catalogItemId
+      - createdAt
+      - id
+      - name
+      - orderId
+      - position
+      - priceMissing
+      - qty
+      - type
+      - unit
+      - unitPriceCents
+      - version
+    ResentOrderRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        customerId:
+          type: string
+          format: uuid
+          nullable: true
+        assetId:
+          type: string
+          format: uuid
+          nullable: true
+        assigneeId:
+          type: string
+          format: uuid
+          nullable: true
+        stageId:
+          type: string
+          format: uuid
+          nullable: true
+        discountCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+        customerNotes:
+          type: string
+          maxLength: 20000
+        internalNotes:
+          type: string
+          maxLength: 20000
+        number:
+          type: integer
+          maximum: 999999999
+          minimum: 1
+        status:
+          enum:
+          - quote
+          - approved
+          - in_progress
+          - completed
+          - cancelled
+          type: string
+          x-spec-enum-id: 00772ad7f2b78168
+        revision:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        sentAt:
+          type: string
+          format: date-time
+          nullable: true
+        approvedAt:
+          type: string
+          format: date-time
+          nullable: true
+        startedAt:
+          type: string
+          format: date-time
+          nullable: true
+        completedAt:
+          type: string
+          format: date-time
+          nullable: true
+        cancelledAt:
+          type: string
+          format: date-time
+          nullable: true
+        signaturePath:
+          oneOf:
+          - type: string
+            pattern: ^[MmLlHhVvCcSsQqTtAaZz0-9eE ,.+-]*$
+            maxLength: 100000
+          - type: string
+            maxLength: 0
+        signerName:
+          type: string
+          maxLength: 200
+        signedAt:
+          type: string
+          format: date-time
+          nullable: true
+        totalCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+        paidCents:
+          type: integer
+          nullable: true
+          description: Null for a member without the finance permission.
+        linkToken:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{32,}$
+          maxLength: 64
+        linkUrl:
+          type: string
+          minLength: 1
+        countedMonth:
+          type: string
+          minLength: 1
+          maxLength: 7
+        rejectedAt:
+          type: string
+          format: date-time
+          nullable: true
+        rejectionComment:
+          type: string
+          maxLength: 2000
+        rating:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+        ratingComment:
+          type: string
+          maxLength: 2000
+        contractId:
+          type: string
+          format: uuid
+          nullable: true
+        contractPeriod:
+          type: string
+          format: date
+          nullable: true
+        updatedAt:
+          type: string
+          format: date-time
+        version:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+      required:
+      - approvedAt
+      - assetId
+      - assigneeId
+      - cancelledAt
+      - completedAt
+      - contractId
+      - contractPeriod
+      - countedMonth
+      - createdAt
+      - customerId
+      - customerNotes
+      - discountCents
+      - id
+      - internalNotes
+      - linkToken
+      - linkUrl
+      - number
+      - paidCents
+      - rating
+      - ratingComment
+      - rejectedAt
+      - rejectionComment
+      - revision
+      - sentAt
+      - signaturePath
+      - signedAt
+      - signerName
+      - stageId
+      - startedAt
+      - status
+      - totalCents
+      - updatedAt
+      - version
+    ResentPaymentRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        amountCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 1
+          format: int64
+        method:
+          enum:
+          - cash
+          - card
+          - transfer
+          - pix
+          - link
+          type: string
+          x-spec-enum-id: 372f8b29089f21b1
+        paidAt:
+          type: string
+          format: date-time
+        voidedAt:
+          type: string
+          format: date-time
+          nullable: true
+        orderId:
+          type: string
+          format: uuid
+        receivedById:
+          type: string
+          format: uuid
+          nullable: true
+        paymentRequestId:
+          type: string
+          format: uuid
+          nullable: true
+        version:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+      required:
+      - amountCents
+      - createdAt
+      - id
+      - method
+      - orderId
+      - paidAt
+      - paymentRequestId
+      - receivedById
+      - version
+      - voidedAt
+    ResentPaymentRequestRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        orderId:
+          type: string
+          format: uuid
+        amountCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 1
+          format: int64
+        providerRef:
+          type: string
+          minLength: 1
+          maxLength: 25
+        status:
+          enum:
+          - pending
+          - paid
+          - expired
+          type: string
+          x-spec-enum-id: ef43f6619223c79b
+        reportedPaidAt:
+          type: string
+          format: date-time
+          nullable: true
+        version:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+      required:
+      - amountCents
+      - createdAt
+      - id
+      - orderId
+      - providerRef
+      - reportedPaidAt
+      - status
+      - version
+    ResentRecordsRequest:
+      type: object
+      properties:
+        customers:
+          type: array
+          items:
+            $ref: '#/components/schemas/ResentCustomerRequest'
+          maxItems: 1000
+        assets:
+          type: array
+          items:
+            $ref: '#/components/schemas/ResentAssetRequest'
+          maxItems: 1000
+        catalogItems:
+          type: array
+          items:
+            $ref: '#/components/schemas/ResentCatalogItemRequest'
+          maxItems: 1000
+        checklistTemplates:
+          type: array
+          items:
+            $ref: '#/components/schemas/ResentChecklistTemplateRequest'
+          maxItems: 1000
+        stages:
+          type: array
+          items:
+            $ref: '#/components/schemas/ResentStageRequest'
+          maxItems: 1000
+        contracts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ResentContractRequest'
+          maxItems: 1000
+        orders:
+          type: array
+          items:
+            $ref: '#/components/schemas/ResentOrderRequest'
+          maxItems: 1000
+        orderItems:
+          type: array
+          items:
+            $ref: '#/components/schemas/ResentOrderItemRequest'
+          maxItems: 1000
+        orderEvents:
+          type: array
+          items:
+            $ref: '#/components/schemas/ResentOrderEventRequest'
+          maxItems: 1000
+        checklistEntries:
+          type: array
+          items:
+            $ref: '#/components/schemas/ResentChecklistEntryRequest'
+          maxItems: 1000
+        attachments:
+          type: array
+          items:
+            $ref: '#/components/schemas/ResentAttachmentRequest'
+          maxItems: 1000
+        appointments:
+          type: array
+          items:
+            $ref: '#/components/schemas/ResentAppointmentRequest'
+          maxItems: 1000
+        paymentRequests:
+          type: array
+          items:
+            $ref: '#/components/schemas/ResentPaymentRequestRequest'
+          maxItems: 1000
+        payments:
+          type: array
+          items:
+            $ref: '#/components/schemas/ResentPaymentRequest'
+          maxItems: 1000
+    ResentStageRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        position:
+          type: integer
+          maximum: 2147483647
+          minimum: -2147483648
+        version:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+      required:
+      - createdAt
+      - id
+      - name
+      - position
+      - version
+    SaveAppointmentMutationRequest:
+      type: object
+      properties:
+        mutationId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        patch:
+          $ref: '#/components/schemas/AppointmentPatchRequest'
+        type:
+          enum:
+          - saveAppointment
+          type: string
+          x-spec-enum-id: 8c364852d8b7deef
+      required:
+      - createdAt
+      - mutationId
+      - patch
+      - type
+    SaveAssetMutationRequest:
+      type: object
+      properties:
+        mutationId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        patch:
+          $ref: '#/components/schemas/AssetPatchRequest'
+        type:
+          enum:
+          - saveAsset
+          type: string
+          x-spec-enum-id: 0dbecec0fd807d69
+      required:
+      - createdAt
+      - mutationId
+      - patch
+      - type
+    SaveCatalogItemMutationRequest:
+      type: object
+      properties:
+        mutationId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        patch:
+          $ref: '#/components/schemas/CatalogItemPatchRequest'
+        type:
+          enum:
+          - saveCatalogItem
+          type: string
+          x-spec-enum-id: da5316320125f854
+      required:
+      - createdAt
+      - mutationId
+      - patch
+      - type
+    SaveChecklistTemplateMutationRequest:
+      type: object
+      properties:
+        mutationId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        patch:
+          $ref: '#/components/schemas/ChecklistTemplatePatchRequest'
+        type:
+          enum:
+          - saveChecklistTemplate
+          type: string
+          x-spec-enum-id: ebc2d8aa8f0f3203
+      required:
+      - createdAt
+      - mutationId
+      - patch
+      - type
+    SaveContractMutationRequest:
+      type: object
+      properties:
+        mutationId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        patch:
+          $ref: '#/components/schemas/ContractPatchRequest'
+        type:
+          enum:
+          - saveContract
+          type: string
+          x-spec-enum-id: ca2c9650074d1324
+      required:
+      - createdAt
+      - mutationId
+      - patch
+      - type
+    SaveCustomerMutationRequest:
+      type: object
+      properties:
+        mutationId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        patch:
+          $ref: '#/components/schemas/CustomerPatchRequest'
+        type:
+          enum:
+          - saveCustomer
+          type: string
+          x-spec-enum-id: 5bb4ec8a852bb7ff
+      required:
+      - createdAt
+      - mutationId
+      - patch
+      - type
+    SaveOrderMutationRequest:
+      type: object
+      properties:
+        mutationId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        order:
+          $ref: '#/components/schemas/OrderPatchRequest'
+        baseStatus:
+          enum:
+          - quote
+          - approved
+          - in_progress
+          - completed
+          - cancelled
+          type: string
+          x-spec-enum-id: 00772ad7f2b78168
+        customer:
+          $ref: '#/components/schemas/CustomerPatchRequest'
+        asset:
+          $ref: '#/components/schemas/AssetPatchRequest'
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderItemPatchRequest'
+          maxItems: 1000
+        removedItemIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 1000
+        checklistEntries:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistEntryPatchRequest'
+          maxItems: 1000
+        removedChecklistEntryIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 1000
+        attachments:
+          type: array
+          items:
+            $ref: '#/components/schemas/AttachmentPatchRequest'
+          maxItems: 1000
+        removedAttachmentIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 1000
+        aiFills:
+          type: array
+          items:
+            $ref: '#/components/schemas/AiFillPatchRequest'
+          maxItems: 1000
+        history:
+          $ref: '#/components/schemas/OrderHistoryRequest'
+        type:
+          enum:
+          - saveOrder
+          type: string
+          x-spec-enum-id: a2500a0a57eee021
+      required:
+      - createdAt
+      - mutationId
+      - order
+      - type
+    SaveStageMutationRequest:
+      type: object
+      properties:
+        mutationId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        patch:
+          $ref: '#/components/schemas/StagePatchRequest'
+        type:
+          enum:
+          - saveStage
+          type: string
+          x-spec-enum-id: 77d9856fd1ad1c3b
+      required:
+      - createdAt
+      - mutationId
+      - patch
+      - type
+    SignOrderMutationRequest:
+      type: object
+      properties:
+        mutationId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        orderId:
+          type: string
+          format: uuid
+        signaturePath:
+          type: string
+          minLength: 1
+        signerName:
+          type: string
+        type:
+          enum:
+          - signOrder
+          type: string
+          x-spec-enum-id: 5795dd90d487d900
+      required:
+      - createdAt
+      - mutationId
+      - orderId
+      - signaturePath
+      - signerName
+      - type
+    Stage:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          maxLength: 200
+        position:
+          type: integer
+          maximum: 2147483647
+          minimum: -2147483648
+        version:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+      required:
+      - createdAt
+      - id
+      - name
+      - position
+      - version
+    StagePatchRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        position:
+          type: integer
+          maximum: 2147483647
+          minimum: -2147483648
+      required:
+      - id
+    SyncCursor:
+      type: object
+      properties:
+        restoreEpoch:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+        permissionsEpoch:
+          type: string
+          maxLength: 200
+        version:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+        id:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null once `version` is fully pulled.
+      required:
+      - id
+      - permissionsEpoch
+      - restoreEpoch
+      - version
+    SyncCursorRequest:
+      type: object
+      properties:
+        restoreEpoch:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+        permissionsEpoch:
+          type: string
+          maxLength: 200
+        version:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+        id:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null once `version` is fully pulled.
+      required:
+      - id
+      - permissionsEpoch
+      - restoreEpoch
+      - version
+    SyncRequest:
+      type: object
+      properties:
+        cursor:
+          allOf:
+          - $ref: '#/components/schemas/SyncCursorRequest'
+          nullable: true
+        mutations:
+          type: array
+          items:
+            $ref: '#/components/schemas/MutationRequest'
+          maxItems: 50
+      required:
+      - cursor
+      - mutations
+    SyncResponse:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/MutationResult'
+        changes:
+          $ref: '#/components/schemas/Changes'
+        tombstones:
+          type: array
+          items:
+            $ref: '#/components/schemas/Tombstone'
+        cursor:
+          $ref: '#/components/schemas/SyncCursor'
+        hasMore:
+          type: boolean
+        epochChange:
+          allOf:
+          - $ref: '#/components/schemas/EpochChange'
+          nullable: true
+      required:
+      - changes
+      - cursor
+      - epochChange
+      - hasMore
+      - results
+      - tombstones
+    Tombstone:
+      type: object
+      properties:
+        collection:
+          enum:
+          - workspaces
+          - members
+          - customers
+          - assets
+          - catalogItems
+          - checklistTemplates
+          - stages
+          - contracts
+          - orders
+          - orderItems
+          - orderEvents
+          - checklistEntries
+          - attachments
+          - appointments
+          - paymentRequests
+          - payments
+          - invoices
+          type: string
+          x-spec-enum-id: a4fe08d313ab105e
+        id:
+          type: string
+          format: uuid
+      required:
+      - collection
+      - id
+    TransitionOrderMutationRequest:
+      type: object
+      properties:
+        mutationId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        orderId:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - quote
+          - approved
+          - in_progress
+          - completed
+          - cancelled
+          type: string
+          x-spec-enum-id: 00772ad7f2b78168
+        type:
+          enum:
+          - transitionOrder
+          type: string
+          x-spec-enum-id: e19dcc21d003a5f2
+      required:
+      - createdAt
+      - mutationId
+      - orderId
+      - status
+      - type
+    UpdateWorkspaceMutationRequest:
+      type: object
+      properties:
+        mutationId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        patch:
+          $ref: '#/components/schemas/WorkspacePatchRequest'
+        type:
+          enum:
+          - updateWorkspace
+          type: string
+          x-spec-enum-id: 369c0f174039b427
+      required:
+      - createdAt
+      - mutationId
+      - patch
+      - type
+    VoidPaymentMutationRequest:
+      type: object
+      properties:
+        mutationId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        paymentId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - voidPayment
+          type: string
+          x-spec-enum-id: 49c9a37790f89e7a
+      required:
+      - createdAt
+      - mutationId
+      - paymentId
+      - type
+    Workspace:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          maxLength: 200
+        lineOfWork:
+          enum:
+          - automotive
+          - electronics
+          - equipment
+          type: string
+          x-spec-enum-id: b828d150b5d5381f
+        locale:
+          enum:
+          - pt-BR
+          - en
+          type: string
+          x-spec-enum-id: 40fe31e30d9375a5
+        currency:
+          type: string
+          maxLength: 3
+        timeZone:
+          type: string
+          maxLength: 64
+        taxId:
+          type: string
+          nullable: true
+          maxLength: 32
+        phone:
+          type: string
+          nullable: true
+          maxLength: 40
+        email:
+          type: string
+          nullable: true
+          maxLength: 254
+        address:
+          type: string
+          maxLength: 500
+        city:
+          type: string
+          maxLength: 200
+        pixKey:
+          type: string
+          nullable: true
+          maxLength: 77
+        pixKeyType:
+          enum:
+          - cpf
+          - cnpj
+          - phone
+          - email
+          - random
+          - null
+          type: string
+          x-spec-enum-id: 84196fd358f807e2
+          nullable: true
+        quoteValidityDays:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        paymentTerms:
+          type: string
+          maxLength: 2000
+        warrantyDays:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        warrantyText:
+          type: string
+          maxLength: 2000
+        plan:
+          enum:
+          - free
+          - starter
+          - pro
+          - business
+          type: string
+          x-spec-enum-id: a3f6e866c71d49fe
+        billingPeriod:
+          enum:
+          - month
+          - year
+          type: string
+          x-spec-enum-id: 4a1e723512a11e3d
+        planExpiresAt:
+          type: string
+          format: date-time
+          nullable: true
+        logoUrl:
+          type: string
+          nullable: true
+          description: A path on the API server.
+        version:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+      required:
+      - address
+      - billingPeriod
+      - city
+      - createdAt
+      - currency
+      - email
+      - id
+      - lineOfWork
+      - locale
+      - logoUrl
+      - name
+      - paymentTerms
+      - phone
+      - pixKey
+      - pixKeyType
+      - plan
+      - planExpiresAt
+      - quoteValidityDays
+      - taxId
+      - timeZone
+      - version
+      - warrantyDays
+      - warrantyText
+    WorkspacePatchRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 200
+        lineOfWork:
+          enum:
+          - automotive
+          - electronics
+          - equipment
+          type: string
+          x-spec-enum-id: b828d150b5d5381f
+        locale:
+          enum:
+          - pt-BR
+          - en
+          type: string
+          x-spec-enum-id: 40fe31e30d9375a5
+        currency:
+          type: string
+          minLength: 1
+          maxLength: 3
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        taxId:
+          type: string
+          nullable: true
+          maxLength: 32
+        phone:
+          type: string
+          nullable: true
+          maxLength: 40
+        email:
+          type: string
+          nullable: true
+          maxLength: 254
+        address:
+          type: string
+          maxLength: 500
+        city:
+          type: string
+          maxLength: 200
+        pixKey:
+          type: string
+          nullable: true
+          maxLength: 77
+        pixKeyType:
+          enum:
+          - cpf
+          - cnpj
+          - phone
+          - email
+          - random
+          - null
+          type: string
+          x-spec-enum-id: 84196fd358f807e2
+          nullable: true
+        quoteValidityDays:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        paymentTerms:
+          type: string
+          maxLength: 2000
+        warrantyDays:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        warrantyText:
+          type: string
+          maxLength: 2000
+  securitySchemes:
+    memberToken:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
