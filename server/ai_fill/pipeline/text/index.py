@@ -1,0 +1,133 @@
+"""The searchable form of a workspace's catalog and customers."""
+
+import re
+from collections import ChainMap
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+from functools import cache
+
+from ai_fill.pipeline.context import CatalogItem, Customer, Locale
+from ai_fill.pipeline.text.language.lexicon import Lexicon, load_lexicon
+from ai_fill.pipeline.text.language.numbers import read_tokens
+from ai_fill.pipeline.text.matching.entries import (
+    CustomerEntry,
+    ItemEntry,
+    OwnedAsset,
+    build_catalog_entries,
+    build_customer_entry,
+)
+from ai_fill.pipeline.text.matching.lattice import get_name_term
+from ai_fill.pipeline.text.matching.term_index import TermIndex
+
+_MERCOSUL_LETTERS = "ABCDEFGHIJ"
+
+
+@dataclass(frozen=True, eq=False)
+class MatchIndex:
+    """Never modified after construction, so threads can share it."""
+
+    lexicon: Lexicon
+    items: TermIndex[ItemEntry]
+    customers: TermIndex[CustomerEntry]
+    assets: TermIndex[OwnedAsset]
+    _items_by_id: ChainMap[str, CatalogItem] = field(default_factory=ChainMap)
+    _customers_by_id: ChainMap[str, Customer] = field(default_factory=ChainMap)
+    _customers_by_phone: ChainMap[str, Customer] = field(default_factory=ChainMap)
+    _assets_by_key: ChainMap[tuple[str, str], OwnedAsset] = field(default_factory=ChainMap)
+
+    @property
+    def locale(self) -> Locale:
+        return self.lexicon.locale
+
+    def with_overrides(
+        self, catalog: Sequence[CatalogItem], customers: Sequence[Customer]
+    ) -> "MatchIndex":
+        """Return an index in which these records replace those with the same ids."""
+        entries = [entry for item in catalog for entry in build_catalog_entries(item, self.lexicon)]
+        assets = _list_assets(customers, self.lexicon)
+        return MatchIndex(
+            self.lexicon,
+            self.items.with_records(entries),
+            self.customers.with_records(
+                [build_customer_entry(customer, self.lexicon) for customer in customers]
+            ),
+            self.assets.with_records(assets),
+            self._items_by_id.new_child({item.id: item for item in catalog}),
+            self._customers_by_id.new_child({customer.id: customer for customer in customers}),
+            self._customers_by_phone.new_child(
+                {customer.phone: customer for customer in customers if customer.phone}
+            ),
+            self._assets_by_key.new_child(
+                {key: owned for owned in assets for key in _list_asset_keys(owned)}
+            ),
+        )
+
+    def get_catalog_item(self, item_id: str | None) -> CatalogItem | None:
+        return self._items_by_id.get(item_id) if item_id else None
+
+    def get_customer(self, customer_id: str | None) -> Customer | None:
+        return self._customers_by_id.get(customer_id) if customer_id else None
+
+    def get_asset(self, asset_id: str | None) -> OwnedAsset | None:
+        return self._find_asset("id", asset_id or "")
+
+    def find_customer_by_phone(self, phone: str) -> Customer | None:
+        customer = self._customers_by_phone.get(phone)
+        return customer if customer and self.is_current(customer) else None
+
+    def find_asset_by_plate(self, plate: str) -> OwnedAsset | None:
+        """Look up `plate`. An old Brazilian plate and its Mercosul form are the same plate."""
+        return self._find_asset("plate", convert_plate_to_mercosul(plate))
+
+    def find_asset_by_serial(self, serial: str) -> OwnedAsset | None:
+        return self._find_asset("serial", normalize_identifier(serial))
+
+    def is_current(self, customer: Customer) -> bool:
+        """Return False for a record that an override has replaced."""
+        return self._customers_by_id[customer.id] is customer
+
+    def _find_asset(self, key_name: str, value: str) -> OwnedAsset | None:
+        owned = self._assets_by_key.get((key_name, value))
+        return owned if owned and self.is_current(owned.owner) else None
+
+
+def build_match_index(
+    catalog: Sequence[CatalogItem], customers: Sequence[Customer], locale: Locale
+) -> MatchIndex:
+    empty = MatchIndex(
+        load_lexicon(locale), TermIndex(locale), TermIndex(locale), TermIndex(locale)
+    )
+    return empty.with_overrides(catalog, customers)
+
+
+def normalize_identifier(identifier: str) -> str:
+    return re.sub(r"[^A-Z0-9]", "", identifier.upper())
+
+
+def convert_plate_to_mercosul(plate: str) -> str:
+    """Convert ABC-1234 to ABC1C34. Other plates are only normalized."""
+    plate = normalize_identifier(plate)
+    if re.fullmatch(r"[A-Z]{3}\d{4}", plate):
+        return plate[:4] + _MERCOSUL_LETTERS[int(plate[4])] + plate[5:]
+    return plate
+
+
+def _list_assets(customers: Sequence[Customer], lexicon: Lexicon) -> list[OwnedAsset]:
+    @cache
+    def read_terms(label: str) -> tuple[str, ...]:
+        return tuple(map(get_name_term, read_tokens(label, lexicon)))
+
+    return [
+        OwnedAsset(asset, customer, read_terms(asset.label))
+        for customer in customers
+        for asset in customer.assets
+    ]
+
+
+def _list_asset_keys(owned: OwnedAsset) -> list[tuple[str, str]]:
+    keys = {
+        "id": owned.id,
+        "plate": convert_plate_to_mercosul(owned.asset.plate or ""),
+        "serial": normalize_identifier(owned.asset.serial or ""),
+    }
+    return [(name, value) for name, value in keys.items() if value]

@@ -1,0 +1,178 @@
+"""Joins number words into number tokens.
+
+Only grammatical cardinals are joined. "One twenty" stays two tokens, because it may be a price,
+a code or a quantity and a size; later stages choose.
+"""
+
+from dataclasses import replace
+from decimal import Decimal
+
+from ai_fill.pipeline.text.language.lexicon import Lexicon
+from ai_fill.pipeline.text.language.tags import NOUN_TAGS, TRADE_TAGS, Tag
+from ai_fill.pipeline.text.language.tokens import (
+    FRACTION_PRECISION,
+    Token,
+    Tokens,
+    format_number,
+    tokenize_text,
+)
+
+THOUSAND = 1000
+HUNDRED = 100
+TEN = 10
+# Prices seldom end in these digits, and quantities often are one of them.
+LIKELY_COUNTS = (1, 2, 3, 4, 6)
+MAX_LIKELY_COUNT = 36
+MAX_LIKELY_MEASURE = 60
+NUMBER_CONJUNCTIONS = ("e", "and")
+DECIMAL_POINTS = ("ponto", "virgula", "point")
+HALF = Decimal("0.5")
+
+Reading = tuple[int, Decimal]
+
+
+def read_tokens(text: str, lexicon: Lexicon) -> Tokens:
+    """Tokenize `text`, with one token for each spoken number."""
+    return _join_decimals(_join_cardinals(tokenize_text(text, lexicon), lexicon))
+
+
+def _join_cardinals(tokens: Tokens, lexicon: Lexicon) -> Tokens:
+    joined = Tokens()
+    index = 0
+    while index < len(tokens):
+        readings = _read_cardinal(tokens, index, lexicon)
+        if not readings:
+            joined.append(tokens[index])
+            index += 1
+            continue
+        if len(readings) > 1 and _ends_with_count(tokens, index, readings):
+            readings.pop()
+        end, value = _apply_denominator(tokens, readings[-1], lexicon)
+        joined.append(_merge_tokens(tokens[index:end], value))
+        index = end
+    return joined
+
+
+def _join_decimals(tokens: Tokens) -> Tokens:
+    """Join "two point five", "two and a half" and "dois e meio"."""
+    joined = Tokens()
+    index = 0
+    while index < len(tokens):
+        token, end = tokens[index], index + 1
+        if token.value is not None and token.term.isdigit():
+            decimals = tokens.get_continuation(index + 2)
+            if tokens.get_continuation(end).text in DECIMAL_POINTS and decimals.term.isdigit():
+                end = index + 3
+                token = _merge_tokens(tokens[index:end], Decimal(f"{token.term}.{decimals.term}"))
+            elif half_end := find_half_end(tokens, end):
+                end = half_end
+                token = _merge_tokens(tokens[index:end], token.value + HALF)
+        joined.append(token)
+        index = end
+    return joined
+
+
+def find_half_end(tokens: Tokens, start: int) -> int | None:
+    """Return the end of "and a half" at `start`, unless it opens "e meia hora"."""
+    if tokens.get_continuation(start).text not in NUMBER_CONJUNCTIONS:
+        return None
+    has_article = tokens.get(start + 1).text == "a"
+    half = tokens.get_continuation(start + 1 + has_article)
+    following = tokens.get_continuation(start + 2 + has_article)
+    opens_quantity = not has_article and (half.text == "half" or Tag.UNIT in following.tags)
+    return start + 2 + has_article if half.value == HALF and not opens_quantity else None
+
+
+def read_digit_groups(tokens: Tokens, start: int) -> Reading | None:
+    """Read hundreds spoken in groups: "four ten" is 410 and "two oh five" is 205."""
+    first, second = tokens.get(start), tokens.get_continuation(start + 1)
+    if not first.is_spoken_number or not is_integer_between(first, 1, 99):
+        return None
+    if second.is_spoken_number and is_integer_between(second, 10, 99):
+        return start + 2, Decimal(first.term + second.term)
+    third = tokens.get_continuation(start + 2)
+    if second.text in ("oh", "zero") and is_integer_between(third, 1, 9):
+        return start + 3, Decimal(f"{first.term}0{third.term}")
+    return None
+
+
+def is_integer_between(token: Token, minimum: int, maximum: int) -> bool:
+    return token.value is not None and token.term.isdigit() and minimum <= token.value <= maximum
+
+
+def _read_cardinal(tokens: Tokens, start: int, lexicon: Lexicon) -> list[Reading]:
+    """Return the end index and the value after each word of the cardinal at `start`."""
+    first = tokens[start]
+    value = first.value if first.is_number else lexicon.numbers.get(first.text)
+    if value is None:
+        return []
+    readings = [(start + 1, value)]
+    while True:
+        index, value = readings[-1]
+        has_conjunction = tokens.get_continuation(index).text in NUMBER_CONJUNCTIONS
+        index += has_conjunction
+        addend = lexicon.numbers.get(tokens.get_continuation(index).text)
+        if not addend or (first.is_number and len(readings) == 1 and addend != THOUSAND):
+            return readings
+        total = _combine_values(value, addend, has_conjunction, lexicon)
+        if total is None:
+            return readings
+        readings.append((index + 1, total))
+
+
+def _combine_values(
+    value: Decimal, addend: Decimal, has_conjunction: bool, lexicon: Lexicon
+) -> Decimal | None:
+    is_english = lexicon.locale == "en"
+    group = value % THOUSAND
+    if addend == THOUSAND:
+        return value * THOUSAND if 0 < value < THOUSAND and not has_conjunction else None
+    if addend == HUNDRED and is_english:
+        is_multiplier = 0 < group < HUNDRED and not has_conjunction
+        return value - group + group * HUNDRED if is_multiplier else None
+    magnitude = next((size for size in (THOUSAND, HUNDRED, TEN) if value % size == 0), 0)
+    if value <= TEN or not 1 <= addend < magnitude:
+        return None
+    # Tens and units take a conjunction in Portuguese ("vinte e dois") and none in English.
+    if magnitude == TEN and has_conjunction == is_english:
+        return None
+    return value + addend
+
+
+def _ends_with_count(tokens: Tokens, start: int, readings: list[Reading]) -> bool:
+    """Detect a price that runs into the next item's quantity: "por oitenta e duas lâmpadas"."""
+    (head_end, head), (end, value) = readings[-2:]
+    count, following = value - head, tokens.get_continuation(end)
+    is_marked = tokens.get(start - 1).has_any((Tag.PRICE_MARKER, Tag.OF))
+    is_code = tokens.get(start - 1).is_letter and tokens.get(start - 1).text not in "aeo"
+    if following.has_any((Tag.CURRENCY, Tag.SIZE_UNIT, Tag.REMARK_UNIT, Tag.MINUTE, Tag.CENTS)):
+        return False
+    if Tag.UNIT in following.tags:
+        return count < head and (head >= MAX_LIKELY_MEASURE or is_code)
+    is_noun = following.is_unknown or following.has_any(TRADE_TAGS)
+    if count not in LIKELY_COUNTS or not is_noun:
+        return False
+    if count == 1:
+        return end - head_end > 1 and following.has_any(NOUN_TAGS) and not is_code
+    is_plural = following.is_plural or tokens.get_continuation(end + 1).is_plural
+    return is_plural and (is_marked or is_code or value > MAX_LIKELY_COUNT)
+
+
+def _apply_denominator(tokens: Tokens, reading: Reading, lexicon: Lexicon) -> Reading:
+    end, value = reading
+    denominator = lexicon.denominators.get(tokens.get_continuation(end).text)
+    if denominator and 1 <= value < denominator:
+        return end + 1, (value / denominator).quantize(FRACTION_PRECISION)
+    return reading
+
+
+def _merge_tokens(words: list[Token], value: Decimal) -> Token:
+    return replace(
+        words[0],
+        text=" ".join(word.text for word in words),
+        term=format_number(value),
+        end=words[-1].end,
+        tags=words[0].tags if len(words) == 1 else frozenset(),
+        value=value,
+        is_plural=False,
+    )

@@ -1,0 +1,139 @@
+"""The indexed forms of catalog items, draft lines, customers and assets."""
+
+import re
+from collections.abc import Iterator, Mapping
+from dataclasses import dataclass, replace
+
+from ai_fill.pipeline.context import Asset, CatalogItem, Customer, DraftItem
+from ai_fill.pipeline.text.language.lexicon import Lexicon
+from ai_fill.pipeline.text.language.numbers import read_tokens
+from ai_fill.pipeline.text.language.tags import FUNCTION_TAGS, NOUN_TAGS, Tag
+from ai_fill.pipeline.text.language.tokens import Token, Tokens
+from ai_fill.pipeline.text.matching.lattice import get_name_term
+from ai_fill.pipeline.text.matching.models import BRAND_TAGS, Model, build_model, find_label_end
+
+# A term of every item that is not specific to a model. No token has it.
+ANY_MODEL_TERM = "<any model>"
+NOUN_WEIGHT = 1.0
+QUALIFIER_WEIGHT = 0.5
+DETAIL_WEIGHT = 0.2
+
+
+@dataclass(frozen=True, slots=True, eq=False)
+class ItemEntry:
+    """One name or alias of a catalog item, or the name of a draft line."""
+
+    id: str
+    source: CatalogItem | DraftItem
+    # Each term, in the order of the name, with its share in identifying the item.
+    terms: Mapping[str, float]
+    # The noun that says what the item is: "filter" in "Oil filter".
+    head: Token
+    # The words of the name as they are spelled, without function words.
+    words: tuple[str, ...]
+    model: Model | None
+    is_alias: bool = False
+
+
+@dataclass(frozen=True, slots=True, eq=False)
+class CustomerEntry:
+    id: str
+    customer: Customer
+    terms: tuple[str, ...]
+    # `terms` without titles and function words.
+    name_terms: tuple[str, ...]
+
+
+@dataclass(frozen=True, slots=True, eq=False)
+class OwnedAsset:
+    asset: Asset
+    owner: Customer
+    terms: tuple[str, ...]
+
+    @property
+    def id(self) -> str:
+        return self.asset.id
+
+
+def build_catalog_entries(item: CatalogItem, lexicon: Lexicon) -> Iterator[ItemEntry]:
+    entry = _build_item_entry(item, item.name, lexicon)
+    yield entry
+    for alias in item.aliases:
+        yield replace(_build_item_entry(item, alias, lexicon, entry.model), is_alias=True)
+    for asset_alias in item.asset_aliases:
+        label = read_tokens(asset_alias.asset_label, lexicon)
+        model = build_model(label)
+        model = model if model.terms else Model(frozenset(token.term for token in label))
+        yield replace(_build_item_entry(item, asset_alias.phrase, lexicon, model), is_alias=True)
+
+
+def build_line_entry(line: DraftItem, lexicon: Lexicon) -> ItemEntry:
+    # The prefix keeps a line from overriding a catalog item that has the same id.
+    return replace(_build_item_entry(line, line.name, lexicon), id=f"line:{line.id}")
+
+
+def build_customer_entry(customer: Customer, lexicon: Lexicon) -> CustomerEntry:
+    tokens = read_tokens(customer.name, lexicon)
+    names = [token for token in tokens if not token.has_any(FUNCTION_TAGS | {Tag.TITLE})]
+    terms = tuple(map(get_name_term, tokens))
+    return CustomerEntry(customer.id, customer, terms, tuple(map(get_name_term, names)) or terms)
+
+
+def list_content_words(tokens: list[Token]) -> tuple[str, ...]:
+    return tuple(get_name_term(token) for token in tokens if not token.has_any(FUNCTION_TAGS))
+
+
+def _build_item_entry(
+    source: CatalogItem | DraftItem, name: str, lexicon: Lexicon, model: Model | None = None
+) -> ItemEntry:
+    tokens = read_tokens(name, lexicon)
+    model_tokens = _find_model_tokens(tokens)
+    if model is None and model_tokens:
+        model = build_model(model_tokens)
+    remarks = [range(*match.span()) for match in re.finditer(r"(?<=.)\(.*?\)", name)]
+    terms: dict[str, float] = {}
+    main_tokens = []
+    for token in tokens:
+        weight = 0 if token in model_tokens else _weigh_token(token)
+        if any(token.start in remark for remark in remarks):
+            weight = 0 if Tag.UNIT in token.tags else min(weight, DETAIL_WEIGHT)
+        elif weight:
+            main_tokens.append(token)
+        terms[token.term] = max(weight, terms.get(token.term, 0))
+    head = _find_head(main_tokens or tokens or [tokens.get(0)], lexicon)
+    terms[head.term] = NOUN_WEIGHT
+    for term in model.terms if model else (ANY_MODEL_TERM,):
+        terms.setdefault(term, 0)
+    return ItemEntry(source.id, source, terms, head, list_content_words(tokens), model)
+
+
+def _find_model_tokens(tokens: Tokens) -> list[Token]:
+    """Return the tokens that name a model. A make alone is the brand of the part itself."""
+    found: list[Token] = []
+    for start, token in enumerate(tokens):
+        if token.has_any(BRAND_TAGS) and token not in found:
+            found.extend(tokens[start : find_label_end(tokens, start + 1)])
+    is_size = not any(Tag.MODEL in token.tags for token in found) and any(
+        Tag.SIZE_UNIT in token.tags and previous.is_number
+        for previous, token in zip(found, found[1:], strict=False)
+    )
+    found = [token for token in found if Tag.DESCRIPTOR not in token.tags]
+    return found if build_model(found).terms and not is_size and found != tokens else []
+
+
+def _weigh_token(token: Token) -> float:
+    if token.has_any(FUNCTION_TAGS) and not token.is_number:
+        return 0
+    if token.is_letter or token.has_any((Tag.SIZE_UNIT, Tag.CONTAINER, Tag.SIZE_LABEL)):
+        return DETAIL_WEIGHT
+    if token.is_number or token.has_any((Tag.MODIFIER, Tag.GENERIC_ACTION, Tag.MAKE)):
+        return QUALIFIER_WEIGHT
+    return NOUN_WEIGHT
+
+
+def _find_head(tokens: list[Token], lexicon: Lexicon) -> Token:
+    phrase_end = next((i for i, token in enumerate(tokens) if i and token.boundary), len(tokens))
+    phrase = tokens[:phrase_end]
+    if not lexicon.is_head_final:
+        return max(phrase, key=_weigh_token)
+    return max(reversed(phrase), key=lambda token: (_weigh_token(token), token.has_any(NOUN_TAGS)))

@@ -1,0 +1,99 @@
+"""Reads the names of vehicles, devices and equipment, and compares their models."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass
+
+from ai_fill.pipeline.text.language.numbers import is_integer_between
+from ai_fill.pipeline.text.language.tags import FUNCTION_TAGS, NOUN_TAGS, Tag
+from ai_fill.pipeline.text.language.tokens import Token, Tokens
+
+BRAND_TAGS = frozenset({Tag.MAKE, Tag.MODEL})
+MODEL_YEARS = (1950, 2050)
+MAX_CODE_LETTERS = 3
+MAX_COUNT = 6
+MAX_LABEL_TOKENS = 10
+
+
+@dataclass(frozen=True, slots=True)
+class Model:
+    """The terms that identify a model: {"iphone", "13"}, with the variants {"pro"}."""
+
+    terms: frozenset[str] = frozenset()
+    variants: frozenset[str] = frozenset()
+
+    def fits_asset(self, asset: "Model") -> bool:
+        """Tell whether a part for this model, or list of models, fits `asset`."""
+        has_number = any(term[0].isdigit() for term in self.terms)
+        if has_number and self.variants != asset.variants:
+            return False
+        return self.terms <= asset.terms or bool(asset.terms and asset.terms <= self.terms)
+
+
+def build_model(tokens: Iterable[Token]) -> Model:
+    terms, variants = set(), set()
+    for token in tokens:
+        is_generic = token.has_any(
+            (Tag.MAKE, Tag.DEVICE, Tag.GENERIC_DEVICE, Tag.DESCRIPTOR, Tag.OF)
+        )
+        if Tag.MODEL_VARIANT in token.tags:
+            variants.add(token.term)
+        elif not is_generic and not is_integer_between(token, *MODEL_YEARS):
+            terms.add(token.term)
+    return Model(frozenset(terms), frozenset(variants))
+
+
+def find_label_end(tokens: Tokens, start: int) -> int:
+    """Return the end of the models, codes, years and colors that continue a label at `start`."""
+    end = start
+    while end - start < MAX_LABEL_TOKENS and _continues_label(tokens, end):
+        end += 1
+    return end
+
+
+def _continues_label(tokens: Tokens, index: int) -> bool:
+    token, previous = tokens.get_continuation(index), tokens.get(index - 1)
+    following = tokens.get_continuation(index + 1)
+    if token.is_attached:
+        return token.text.isalnum() or token.is_number
+    if token.is_number:
+        return _is_model_number(tokens, index)
+    if Tag.MODEL_VARIANT in token.tags:
+        # "Pro" is also a preposition: "iPhone 13 pro João".
+        is_before_name = following.has_any((Tag.FIRST_NAME, Tag.TITLE, Tag.CUSTOMER_LABEL))
+        return not (Tag.RECIPIENT in token.tags and is_before_name)
+    if token.has_any(BRAND_TAGS):
+        return True
+    if Tag.DESCRIPTOR in token.tags:
+        return not token.has_any(NOUN_TAGS)
+    if Tag.AMBIGUOUS_MODEL in token.tags:
+        return previous.has_any(BRAND_TAGS) and not (
+            token.has_any(NOUN_TAGS) and following.has_any(NOUN_TAGS)
+        )
+    is_code = token.is_letter or (token.is_unknown and len(token.text) <= MAX_CODE_LETTERS)
+    if token.has_any(FUNCTION_TAGS):
+        is_series = previous.has_any((Tag.MAKE, Tag.AMBIGUOUS_MODEL)) or following.is_attached
+        return is_code and is_series and following.is_number
+    return is_code or (Tag.SIZE_UNIT in token.tags and previous.is_number)
+
+
+def _is_model_number(tokens: Tokens, index: int) -> bool:
+    token, previous = tokens[index], tokens[index - 1]
+    following = tokens.get_continuation(index + 1)
+    if following.has_any((Tag.CURRENCY, Tag.UNIT, Tag.PERCENT, Tag.REMARK_UNIT)):
+        return following.text == "$" and not previous.is_number
+    if Tag.INDEFINITE in token.tags or token.text[-3:-2] in (",", ".") or following.text == "x":
+        return False
+    is_engine_size = len(token.text) == len("1.0") and "." in token.text
+    if is_integer_between(token, *MODEL_YEARS) or is_engine_size:
+        return True
+    if Tag.SIZE_UNIT in following.tags:
+        return not tokens.get(index + 2).is_number and not previous.has_any((Tag.MODEL,))
+    is_plural_next = following.is_plural or tokens.get_continuation(index + 2).is_plural
+    if is_integer_between(token, 0, MAX_COUNT) and is_plural_next and not previous.is_letter:
+        return False
+    is_digit_group = is_integer_between(previous, 1, 9) and previous.is_spoken_number
+    return (
+        token.term.isdigit()
+        and (is_digit_group or not previous.is_number)
+        and not previous.has_any((Tag.DESCRIPTOR, Tag.DEVICE, Tag.SIZE_UNIT))
+    )
