@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+
+import { ScrollScreen } from '@/components/ui/Screen';
+
+import { EmptyState } from './EmptyState';
+
+function ErrorFallback({ resetErrorBoundary }: FallbackProps): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <ScrollScreen>
+      <EmptyState
+        icon="alert"
+        tone="danger"
+        title={t('states.crashTitle')}
+        message={t('states.crashMessage')}
+        action={{ label: t('actions.retry'), onPress: () => resetErrorBoundary() }}
+      />
+    </ScrollScreen>
+  );
+}
+
+/** Keeps a rendering error inside one screen. */
+export function ScreenErrorBoundary({ children }: { children: ReactNode }): ReactNode {
+  return <ErrorBoundary FallbackComponent={ErrorFallback}>{children}</ErrorBoundary>;
+}

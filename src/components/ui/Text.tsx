@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+
+import { useTheme } from '@/theme/ThemeProvider';
+import {
+  FONT_FAMILIES,
+  TEXT_VARIANTS,
+  type ColorToken,
+  type FontWeight,
+  type TextVariant,
+} from '@/theme/tokens';
+
+interface TextAppearance {
+  variant?: TextVariant;
+  weight?: FontWeight;
+  color?: ColorToken;
+  /** Caps scaling, for text in a fixed grid such as the tab bar or a calendar. */
+  maxScale?: number;
+}
+
+export type TextProps = NativeTextProps & TextAppearance;
+
+export function useTextStyle({
+  variant = 'body',
+  weight,
+  color = 'text',
+  maxScale = Infinity,
+}: TextAppearance): TextStyle {
+  const { colors, textScale } = useTheme();
+  const metrics = TEXT_VARIANTS[variant];
+  const scale = Math.min(textScale, metrics.maxScale, maxScale);
+
+  return {
+    color: colors[color],
+    fontFamily: FONT_FAMILIES[weight ?? metrics.weight],
+    fontSize: metrics.size * scale,
+    lineHeight: metrics.lineHeight * scale,
+    letterSpacing: metrics.letterSpacing,
+  };
+}
+
+export function Text({ variant, weight, color, maxScale, style, ...props }: TextProps): ReactNode {
+  const textStyle = useTextStyle({ variant, weight, color, maxScale });
+
+  // `textScale` already includes the system's font scale.
+  return <NativeText allowFontScaling={false} style={[textStyle, style]} {...props} />;
+}

@@ -1,0 +1,73 @@
+import { vars } from 'nativewind';
+import { createContext, use, useMemo, type ReactNode } from 'react';
+import { View, useColorScheme, useWindowDimensions } from 'react-native';
+
+import { COLORS, type ColorScheme, type Colors } from './tokens';
+
+export type ThemePreference = ColorScheme | 'system';
+
+interface Theme {
+  scheme: ColorScheme;
+  colors: Colors;
+  /** The system's font scale times the app's own text size setting. */
+  textScale: number;
+  /** True when text is too large for side-by-side layouts, which then stack. */
+  isLargeText: boolean;
+}
+
+const MAX_TEXT_SCALE = 2;
+const LARGE_TEXT_SCALE = 1.35;
+
+const ThemeContext = createContext<Theme>({
+  scheme: 'light',
+  colors: COLORS.light,
+  textScale: 1,
+  isLargeText: false,
+});
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
+}
+
+/** Defines the colour variables behind class names. The content of a `Modal` needs its own. */
+export function ThemeVariables({ children }: { children: ReactNode }): ReactNode {
+  const { colors } = useTheme();
+  const style = useMemo(() => {
+    const variables = Object.entries(colors).map(([token, value]) => [`--color-${token}`, value]);
+    return vars(Object.fromEntries(variables));
+  }, [colors]);
+
+  return (
+    <View className="flex-1" style={style}>
+      {children}
+    </View>
+  );
+}
+
+interface ThemeProviderProps {
+  preference: ThemePreference;
+  textSize: number;
+  children: ReactNode;
+}
+
+export function ThemeProvider({ preference, textSize, children }: ThemeProviderProps): ReactNode {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = preference === 'system' ? systemScheme : preference;
+  const textScale = Math.min(useWindowDimensions().fontScale * textSize, MAX_TEXT_SCALE);
+
+  const theme = useMemo<Theme>(
+    () => ({
+      scheme,
+      colors: COLORS[scheme],
+      textScale,
+      isLargeText: textScale >= LARGE_TEXT_SCALE,
+    }),
+    [scheme, textScale],
+  );
+
+  return (
+    <ThemeContext value={theme}>
+      <ThemeVariables>{children}</ThemeVariables>
+    </ThemeContext>
+  );
+}
