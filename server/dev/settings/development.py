@@ -9,7 +9,7 @@ from dev.settings.sign_in import *
 DEBUG = True
 SECRET_KEY = "development-only-secret-key-never-used-in-production"
 FIELD_ENCRYPTION_KEY = "ZGV2ZWxvcG1lbnQtb25seS1lbmNyeXB0aW9uLWtleSE="
-PUBLIC_URL = env.str("PUBLIC_URL", default="http://localhost:8000")
+PUBLIC_URL = env.str("PUBLIC_URL", default=env.str("LAN_URL", default="http://localhost:8000"))
 ALLOWED_HOSTS = ["*"]
 ROOT_URLCONF = "dev.urls"
 

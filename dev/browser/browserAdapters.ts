@@ -1,0 +1,26 @@
+import type { Adapters } from '@/adapters/adapters';
+import { deviceKeyValueStorage } from '@/adapters/keyValueStorage';
+
+import { SERVER_PORT } from '../serverPort';
+import { FakeDateTimePicker } from './DateTimePicker.fake';
+import { fakeConnectivity } from './connectivity.fake';
+import { fakeExternalApps } from './externalApps.fake';
+import { fakeSecureStorage } from './secureStorage.fake';
+
+declare global {
+  interface Window {
+    /** Set by the end-to-end tests, which run their own server. */
+    apiUrl?: string;
+  }
+}
+
+export async function createBrowserAdapters(): Promise<Adapters> {
+  return {
+    apiUrl: window.apiUrl ?? `http://localhost:${SERVER_PORT}`,
+    connectivity: fakeConnectivity,
+    externalApps: fakeExternalApps,
+    keyValueStorage: deviceKeyValueStorage,
+    secureStorage: fakeSecureStorage,
+    DateTimePicker: FakeDateTimePicker,
+  };
+}

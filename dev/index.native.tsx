@@ -1,0 +1,16 @@
+/** The phone's development entry point, started by `npm run dev`. */
+
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+
+import { App } from '@/App';
+import { deviceAdapters } from '@/adapters/deviceAdapters';
+
+import { SERVER_PORT } from './serverPort';
+
+// The server runs on the machine that serves this bundle.
+const metroHost = new URL(`http://${Constants.expoConfig?.hostUri}`).hostname;
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://${metroHost}:${SERVER_PORT}`;
+const adapters = { ...deviceAdapters, apiUrl };
+
+registerRootComponent(() => <App adapters={adapters} />);

@@ -1,0 +1,25 @@
+import { createContext, use, type ComponentType } from 'react';
+
+import type { DateTimePickerProps } from './DateTimePicker';
+import type { Connectivity } from './connectivity';
+import type { ExternalApps } from './externalApps';
+import type { KeyValueStorage } from './keyValueStorage';
+import type { SecureStorage } from './secureStorage';
+
+/** The app's boundaries with the phone and the server. The entry point hands them to `App`. */
+export interface Adapters {
+  apiUrl: string;
+  connectivity: Connectivity;
+  externalApps: ExternalApps;
+  keyValueStorage: KeyValueStorage;
+  secureStorage: SecureStorage;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}
+
+export const AdaptersContext = createContext<Adapters | null>(null);
+
+export function useAdapters(): Adapters {
+  const adapters = use(AdaptersContext);
+  if (!adapters) throw new Error('useAdapters requires an AdaptersContext provider.');
+  return adapters;
+}

@@ -1,0 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+
+import type { RootStackParamList } from './RootStack';
+
+export type AppNavigation = NativeStackNavigationProp<RootStackParamList>;
+
+/** The navigation object, typed with every screen's name and parameters. */
+export function useAppNavigation(): AppNavigation {
+  return useNavigation<AppNavigation>();
+}
