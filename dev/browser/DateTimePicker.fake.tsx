@@ -21,8 +21,8 @@ export function FakeDateTimePicker({
       type={mode}
       defaultValue={parts[mode]}
       onChange={(event) => {
-        parts[mode] = event.target.value;
-        onChange(fromZonedTime(`${parts.date}T${parts.time}`, timeZone));
+        const nextParts = { ...parts, [mode]: event.target.value };
+        onChange(fromZonedTime(`${nextParts.date}T${nextParts.time}`, timeZone));
         onClose();
       }}
     />

@@ -1,10 +1,12 @@
 import type { Adapters } from '@/adapters/adapters';
+import { deviceImageProcessor } from '@/adapters/imageProcessor';
 import { deviceKeyValueStorage } from '@/adapters/keyValueStorage';
 
 import { SERVER_PORT } from '../serverPort';
 import { FakeDateTimePicker } from './DateTimePicker.fake';
 import { fakeConnectivity } from './connectivity.fake';
 import { fakeExternalApps } from './externalApps.fake';
+import { createFakeFileStorage } from './fileStorage.fake';
 import { fakeSecureStorage } from './secureStorage.fake';
 
 declare global {
@@ -19,6 +21,8 @@ export async function createBrowserAdapters(): Promise<Adapters> {
     apiUrl: window.apiUrl ?? `http://localhost:${SERVER_PORT}`,
     connectivity: fakeConnectivity,
     externalApps: fakeExternalApps,
+    fileStorage: await createFakeFileStorage(),
+    imageProcessor: deviceImageProcessor,
     keyValueStorage: deviceKeyValueStorage,
     secureStorage: fakeSecureStorage,
     DateTimePicker: FakeDateTimePicker,

@@ -3,6 +3,8 @@ import { createContext, use, type ComponentType } from 'react';
 import type { DateTimePickerProps } from './DateTimePicker';
 import type { Connectivity } from './connectivity';
 import type { ExternalApps } from './externalApps';
+import type { FileStorage } from './fileStorage';
+import type { ImageProcessor } from './imageProcessor';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { SecureStorage } from './secureStorage';
 
@@ -11,6 +13,8 @@ export interface Adapters {
   apiUrl: string;
   connectivity: Connectivity;
   externalApps: ExternalApps;
+  fileStorage: FileStorage;
+  imageProcessor: ImageProcessor;
   keyValueStorage: KeyValueStorage;
   secureStorage: SecureStorage;
   DateTimePicker: ComponentType<DateTimePickerProps>;

@@ -2,6 +2,8 @@ import { DeviceDateTimePicker } from './DateTimePicker';
 import type { Adapters } from './adapters';
 import { deviceConnectivity } from './connectivity';
 import { deviceExternalApps } from './externalApps';
+import { deviceFileStorage } from './fileStorage';
+import { deviceImageProcessor } from './imageProcessor';
 import { deviceKeyValueStorage } from './keyValueStorage';
 import { deviceSecureStorage } from './secureStorage';
 
@@ -9,6 +11,8 @@ import { deviceSecureStorage } from './secureStorage';
 export const deviceAdapters: Omit<Adapters, 'apiUrl'> = {
   connectivity: deviceConnectivity,
   externalApps: deviceExternalApps,
+  fileStorage: deviceFileStorage,
+  imageProcessor: deviceImageProcessor,
   keyValueStorage: deviceKeyValueStorage,
   secureStorage: deviceSecureStorage,
   DateTimePicker: DeviceDateTimePicker,

@@ -4,6 +4,8 @@ import { t, type ParseKeys } from 'i18next';
 import { z } from 'zod';
 
 import { parseMoney, parseQuantity } from '@/domain/money';
+import { getPhoneCountry, parsePhone } from '@/domain/phone';
+import { parseTaxId } from '@/domain/taxId';
 
 /** Converts text with `parse`, and reports `messageKey` when that returns null. */
 function createParsedSchema<Value>(
@@ -41,3 +43,12 @@ export const emailSchema = z
 
 export const moneySchema = createParsedSchema(parseMoney, 'validation.money');
 export const quantitySchema = createParsedSchema(parseQuantity, 'validation.quantity');
+export const taxIdSchema = createParsedSchema(parseTaxId, 'validation.taxId');
+
+/** The workspace's `currency` decides the country of a number typed with no country code. */
+export function createPhoneSchema(currency: string): z.ZodType<string, string> {
+  return createParsedSchema(
+    (text) => parsePhone(text, getPhoneCountry(currency)),
+    'validation.phone',
+  );
+}
