@@ -4,6 +4,7 @@ from django.core.cache import cache
 from rest_framework.test import APIClient
 
 from tests.factories import MemberFactory, WorkspaceFactory
+from tests.phone import Phone
 from workspaces.actors import Actor
 from workspaces.authentication import issue_tokens
 
@@ -62,3 +63,13 @@ def create_client():
 @pytest.fixture
 def owner_client(create_client, owner):
     return create_client(owner)
+
+
+@pytest.fixture
+def create_phone(create_client):
+    return lambda member: Phone(create_client(member))
+
+
+@pytest.fixture
+def phone(create_phone, owner):
+    return create_phone(owner)

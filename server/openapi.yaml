@@ -14,9 +14,138 @@ paths:
       responses:
         '204':
           description: No response body
+  /media:
+    post:
+      operationId: media_create
+      description: Stores a photo, a file or the workspace's logo. Idempotent on `attachmentId`.
+      tags:
+      - media
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/MediaUploadRequest'
+        required: true
+      security:
+      - memberToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Media'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /media/{id}:
+    get:
+      operationId: media_retrieve
+      description: Returns an attachment or the logo of the member's workspace.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - media
+      security:
+      - memberToken: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /media/{id}/thumbnail:
+    get:
+      operationId: media_thumbnail_retrieve
+      description: Returns an attachment or the logo of the member's workspace.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - media
+      security:
+      - memberToken: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /sync:
     post:
       operationId: sync_create
+      description: Applies the phone's mutations in order, then returns the next page
+        of changes.
       tags:
       - sync
       requestBody:
@@ -41,6 +170,24 @@ paths:
                 $ref: '#/components/schemas/Error'
           description: ''
         '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
           content:
             application/json:
               schema:
@@ -1189,6 +1336,37 @@ components:
       - mutationId
       - orderId
       - type
+    Media:
+      type: object
+      properties:
+        url:
+          type: string
+          description: A path on the API server.
+        thumbnailUrl:
+          type: string
+          nullable: true
+      required:
+      - thumbnailUrl
+      - url
+    MediaUploadRequest:
+      type: object
+      properties:
+        attachmentId:
+          type: string
+          format: uuid
+          description: The id of a saved attachment, or a new id for a logo.
+        file:
+          type: string
+          format: binary
+        purpose:
+          enum:
+          - attachment
+          - logo
+          type: string
+          x-spec-enum-id: 562d57343d2045d6
+      required:
+      - attachmentId
+      - file
     Member:
       type: object
       properties:

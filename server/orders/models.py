@@ -112,8 +112,16 @@ class Order(WorkspaceRecord):
         return max(0, self.balance_cents) if self.status in OWED_STATUSES else 0
 
     @property
+    def payable_cents(self) -> int:
+        """The largest payment that the order accepts. A quote accepts a deposit."""
+        return 0 if self.status == OrderStatus.CANCELLED else max(0, self.balance_cents)
+
+    @property
     def link_url(self) -> str:
         return get_link_url_prefix() + self.link_token
+
+    def clear_rejection(self) -> None:
+        self.rejected_at, self.rejection_comment = None, ""
 
 
 class OrderItem(WorkspaceRecord):

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from typing import Any
 
 from sync.serializers import records
-from workspaces.models import Member, Permission
+from workspaces.models import Member, Permission, Workspace
 
 
 @dataclass(frozen=True)
@@ -19,6 +19,14 @@ class Collection:
     @property
     def model(self) -> Any:
         return self.serializer.Meta.model
+
+    @property
+    def table(self) -> str:
+        return str(self.model._meta.db_table)
+
+    @property
+    def workspace_column(self) -> str:
+        return "id" if self.model is Workspace else "workspace_id"
 
     def is_visible_to(self, member: Member) -> bool:
         return self.permission is None or member.has_permission(self.permission)

@@ -16,7 +16,8 @@ class MutationResult(models.Model):
     workspace = models.ForeignKey(Workspace, models.CASCADE, db_index=False)
     mutation_id = models.UUIDField()
     status = models.CharField(choices=MutationStatus)
-    error = models.JSONField(null=True)
+    # JSON text, not jsonb: a message may quote a NUL character from the payload.
+    error = models.TextField(default="null")
     failure_count = models.PositiveSmallIntegerField(default=0)
     created_at = models.DateTimeField(auto_now_add=True)
 

@@ -1,21 +1,61 @@
+import json
+from dataclasses import asdict
+from typing import Any
+
+from django.http import JsonResponse
+from djangorestframework_camel_case.util import camelize
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
-from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from core.serializers import ErrorSerializer
+from sync.cursors import Cursor
+from sync.parsers import SyncParser
 from sync.serializers.envelope import SyncResponseSerializer, SyncSerializer
-from workspaces.authentication import MemberAuthentication
+from sync.services import SyncOutcome, run_sync
+from workspaces.authentication import MemberAuthentication, get_member
 from workspaces.permissions import IsMember
 
 
 class SyncView(APIView):
     authentication_classes = [MemberAuthentication]
     permission_classes = [IsMember]
+    parser_classes = [SyncParser]
 
     @extend_schema(
         request=SyncSerializer,
-        responses={200: SyncResponseSerializer, 400: ErrorSerializer, 401: ErrorSerializer},
+        responses={200: SyncResponseSerializer}
+        | dict.fromkeys([400, 401, 409, 413, 415], ErrorSerializer),
     )
-    def post(self, request: Request) -> Response:
-        raise NotImplementedError
+    def post(self, request: Request) -> JsonResponse:
+        """Applies the phone's mutations in order, then returns the next page of changes."""
+        serializer = SyncSerializer(data=request.data)
+        serializer.is_valid(raise_exception=True)
+        cursor = serializer.validated_data["cursor"]
+        outcome = run_sync(
+            member=get_member(request),
+            cursor=Cursor(**cursor) if cursor else None,
+            mutations=serializer.validated_data["mutations"],
+        )
+        # The records already have camelCase keys: the default renderer would visit each again.
+        return JsonResponse(
+            _serialize_outcome(outcome), json_dumps_params={"separators": (",", ":")}
+        )
+
+
+def _serialize_outcome(outcome: SyncOutcome) -> dict[str, Any]:
+    return {
+        "results": [
+            {
+                "mutationId": result.mutation_id,
+                "status": result.status,
+                "error": json.loads(result.error),
+            }
+            for result in outcome.results
+        ],
+        "changes": outcome.page.changes,
+        "tombstones": outcome.page.tombstones,
+        "cursor": camelize(asdict(outcome.page.cursor)),
+        "hasMore": outcome.page.has_more,
+        "epochChange": outcome.epoch_change and camelize(asdict(outcome.epoch_change)),
+    }

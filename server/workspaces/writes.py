@@ -20,7 +20,7 @@ from workspaces.errors import (
     RecordNotFoundError,
 )
 from workspaces.live import broadcast_version
-from workspaces.models import Tombstone, VersionedModel, Workspace, WorkspaceRecord
+from workspaces.models import Member, Tombstone, VersionedModel, Workspace, WorkspaceRecord
 from workspaces.plans import Feature
 
 Record = TypeVar("Record", bound=WorkspaceRecord)
@@ -96,7 +96,24 @@ class Write:
             raise RecordNotFoundError(model, record_id)
         return record
 
+    def get_unless_deleted(self, model: type[Record], record_id: UUID) -> Record | None:
+        """Returns None for a deleted record. Refuses an id that the workspace never had."""
+        record = self.find(model, record_id)
+        if record is None and not self.list_deleted_ids(model, [record_id]):
+            raise RecordNotFoundError(model, record_id)
+        return record
+
+    def find_active_member(self, member_id: UUID | None) -> Member | None:
+        member = self.find(Member, member_id)
+        return member if member and member.active else None
+
+    def check_reference(self, model: type[Record], record_id: UUID | None) -> None:
+        if record_id and not self.query(model).filter(id=record_id).exists():
+            raise RecordNotFoundError(model, record_id)
+
     def list_deleted_ids(self, model: type[Record], record_ids: Sequence[UUID]) -> set[UUID]:
+        if not record_ids:
+            return set()
         tombstones = self.workspace.tombstones.filter(
             model_name=model.__name__, record_id__in=record_ids
         )
@@ -146,11 +163,11 @@ class Write:
             version=self.workspace.sync_version, updated_at=timezone.now(), **values
         )
 
-    def delete(self, records: models.QuerySet[Record]) -> None:
-        """Deletes `records` with tombstones, and versions the rows that the deletion affects."""
+    def delete(self, records: models.QuerySet[Record]) -> int:
+        """Deletes `records` with tombstones, versions the affected rows, and returns the count."""
         record_ids = list(records.values_list("id", flat=True))
         if not record_ids:
-            return
+            return 0
         self._detach_dependents(records.model, record_ids)
         Tombstone.objects.bulk_create(
             Tombstone(
@@ -162,6 +179,7 @@ class Write:
             for record_id in record_ids
         )
         records.delete()
+        return len(record_ids)
 
     def _detach_dependents(self, model: type[Record], record_ids: list[UUID]) -> None:
         for relation in model._meta.related_objects:

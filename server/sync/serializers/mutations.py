@@ -105,7 +105,7 @@ class ResendRecordsSerializer(MutationSerializer):
     records = ResentRecordsSerializer()
 
 
-def build_save_serializer(patch_serializer: SerializerClass) -> SerializerClass:
+def wrap_patch(patch_serializer: SerializerClass) -> SerializerClass:
     class SaveSerializer(MutationSerializer):
         patch = patch_serializer()
 
