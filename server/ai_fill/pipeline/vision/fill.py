@@ -1,0 +1,102 @@
+"""Fills a draft from a photo of a plate, a device's label or a written request."""
+
+from dataclasses import dataclass
+
+from ai_fill.pipeline.context import Draft, LineOfWork
+from ai_fill.pipeline.operations import FillResult
+from ai_fill.pipeline.text.index import MatchIndex
+from ai_fill.pipeline.text.parser import parse_text
+from ai_fill.pipeline.timing import measure_stage
+from ai_fill.pipeline.vision.amounts import format_note
+from ai_fill.pipeline.vision.assets import build_label_operations, build_plate_operations
+from ai_fill.pipeline.vision.decoding import decode_image
+from ai_fill.pipeline.vision.document import Document, read_document
+from ai_fill.pipeline.vision.labels import is_written_request, read_label
+from ai_fill.pipeline.vision.notes import describes_job, is_photo_subject
+from ai_fill.pipeline.vision.ocr import TextReader
+from ai_fill.pipeline.vision.plates import Plate, count_neighbor_lines, find_plate
+from ai_fill.pipeline.vision.scanner import PhotoScanner
+from ai_fill.pipeline.vision.vocabulary import Vocabulary
+
+# A framed plate number among this many lines of its size may be a field of a form.
+MIN_FORM_LINE_COUNT = 2
+# A photo with this much text as its subject is a page, so other scales would find no plate.
+MIN_PAGE_LENGTH = 60
+MAX_PLATE_TRANSCRIPT_BOX_COUNT = 6
+MIN_LEGIBLE_CHARACTER_COUNT = 3
+
+
+def fill_from_image(
+    data: bytes, *, reader: TextReader, index: MatchIndex, draft: Draft, line_of_work: LineOfWork
+) -> FillResult:
+    """Return the operations for the photo in `data`. Raises `CaptureError` for a bad file."""
+    scanner = PhotoScanner(decode_image(data), reader)
+    return _PhotoFill(scanner, index, Vocabulary(index), draft, line_of_work).fill_draft()
+
+
+@dataclass(frozen=True)
+class _PhotoFill:
+    scanner: PhotoScanner
+    index: MatchIndex
+    vocabulary: Vocabulary
+    draft: Draft
+    line_of_work: LineOfWork
+
+    def fill_draft(self) -> FillResult:
+        """Try each detection scale until one shows a vehicle's plate, a label or a request."""
+        plates: list[tuple[Plate, float]] = []
+        transcript = ""
+        for scale in self.scanner.iterate_scales():
+            boxes = self.scanner.find_boxes(scale)
+            plate = find_plate(self.scanner, boxes, self.index)
+            if plate:
+                plates.append((plate, scale))
+            is_on_vehicle = plate and (
+                plate.has_band
+                or (plate.has_frame and count_neighbor_lines(plate, boxes) < MIN_FORM_LINE_COUNT)
+            )
+            is_page = False
+            if not is_on_vehicle:
+                boxes = self.scanner.find_document_boxes(scale)
+                document = read_document(self.scanner, boxes, self.vocabulary)
+                is_subject = is_photo_subject(document, self.scanner.image)
+                if result := self._fill_from_document(document, is_subject):
+                    return result
+                transcript = max(transcript, document.text, key=len)
+                is_page = is_subject and len(document.text) >= MIN_PAGE_LENGTH
+            if is_page or (plate and plate.is_certain):
+                break
+        if plates:
+            return self._fill_from_plate(*max(plates, key=lambda entry: entry[0].score))
+        return FillResult(outcome="unrecognized_input", transcript=transcript)
+
+    def _fill_from_plate(self, plate: Plate, scale: float) -> FillResult:
+        other_texts = (
+            self.scanner.read_text(box)
+            for box in self.scanner.find_boxes(scale)[:MAX_PLATE_TRANSCRIPT_BOX_COUNT]
+            if box not in plate.boxes
+            and self.scanner.count_legible_characters(box) >= MIN_LEGIBLE_CHARACTER_COUNT
+        )
+        return FillResult(
+            outcome="parsed",
+            transcript="\n".join([plate.number, *other_texts]),
+            operations=build_plate_operations(plate.number, self.index),
+        )
+
+    def _fill_from_document(self, document: Document, is_subject: bool) -> FillResult | None:
+        label = read_label(document, self.vocabulary)
+        may_be_note = label is None or is_written_request(document.text, self.vocabulary)
+        if is_subject and may_be_note and (result := self._fill_from_note(document)):
+            return result
+        if label is None:
+            return None
+        operations = build_label_operations(label, self.index)
+        return FillResult(outcome="parsed", transcript=document.text, operations=operations)
+
+    @measure_stage("parse")
+    def _fill_from_note(self, document: Document) -> FillResult | None:
+        text = format_note(document.rows)
+        result = parse_text(
+            text, index=self.index, draft=self.draft, line_of_work=self.line_of_work
+        )
+        return result if describes_job(result, self.draft, self.vocabulary) else None

@@ -1,0 +1,123 @@
+"""Turns the recognizer's probabilities into plate numbers."""
+
+import re
+import string
+from collections import defaultdict
+from collections.abc import Iterator, Sequence
+from itertools import product
+from math import prod
+
+import numpy as np
+
+from ai_fill.pipeline.text.index import normalize_identifier
+from ai_fill.pipeline.text.language.morphology import fold_text
+from ai_fill.pipeline.vision.ctc import (
+    ALPHABET,
+    BLANK_INDEX,
+    INDEX_BY_CHARACTER,
+    Probabilities,
+    decode_beam,
+)
+
+# L is a letter and D is a digit.
+OLD_FORMAT = "LLLDDDD"
+MERCOSUL_FORMAT = "LLLDLDD"
+PLATE_LENGTH = len(OLD_FORMAT)
+
+# The weight of a character that was read where the format needs the other class.
+LOOK_ALIKE_WEIGHTS = {
+    ("O", "0"): 0.8,
+    ("I", "1"): 0.8,
+    ("D", "0"): 0.1,
+    ("Q", "0"): 0.1,
+    ("Z", "2"): 0.2,
+    ("S", "5"): 0.2,
+    ("B", "8"): 0.2,
+    ("G", "6"): 0.2,
+    ("A", "4"): 0.1,
+    ("T", "7"): 0.05,
+    ("Z", "7"): 0.05,
+    ("T", "1"): 0.02,
+    ("L", "1"): 0.02,
+    ("J", "1"): 0.02,
+}
+# The weight of dropping a first or last character, which may be a screw or the frame.
+EXTRA_CHARACTER_WEIGHT = 0.1
+OLD_FORMAT_WEIGHT_WITH_BAND = 0.001
+MERCOSUL_FORMAT_WEIGHT_WITHOUT_BAND = 0.5
+
+# Upper case letters and at least two digits, in up to four groups.
+FOREIGN_PLATE = re.compile(r"(?=.*[A-Z])(?=.*\d.*\d)(?!.*[A-Z]{5})[A-Z\d]+(?:[-.: ]+[A-Z\d]+){0,3}")
+FOREIGN_PLATE_LENGTHS = range(6, 11)
+# Words that precede or follow a number on signs.
+SIGN_WORD = re.compile(
+    r"\b(?:ANO|APT|APTO|ATE|BAY|BOX|BR|CEP|EST|EXIT|FAX|FONE|GATE|HRS|HWY|ISO|KM|LOJA|LOT|LOTE|MAX"
+    r"|MIN|MPH|OFF|OPEN|PISO|ROOM|RUA|SALA|SALE|TEL|UNIT|VAGA|ZONE)(?:[.:]? |$)"
+)
+
+# Sums the cases and accents of each letter, and counts separators as blanks.
+_FOLDING_MATRIX = np.eye(len(ALPHABET), dtype=np.float32)[
+    [
+        INDEX_BY_CHARACTER.get(normalize_identifier(fold_text(character)), BLANK_INDEX)
+        for character in ALPHABET
+    ]
+]
+
+
+def decode_identifiers(readings: Sequence[Probabilities]) -> dict[str, float]:
+    """Return texts of upper case letters and digits, with their mean probability in `readings`."""
+    identifiers: dict[str, float] = defaultdict(float)
+    for reading in readings:
+        for text, probability in decode_beam(reading @ _FOLDING_MATRIX).items():
+            identifiers[text] += probability / len(readings)
+    return identifiers
+
+
+def score_brazilian_plates(identifiers: dict[str, float], *, has_band: bool) -> dict[str, float]:
+    """Return the Brazilian plates that `identifiers` may stand for, with scores from 0 to 1.
+
+    `has_band` tells that the plate has the Mercosul band, so that its fifth character is a letter.
+    """
+    format_weights = {
+        OLD_FORMAT: OLD_FORMAT_WEIGHT_WITH_BAND if has_band else 1,
+        MERCOSUL_FORMAT: 1 if has_band else MERCOSUL_FORMAT_WEIGHT_WITHOUT_BAND,
+    }
+    scores: dict[str, float] = defaultdict(float)
+    for identifier, probability in identifiers.items():
+        for (text, trim_weight), plate_format in product(_trim_text(identifier), format_weights):
+            for plate, weight in _apply_format(text, plate_format):
+                scores[plate] += probability * trim_weight * format_weights[plate_format] * weight
+    return scores
+
+
+def is_foreign_plate(text: str) -> bool:
+    return (
+        len(normalize_identifier(text)) in FOREIGN_PLATE_LENGTHS
+        and FOREIGN_PLATE.fullmatch(text.strip(string.punctuation + " ")) is not None
+        and not SIGN_WORD.search(text)
+    )
+
+
+def _trim_text(text: str) -> list[tuple[str, float]]:
+    if len(text) == PLATE_LENGTH + len("BR"):
+        # The country code is printed before the first line of a car's plate and the second line
+        # of a motorcycle's.
+        text = re.sub(r"^(...)??BR", r"\1", text)
+    if len(text) == PLATE_LENGTH + 1:
+        return [(text[1:], EXTRA_CHARACTER_WEIGHT), (text[:-1], EXTRA_CHARACTER_WEIGHT)]
+    return [(text, 1)] if len(text) == PLATE_LENGTH else []
+
+
+def _apply_format(text: str, plate_format: str) -> Iterator[tuple[str, float]]:
+    for choices in product(*map(_list_substitutes, text, plate_format)):
+        yield "".join(character for character, _ in choices), prod(weight for _, weight in choices)
+
+
+def _list_substitutes(character: str, character_class: str) -> list[tuple[str, float]]:
+    if character.isdigit() == (character_class == "D"):
+        return [(character, 1)]
+    return [
+        (digit if character == letter else letter, weight)
+        for (letter, digit), weight in LOOK_ALIKE_WEIGHTS.items()
+        if character in (letter, digit)
+    ]
