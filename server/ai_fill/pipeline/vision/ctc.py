@@ -77,4 +77,4 @@ def score_texts(probabilities: Probabilities, texts: Sequence[str]) -> NDArray[n
         forward = incoming * frame[states]
     rows = np.arange(len(texts))
     totals = forward[rows, 2 * lengths] + forward[rows, 2 * lengths - 1] * (lengths > 0)
-    return np.log(np.maximum(totals, np.finfo(np.float64).tiny), dtype=np.float64)
+    return np.log(np.asarray(totals, np.float64) + np.finfo(np.float64).tiny)
