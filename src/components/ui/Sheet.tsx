@@ -42,6 +42,8 @@ interface SheetProps {
   onClose: () => void;
   /** Fills the screen, for content whose height changes as the user types. */
   fullHeight?: boolean;
+  /** Pinned under the content of a `fullHeight` sheet. */
+  footer?: ReactNode;
   /** Turns off closing by backdrop and swipe, so that `onClose` can ask first. */
   hasUnsavedInput?: boolean;
   children: ReactNode;
@@ -53,6 +55,7 @@ export function Sheet({
   title,
   onClose,
   fullHeight = false,
+  footer,
   hasUnsavedInput = false,
   children,
 }: SheetProps): ReactNode {
@@ -118,6 +121,14 @@ export function Sheet({
           {children}
         </View>
       </BottomSheetScrollView>
+      {footer ? (
+        <View
+          className="w-full max-w-content gap-2 self-center border-t border-border px-4 pt-3"
+          style={{ paddingBottom: insets.bottom + BOTTOM_PADDING }}
+        >
+          {footer}
+        </View>
+      ) : null}
     </BottomSheetModal>
   );
 }
