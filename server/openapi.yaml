@@ -3,6 +3,89 @@ info:
   title: Ditofeito
   version: 1.0.0
 paths:
+  /ai/fill:
+    post:
+      operationId: ai_fill_create
+      description: Turns a recording, a photo or text into operations on a draft order.
+        Changes no data.
+      tags:
+      - ai
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/FillRequest'
+            encoding:
+              context:
+                contentType: application/json
+        required: true
+      security:
+      - guestToken: []
+      - memberToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FillResponse'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/guest:
+    post:
+      operationId: auth_guest_create
+      description: Issues a token that is valid for `POST /ai/fill` alone.
+      tags:
+      - auth
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GuestToken'
+          description: ''
   /health:
     get:
       operationId: health_retrieve
@@ -1269,6 +1352,434 @@ components:
       required:
       - code
       - message
+    FillAddItem:
+      properties:
+        op:
+          enum:
+          - addItem
+          type: string
+        catalogItemId:
+          nullable: true
+          type: string
+        type:
+          enum:
+          - service
+          - part
+          type: string
+        name:
+          type: string
+        qty:
+          format: decimal
+          pattern: ^\d+(\.\d+)?$
+          type: string
+        unitPriceCents:
+          type: integer
+        priceSource:
+          enum:
+          - catalog
+          - user_input
+          - missing
+          type: string
+        candidateIds:
+          items:
+            type: string
+          type: array
+        sourceText:
+          type: string
+      required:
+      - op
+      - catalogItemId
+      - type
+      - name
+      - qty
+      - unitPriceCents
+      - priceSource
+      - candidateIds
+      - sourceText
+      title: AddItem
+      type: object
+    FillAppendNote:
+      properties:
+        op:
+          enum:
+          - appendNote
+          type: string
+        text:
+          type: string
+        visibility:
+          enum:
+          - customer
+          - internal
+          type: string
+        sourceText:
+          type: string
+      required:
+      - op
+      - text
+      - visibility
+      - sourceText
+      title: AppendNote
+      type: object
+    FillAsset:
+      properties:
+        id:
+          maxLength: 500
+          type: string
+        label:
+          maxLength: 500
+          nullable: true
+          type: string
+        plate:
+          maxLength: 500
+          nullable: true
+          type: string
+        serial:
+          maxLength: 500
+          nullable: true
+          type: string
+      required:
+      - id
+      title: Asset
+      type: object
+    FillAssetAlias:
+      properties:
+        phrase:
+          maxLength: 500
+          type: string
+        assetLabel:
+          maxLength: 500
+          type: string
+      required:
+      - phrase
+      - assetLabel
+      title: AssetAlias
+      type: object
+    FillCatalogItem:
+      properties:
+        id:
+          maxLength: 500
+          type: string
+        type:
+          enum:
+          - service
+          - part
+          type: string
+        name:
+          maxLength: 500
+          type: string
+        priceCents:
+          maximum: 99999999999
+          minimum: 0
+          nullable: true
+          type: integer
+        unit:
+          maxLength: 500
+          nullable: true
+          type: string
+        aliases:
+          items:
+            maxLength: 500
+            type: string
+          nullable: true
+          type: array
+        assetAliases:
+          items:
+            $ref: '#/components/schemas/FillAssetAlias'
+          nullable: true
+          type: array
+      required:
+      - id
+      - name
+      title: CatalogItem
+      type: object
+    FillContextRequest:
+      description: A guest sends all records. A member sends only unsynced ones, which
+        override by id.
+      properties:
+        locale:
+          enum:
+          - pt-BR
+          - en
+          type: string
+        lineOfWork:
+          enum:
+          - automotive
+          - electronics
+          - equipment
+          type: string
+        draft:
+          $ref: '#/components/schemas/FillDraft'
+        catalog:
+          items:
+            $ref: '#/components/schemas/FillCatalogItem'
+          type: array
+        customers:
+          items:
+            $ref: '#/components/schemas/FillCustomer'
+          type: array
+      required:
+      - locale
+      title: Context
+      type: object
+    FillCustomer:
+      properties:
+        id:
+          maxLength: 500
+          type: string
+        name:
+          maxLength: 500
+          type: string
+        phone:
+          maxLength: 500
+          nullable: true
+          type: string
+        assets:
+          items:
+            $ref: '#/components/schemas/FillAsset'
+          nullable: true
+          type: array
+      required:
+      - id
+      - name
+      title: Customer
+      type: object
+    FillDraft:
+      properties:
+        customerId:
+          maxLength: 500
+          nullable: true
+          type: string
+        assetId:
+          maxLength: 500
+          nullable: true
+          type: string
+        assetLabel:
+          maxLength: 500
+          nullable: true
+          type: string
+        discountCents:
+          maximum: 99999999999
+          minimum: 0
+          type: integer
+        items:
+          items:
+            $ref: '#/components/schemas/FillDraftItem'
+          maxItems: 1000
+          type: array
+      title: Draft
+      type: object
+    FillDraftItem:
+      properties:
+        id:
+          maxLength: 500
+          type: string
+        catalogItemId:
+          maxLength: 500
+          nullable: true
+          type: string
+        name:
+          maxLength: 500
+          type: string
+        qty:
+          format: decimal
+          pattern: ^\d+(\.\d+)?$
+          type: string
+        unitPriceCents:
+          maximum: 99999999999
+          minimum: 0
+          type: integer
+      required:
+      - id
+      - name
+      title: DraftItem
+      type: object
+    FillRemoveItem:
+      properties:
+        op:
+          enum:
+          - removeItem
+          type: string
+        itemId:
+          type: string
+        sourceText:
+          type: string
+      required:
+      - op
+      - itemId
+      - sourceText
+      title: RemoveItem
+      type: object
+    FillRequest:
+      type: object
+      description: Exactly one of `audio`, `image` and `text`.
+      properties:
+        audio:
+          type: string
+          format: binary
+        image:
+          type: string
+          format: binary
+        text:
+          type: string
+          maxLength: 5000
+        context:
+          $ref: '#/components/schemas/FillContextRequest'
+      required:
+      - context
+    FillResponse:
+      description: The operations to apply to the draft, in order. Only the outcome
+        `parsed` has any.
+      properties:
+        outcome:
+          enum:
+          - parsed
+          - item_not_found
+          - unrecognized_input
+          type: string
+        transcript:
+          type: string
+        operations:
+          items:
+            discriminator:
+              mapping:
+                addItem: '#/components/schemas/FillAddItem'
+                appendNote: '#/components/schemas/FillAppendNote'
+                removeItem: '#/components/schemas/FillRemoveItem'
+                setAsset: '#/components/schemas/FillSetAsset'
+                setCustomer: '#/components/schemas/FillSetCustomer'
+                setDiscount: '#/components/schemas/FillSetDiscount'
+                updateItem: '#/components/schemas/FillUpdateItem'
+              propertyName: op
+            oneOf:
+            - $ref: '#/components/schemas/FillSetCustomer'
+            - $ref: '#/components/schemas/FillSetAsset'
+            - $ref: '#/components/schemas/FillAddItem'
+            - $ref: '#/components/schemas/FillUpdateItem'
+            - $ref: '#/components/schemas/FillRemoveItem'
+            - $ref: '#/components/schemas/FillSetDiscount'
+            - $ref: '#/components/schemas/FillAppendNote'
+          type: array
+      required:
+      - outcome
+      - transcript
+      - operations
+      title: Response
+      type: object
+    FillSetAsset:
+      properties:
+        op:
+          enum:
+          - setAsset
+          type: string
+        assetId:
+          nullable: true
+          type: string
+        label:
+          nullable: true
+          type: string
+        plate:
+          nullable: true
+          type: string
+        serial:
+          nullable: true
+          type: string
+        candidateIds:
+          items:
+            type: string
+          type: array
+        sourceText:
+          type: string
+      required:
+      - op
+      - assetId
+      - label
+      - plate
+      - serial
+      - candidateIds
+      - sourceText
+      title: SetAsset
+      type: object
+    FillSetCustomer:
+      properties:
+        op:
+          enum:
+          - setCustomer
+          type: string
+        customerId:
+          nullable: true
+          type: string
+        name:
+          type: string
+        phone:
+          nullable: true
+          type: string
+        candidateIds:
+          items:
+            type: string
+          type: array
+        isPartialMatch:
+          type: boolean
+        sourceText:
+          type: string
+      required:
+      - op
+      - customerId
+      - name
+      - phone
+      - candidateIds
+      - isPartialMatch
+      - sourceText
+      title: SetCustomer
+      type: object
+    FillSetDiscount:
+      properties:
+        op:
+          enum:
+          - setDiscount
+          type: string
+        discountCents:
+          type: integer
+        sourceText:
+          type: string
+      required:
+      - op
+      - discountCents
+      - sourceText
+      title: SetDiscount
+      type: object
+    FillUpdateItem:
+      properties:
+        op:
+          enum:
+          - updateItem
+          type: string
+        itemId:
+          type: string
+        qty:
+          format: decimal
+          nullable: true
+          pattern: ^\d+(\.\d+)?$
+          type: string
+        unitPriceCents:
+          nullable: true
+          type: integer
+        sourceText:
+          type: string
+      required:
+      - op
+      - itemId
+      - qty
+      - unitPriceCents
+      - sourceText
+      title: UpdateItem
+      type: object
+    GuestToken:
+      type: object
+      properties:
+        token:
+          type: string
+      required:
+      - token
     Invoice:
       type: object
       properties:
@@ -3865,6 +4376,10 @@ components:
           type: string
           maxLength: 2000
   securitySchemes:
+    guestToken:
+      type: http
+      scheme: bearer
+      description: From `POST /auth/guest`.
     memberToken:
       type: http
       scheme: bearer

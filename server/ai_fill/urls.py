@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from ai_fill.views import FillView, GuestTokenView
+
+urlpatterns = [
+    path("auth/guest", GuestTokenView.as_view()),
+    path("ai/fill", FillView.as_view()),
+]

@@ -1,0 +1,44 @@
+"""Runs CPU-bound work on a fixed number of threads, behind a bounded queue."""
+
+import contextvars
+import threading
+from collections.abc import Callable
+from concurrent.futures import ThreadPoolExecutor
+from typing import TypeVar
+
+from django.conf import settings
+from django.db import connection
+from rest_framework.exceptions import Throttled
+
+RETRY_AFTER_SECONDS = 2
+
+Result = TypeVar("Result")
+
+
+class BoundedExecutor:
+    def __init__(self, *, worker_count: int, queue_size: int) -> None:
+        self._pool = ThreadPoolExecutor(worker_count, thread_name_prefix="ai-fill")
+        self._capacity = threading.BoundedSemaphore(worker_count + queue_size)
+
+    def run_task(self, task: Callable[[], Result]) -> Result:
+        """Blocks until `task` returns. Raises `Throttled` (429) at once if the queue is full."""
+        if not self._capacity.acquire(blocking=False):
+            raise Throttled(RETRY_AFTER_SECONDS, "The fill queue is full.", "fill_busy")
+        try:
+            _release_database_connection()
+            return self._pool.submit(contextvars.copy_context().run, task).result()
+        finally:
+            self._capacity.release()
+
+
+def _release_database_connection() -> None:
+    """Returns this thread's connection to the pool; Django takes another at the next query."""
+    if not connection.in_atomic_block:
+        connection.close()
+
+
+model_executor = BoundedExecutor(
+    worker_count=settings.AI_FILL_WORKER_COUNT, queue_size=settings.AI_FILL_QUEUE_SIZE
+)
+# Typed text takes milliseconds, so it does not queue behind recordings and photos.
+text_executor = BoundedExecutor(worker_count=2, queue_size=32)

@@ -1,0 +1,50 @@
+"""The process's inference models. Each is loaded once and shared by all threads."""
+
+import threading
+
+from cachetools import cached
+from django.conf import settings
+
+from ai_fill.pipeline.context import Locale
+from ai_fill.pipeline.speech.moonshine import MoonshineRecognizer
+from ai_fill.pipeline.speech.recognizer import SpeechRecognizer
+from ai_fill.pipeline.speech.vad import VoiceActivityDetector
+from ai_fill.pipeline.speech.whisper import WhisperRecognizer
+from ai_fill.pipeline.speech.whisper_files import WhisperFiles, find_whisper_files
+from ai_fill.pipeline.vision.ocr import TextReader
+
+
+def load_models() -> None:
+    """Loads every installed model, so that no request waits for one. Call at server start-up."""
+    get_voice_activity_detector()
+    get_text_reader()
+    for locale in ("en", "pt-BR"):
+        find_speech_recognizer(locale)
+
+
+def find_speech_recognizer(locale: Locale) -> SpeechRecognizer | None:
+    """Returns None until the locale's model is installed; it is then loaded with no restart."""
+    if settings.SPEECH_MODELS[locale] == "moonshine" and locale == "en":
+        return _get_moonshine_recognizer()
+    files = find_whisper_files(settings.SPEECH_MODEL_DIRECTORY)
+    return _get_whisper_recognizer(files) if files else None
+
+
+@cached({}, condition=threading.Condition())
+def get_voice_activity_detector() -> VoiceActivityDetector:
+    return VoiceActivityDetector()
+
+
+@cached({}, condition=threading.Condition())
+def get_text_reader() -> TextReader:
+    return TextReader(settings.AI_FILL_THREAD_COUNT)
+
+
+@cached({}, condition=threading.Condition())
+def _get_moonshine_recognizer() -> MoonshineRecognizer:
+    return MoonshineRecognizer(settings.AI_FILL_THREAD_COUNT)
+
+
+@cached({}, condition=threading.Condition())
+def _get_whisper_recognizer(files: WhisperFiles) -> WhisperRecognizer:
+    return WhisperRecognizer(files, settings.AI_FILL_THREAD_COUNT)

@@ -1,0 +1,117 @@
+"""Beam search over a decoder's logits, with a bonus for the workspace's phrases."""
+
+from collections.abc import Callable, Iterator, Sequence
+from operator import attrgetter
+from typing import NamedTuple
+
+import numpy as np
+from numpy.typing import NDArray
+
+from ai_fill.pipeline.speech.phrase_bias import BiasState, PhraseBias
+from ai_fill.pipeline.speech.phrase_set import PHRASE_BONUS_PER_CHARACTER
+from ai_fill.pipeline.speech.tokenizer import END_TOKEN_ID, START_TOKEN_ID
+
+MAX_BEAM_COUNT = 6
+# A beam this far below the best is dropped, so the batch is small wherever the model is sure.
+BEAM_SCORE_MARGIN = 6.0
+# A beam is extended by its most likely tokens, and by any token that continues a phrase.
+LIKELY_TOKEN_COUNT = 16
+LIKELY_TOKEN_LOGIT_MARGIN = 9.0
+MIN_CONTINUATION_LOG_PROBABILITY = -14.0
+# Characters by which a beam may exceed the unbiased transcript before it loses bonus.
+LENGTH_TOLERANCE = 3
+INSERTION_PENALTY_PER_CHARACTER = 1.0
+
+Logits = NDArray[np.float32]
+# Takes each beam's last token and the batch row of its parent; returns a row of logits for each.
+ComputeLogits = Callable[[Sequence[int], Sequence[int]], Logits]
+
+
+class Beam(NamedTuple):
+    score: float = 0.0
+    log_probability: float = 0.0
+    token_ids: tuple[int, ...] = (START_TOKEN_ID,)
+    # The text's letters and digits. Beams that differ only in case or punctuation share it.
+    key: str = ""
+    bias_state: BiasState = BiasState()
+    parent_row: int = 0
+
+    @property
+    def is_finished(self) -> bool:
+        return self.token_ids[-1] == END_TOKEN_ID
+
+
+def search_beams(
+    compute_logits: ComputeLogits, *, bias: PhraseBias, max_token_count: int
+) -> list[Beam]:
+    """Returns the finished beams with distinct keys, best first."""
+    active = [Beam()]
+    finished: list[Beam] = []
+    for _ in range(max_token_count):
+        logits = compute_logits(
+            [beam.token_ids[-1] for beam in active], [beam.parent_row for beam in active]
+        )
+        active, finished = _select_beams([*finished, *_extend_beams(active, logits, bias)])
+        if not active:
+            break
+    return finished or active
+
+
+def _extend_beams(beams: list[Beam], logits: Logits, bias: PhraseBias) -> Iterator[Beam]:
+    min_score = -np.inf
+    for row, beam in enumerate(beams):
+        boundary_state = bias.end_word(beam.bias_state)
+        continuation_ids = bias.list_continuation_token_ids(beam.bias_state)
+        for token_id, token_log_probability in _select_tokens(logits[row], continuation_ids):
+            token = bias.tokenizer.tokens[token_id]
+            max_bonus = beam.bias_state.bonus + PHRASE_BONUS_PER_CHARACTER * len(token.key)
+            log_probability = beam.log_probability + token_log_probability
+            if log_probability + max_bonus < min_score and token_log_probability < -2:
+                continue
+            if token_id == END_TOKEN_ID:
+                state = bias.end_text(boundary_state)
+            else:
+                state = boundary_state if token.is_word_boundary else beam.bias_state
+                state = bias.append_token(state, token)
+            score = log_probability + state.bonus
+            min_score = max(min_score, score - BEAM_SCORE_MARGIN)
+            token_ids = (*beam.token_ids, token_id)
+            yield Beam(score, log_probability, token_ids, beam.key + token.key, state, row)
+
+
+def _select_tokens(logits: Logits, continuation_ids: list[int]) -> Iterator[tuple[int, float]]:
+    """Yields the ids and log probabilities of the tokens that may extend a beam."""
+    likely_ids = np.flatnonzero(logits >= logits.max() - LIKELY_TOKEN_LOGIT_MARGIN)
+    log_normalizer = np.logaddexp.reduce(logits[likely_ids])
+    likely_ids = likely_ids[np.argsort(-logits[likely_ids])[:LIKELY_TOKEN_COUNT]]
+    token_ids = np.array(list(dict.fromkeys(likely_ids.tolist() + continuation_ids)))
+    log_probabilities = logits[token_ids] - log_normalizer
+    is_kept = log_probabilities > MIN_CONTINUATION_LOG_PROBABILITY
+    return zip(token_ids[is_kept].tolist(), log_probabilities[is_kept].tolist(), strict=True)
+
+
+def _select_beams(candidates: list[Beam]) -> tuple[list[Beam], list[Beam]]:
+    """Returns the active and the finished beams. The most likely beam without bonus is kept."""
+    unbiased = max(candidates, key=attrgetter("log_probability"))
+    if unbiased.is_finished:
+        candidates = [_penalize_insertion(beam, unbiased) for beam in candidates]
+    candidates.sort(key=attrgetter("score"), reverse=True)
+
+    active: dict[str, Beam] = {}
+    finished: dict[str, Beam] = {}
+    for beam in candidates:
+        if beam.score < candidates[0].score - BEAM_SCORE_MARGIN:
+            break
+        beams_by_key = finished if beam.is_finished else active
+        if len(beams_by_key) < MAX_BEAM_COUNT:
+            beams_by_key.setdefault(beam.key, beam)
+    (finished if unbiased.is_finished else active).setdefault(unbiased.key, unbiased)
+    return list(active.values()), list(finished.values())
+
+
+def _penalize_insertion(beam: Beam, unbiased: Beam) -> Beam:
+    """Withdraws the bonus of excess text, so a phrase can replace words but not be added."""
+    excess_length = len(beam.key) - len(unbiased.key) - LENGTH_TOLERANCE
+    extra_bonus = beam.bias_state.bonus - unbiased.bias_state.bonus
+    penalty = max(0, min(extra_bonus, INSERTION_PENALTY_PER_CHARACTER * excess_length))
+    return beam._replace(score=beam.log_probability + beam.bias_state.bonus - penalty)

@@ -1,0 +1,94 @@
+"""Tracks the phrase bonus of a hypothesis as tokens are appended to it.
+
+Matching is by character, so it does not depend on case, punctuation or tokenization. A phrase
+starts and ends at a word boundary. While it is incomplete it earns a provisional bonus, which
+keeps its hypothesis in the beam and is withdrawn if the phrase is abandoned.
+"""
+
+from collections.abc import Sequence
+from typing import NamedTuple
+
+from ai_fill.pipeline.speech.phrase_set import PhraseSet
+from ai_fill.pipeline.speech.tokenizer import Token, Tokenizer
+
+
+class Segmentation(NamedTuple):
+    """Complete, non-overlapping phrases and the sum of their bonuses."""
+
+    bonus: float = 0.0
+    keys: tuple[str, ...] = ()
+
+
+class BiasState(NamedTuple):
+    # Includes the provisional bonus of the best partial match.
+    bonus: float = 0.0
+    best_segmentation: Segmentation = Segmentation()
+    # Each phrase prefix that ends the text, with the best segmentation of the text before it.
+    partial_matches: tuple[tuple[str, Segmentation], ...] = ()
+    is_at_word_boundary: bool = False
+
+
+class PrefixBonus(NamedTuple):
+    # The bonus if the text is a whole phrase, and the pro rata bonus of the phrases that it starts.
+    complete: float
+    provisional: float
+
+
+class PhraseBias:
+    """Serves one decoding: its lookup caches are unbounded."""
+
+    def __init__(self, phrase_sets: Sequence[PhraseSet], tokenizer: Tokenizer) -> None:
+        self.tokenizer = tokenizer
+        self._phrase_sets = phrase_sets
+        self._bonus_by_prefix: dict[str, PrefixBonus] = {}
+        self._token_ids_by_prefix: dict[str, list[int]] = {"": []}
+
+    def append_token(self, state: BiasState, token: Token) -> BiasState:
+        """Extends the partial matches. Call `end_word` first if `token` is a word boundary."""
+        if not token.key:
+            return state
+        bonus = state.best_segmentation.bonus
+        partial_matches = []
+        for prefix, preceding in state.partial_matches:
+            if provisional_bonus := self._get_bonus(prefix + token.key).provisional:
+                partial_matches.append((prefix + token.key, preceding))
+                bonus = max(bonus, preceding.bonus + provisional_bonus)
+        return BiasState(bonus, state.best_segmentation, tuple(partial_matches))
+
+    def end_word(self, state: BiasState) -> BiasState:
+        if state.is_at_word_boundary:
+            return state
+        best = state.best_segmentation
+        for key, preceding in state.partial_matches:
+            bonus = preceding.bonus + self._get_bonus(key).complete
+            # A phrase is rewarded once, so the bonus cannot sustain a repetition loop.
+            if bonus > best.bonus and key not in preceding.keys:
+                best = Segmentation(bonus, (*preceding.keys, key))
+        return BiasState(state.bonus, best, (*state.partial_matches, ("", best)), True)
+
+    def end_text(self, state: BiasState) -> BiasState:
+        best = self.end_word(state).best_segmentation
+        return BiasState(best.bonus, best)
+
+    def list_continuation_token_ids(self, state: BiasState) -> list[int]:
+        """Returns the tokens that continue a partial match, which the model may rank very low."""
+        token_ids: list[int] = []
+        for prefix, _ in state.partial_matches:
+            if prefix not in self._token_ids_by_prefix:
+                remainders = [key[len(prefix) :] for key, _ in self._find_completions(prefix)]
+                self._token_ids_by_prefix[prefix] = self.tokenizer.find_leading_tokens(remainders)
+            token_ids += self._token_ids_by_prefix[prefix]
+        return token_ids
+
+    def _get_bonus(self, prefix: str) -> PrefixBonus:
+        if prefix not in self._bonus_by_prefix:
+            complete = provisional = 0.0
+            for key, bonus in self._find_completions(prefix):
+                provisional = max(provisional, bonus * len(prefix) / len(key))
+                if key == prefix:
+                    complete = max(complete, bonus)
+            self._bonus_by_prefix[prefix] = PrefixBonus(complete, provisional)
+        return self._bonus_by_prefix[prefix]
+
+    def _find_completions(self, prefix: str) -> list[tuple[str, float]]:
+        return [each for phrases in self._phrase_sets for each in phrases.find_completions(prefix)]
