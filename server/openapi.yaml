@@ -3,6 +3,237 @@ info:
   title: Ditofeito
   version: 1.0.0
 paths:
+  /account:
+    get:
+      operationId: account_retrieve
+      description: Returns the user, their workspaces and their pending invitations.
+      tags:
+      - account
+      security:
+      - accountToken: []
+      - memberToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    put:
+      operationId: account_update
+      description: Changes the user's name in every workspace.
+      tags:
+      - account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccountNameRequest'
+        required: true
+      security:
+      - accountToken: []
+      - memberToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: account_destroy
+      description: Deletes the user and the workspace that they own, with its records
+        and media.
+      tags:
+      - account
+      security:
+      - accountToken: []
+      - memberToken: []
+      responses:
+        '204':
+          description: No response body
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /account/invitations/{member_id}/accept:
+    post:
+      operationId: account_invitations_accept_create
+      description: Joins the workspace and starts a session in it.
+      parameters:
+      - in: path
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - account
+      security:
+      - accountToken: []
+      - memberToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /account/invitations/{member_id}/decline:
+    post:
+      operationId: account_invitations_decline_create
+      description: Declines the invitation, which frees its seat.
+      parameters:
+      - in: path
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - account
+      security:
+      - accountToken: []
+      - memberToken: []
+      responses:
+        '204':
+          description: No response body
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /account/sessions:
+    post:
+      operationId: account_sessions_create
+      description: Starts a session in one of the user's workspaces.
+      tags:
+      - account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkspaceSelectionRequest'
+        required: true
+      security:
+      - accountToken: []
+      - memberToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /account/workspace:
+    post:
+      operationId: account_workspace_create
+      description: Starts a session in the user's own workspace, which is created
+        when they own none.
+      tags:
+      - account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewWorkspaceRequest'
+      security:
+      - accountToken: []
+      - memberToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /ai/fill:
     post:
       operationId: ai_fill_create
@@ -71,6 +302,85 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /auth/email/request:
+    post:
+      operationId: auth_email_request_create
+      description: Mails a sign-in code. The answer is the same for a known and an
+        unknown address.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailCodeRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EmailCodeSent'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/email/verify:
+    post:
+      operationId: auth_email_verify_create
+      description: Signs in with a mailed code, and creates the account on first use.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailSignInRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInResult'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /auth/guest:
     post:
       operationId: auth_guest_create
@@ -85,6 +395,172 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/GuestToken'
+          description: ''
+  /auth/oauth:
+    post:
+      operationId: auth_oauth_create
+      description: Signs in with a provider's code, and creates the account on first
+        use.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OAuthSignInRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInResult'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '424':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/oauth/start:
+    post:
+      operationId: auth_oauth_start_create
+      description: Starts a provider sign-in that is bound to a PKCE challenge.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OAuthStartRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OAuthAttempt'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/refresh:
+    post:
+      operationId: auth_refresh_create
+      description: Rotates the tokens. The call can be repeated until the new refresh
+        token is used.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/sign-out:
+    post:
+      operationId: auth_sign_out_create
+      description: Revokes the session of a refresh token. An invalid token is ignored.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
           description: ''
   /health:
     get:
@@ -276,8 +752,242 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /team/invitations:
+    post:
+      operationId: team_invitations_create
+      description: Invites a technician by email. The invitation takes a seat until
+        it is answered.
+      tags:
+      - team
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvitationRequest'
+        required: true
+      security:
+      - memberToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /team/invitations/{member_id}:
+    delete:
+      operationId: team_invitations_destroy
+      description: Revokes a pending invitation.
+      parameters:
+      - in: path
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - team
+      security:
+      - memberToken: []
+      responses:
+        '204':
+          description: No response body
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /team/invitations/{member_id}/resend:
+    post:
+      operationId: team_invitations_resend_create
+      description: Mails a pending invitation again.
+      parameters:
+      - in: path
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - team
+      security:
+      - memberToken: []
+      responses:
+        '204':
+          description: No response body
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /team/members/{member_id}:
+    patch:
+      operationId: team_members_partial_update
+      description: Deactivates or reactivates a technician, or sets their permissions.
+      parameters:
+      - in: path
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - team
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMemberAccessRequest'
+      security:
+      - memberToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
 components:
   schemas:
+    Account:
+      type: object
+      properties:
+        name:
+          type: string
+        email:
+          type: string
+        memberships:
+          type: array
+          items:
+            $ref: '#/components/schemas/Membership'
+        invitations:
+          type: array
+          items:
+            $ref: '#/components/schemas/Membership'
+      required:
+      - email
+      - invitations
+      - memberships
+      - name
+    AccountNameRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+      required:
+      - name
     AiFillPatchRequest:
       type: object
       properties:
@@ -1323,6 +2033,49 @@ components:
       - id
       - mutationId
       - type
+    EmailCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        locale:
+          enum:
+          - pt-BR
+          - en
+          type: string
+          x-spec-enum-id: 40fe31e30d9375a5
+          default: pt-BR
+      required:
+      - email
+    EmailCodeSent:
+      type: object
+      properties:
+        resendAfterSeconds:
+          type: integer
+      required:
+      - resendAfterSeconds
+    EmailSignInRequest:
+      type: object
+      properties:
+        workspace:
+          allOf:
+          - $ref: '#/components/schemas/NewWorkspaceRequest'
+          description: The profile of the workspace that a new user gets.
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+      required:
+      - code
+      - email
     EpochChange:
       type: object
       properties:
@@ -1780,6 +2533,31 @@ components:
           type: string
       required:
       - token
+    InvitationRequest:
+      type: object
+      properties:
+        permissions:
+          type: array
+          items:
+            enum:
+            - finance
+            - price_edits
+            - deleting
+            type: string
+            x-spec-enum-id: 8c3efd683a177f22
+          maxItems: 3
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+      required:
+      - email
+      - name
     Invoice:
       type: object
       properties:
@@ -1928,6 +2706,42 @@ components:
       - role
       - userId
       - version
+    Membership:
+      type: object
+      properties:
+        memberId:
+          type: string
+          format: uuid
+        role:
+          enum:
+          - owner
+          - tech
+          type: string
+          x-spec-enum-id: 8e6d502804591118
+        workspaceId:
+          type: string
+          format: uuid
+        workspaceName:
+          type: string
+        lineOfWork:
+          enum:
+          - automotive
+          - electronics
+          - equipment
+          type: string
+          x-spec-enum-id: b828d150b5d5381f
+        ownerName:
+          type: string
+        hasData:
+          type: boolean
+      required:
+      - hasData
+      - lineOfWork
+      - memberId
+      - ownerName
+      - role
+      - workspaceId
+      - workspaceName
     MutationRequest:
       oneOf:
       - $ref: '#/components/schemas/SaveOrderMutationRequest'
@@ -2010,6 +2824,94 @@ components:
       - error
       - mutationId
       - status
+    NewWorkspaceRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 200
+        lineOfWork:
+          enum:
+          - automotive
+          - electronics
+          - equipment
+          type: string
+          x-spec-enum-id: b828d150b5d5381f
+        locale:
+          enum:
+          - pt-BR
+          - en
+          type: string
+          x-spec-enum-id: 40fe31e30d9375a5
+        currency:
+          type: string
+          minLength: 1
+          maxLength: 3
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 64
+    OAuthAttempt:
+      type: object
+      properties:
+        state:
+          type: string
+        nonce:
+          type: string
+        authorizationUrl:
+          type: string
+          description: Empty when native.
+      required:
+      - authorizationUrl
+      - nonce
+      - state
+    OAuthSignInRequest:
+      type: object
+      properties:
+        workspace:
+          allOf:
+          - $ref: '#/components/schemas/NewWorkspaceRequest'
+          description: The profile of the workspace that a new user gets.
+        state:
+          type: string
+          minLength: 1
+          maxLength: 4096
+        code:
+          type: string
+          minLength: 1
+          maxLength: 4096
+        codeVerifier:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9._~-]{43,128}$
+        name:
+          type: string
+          description: The name from native Apple sign-in.
+      required:
+      - code
+      - codeVerifier
+      - state
+    OAuthStartRequest:
+      type: object
+      properties:
+        provider:
+          enum:
+          - apple
+          - google
+          type: string
+          x-spec-enum-id: 760ca6bbaa2d822d
+        codeChallenge:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{43}$
+        returnUrl:
+          type: string
+          minLength: 1
+          description: Omitted for native Apple sign-in.
+          maxLength: 200
+      required:
+      - codeChallenge
+      - provider
     Order:
       type: object
       properties:
@@ -2513,6 +3415,21 @@ components:
           maxLength: 20000
       required:
       - id
+    PatchedMemberAccessRequest:
+      type: object
+      properties:
+        permissions:
+          type: array
+          items:
+            enum:
+            - finance
+            - price_edits
+            - deleting
+            type: string
+            x-spec-enum-id: 8c3efd683a177f22
+          maxItems: 3
+        active:
+          type: boolean
     Payment:
       type: object
       properties:
@@ -2693,6 +3610,15 @@ components:
       - paidAt
       - paymentId
       - type
+    RefreshTokenRequest:
+      type: object
+      properties:
+        refresh:
+          type: string
+          minLength: 1
+          maxLength: 4096
+      required:
+      - refresh
     RemoveLogoMutationRequest:
       type: object
       properties:
@@ -3897,6 +4823,48 @@ components:
       - mutationId
       - patch
       - type
+    Session:
+      type: object
+      properties:
+        access:
+          type: string
+        refresh:
+          type: string
+        userId:
+          type: string
+          format: uuid
+        email:
+          type: string
+        workspaceId:
+          type: string
+          format: uuid
+        memberId:
+          type: string
+          format: uuid
+      required:
+      - access
+      - email
+      - memberId
+      - refresh
+      - userId
+      - workspaceId
+    SignInResult:
+      type: object
+      properties:
+        session:
+          allOf:
+          - $ref: '#/components/schemas/Session'
+          nullable: true
+          description: Null when the user has only invitations to answer.
+        accountToken:
+          type: string
+          description: A Bearer token for the /account routes.
+        account:
+          $ref: '#/components/schemas/Account'
+      required:
+      - account
+      - accountToken
+      - session
     SignOrderMutationRequest:
       type: object
       properties:
@@ -4375,7 +5343,19 @@ components:
         warrantyText:
           type: string
           maxLength: 2000
+    WorkspaceSelectionRequest:
+      type: object
+      properties:
+        workspaceId:
+          type: string
+          format: uuid
+      required:
+      - workspaceId
   securitySchemes:
+    accountToken:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
     guestToken:
       type: http
       scheme: bearer

@@ -1,0 +1,7 @@
+<!doctype html>
+<meta charset="utf-8">
+<title>Local provider</title>
+<form action="{{ action }}" method="{{ method }}">
+  {% for name, value in fields.items %}<input type="hidden" name="{{ name }}" value="{{ value }}">{% endfor %}
+</form>
+<script>document.forms[0].submit();</script>
