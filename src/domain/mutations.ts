@@ -10,3 +10,16 @@ export type MutationOf<Type extends MutationType> = MutationTypes[Type];
 export type MutationInput<Type extends MutationType = MutationType> = {
   [Member in Type]: Omit<MutationOf<Member>, 'mutationId' | 'createdAt'>;
 }[Type];
+
+const UUID_PATTERN = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
+
+/** Returns the id of the order that `mutation` names as its target, if it names one. */
+export function getOrderId(mutation: Mutation): string | null {
+  if (mutation.type === 'saveOrder') return mutation.order.id;
+  return 'orderId' in mutation ? mutation.orderId : null;
+}
+
+/** Returns every id in `mutation`, in whichever field. */
+export function listReferencedIds(mutation: Mutation): string[] {
+  return JSON.stringify(mutation).match(UUID_PATTERN) ?? [];
+}

@@ -55,3 +55,8 @@ export const ASSET_KIND_BY_LINE_OF_WORK: Record<LineOfWork, AssetKind> = {
   electronics: 'device',
   equipment: 'equipment',
 };
+
+/** An order has at most one active invoice. */
+export function isActiveInvoice({ status }: Invoice): boolean {
+  return status !== 'rejected' && status !== 'cancelled';
+}

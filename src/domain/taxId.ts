@@ -27,9 +27,13 @@ function appendCheckDigit(base: string, maxWeight: number): string {
   return base + String(remainder < 2 ? 0 : 11 - remainder);
 }
 
+export function normalizeTaxId(text: string): string {
+  return text.toUpperCase().replace(/[^A-Z0-9]/g, '');
+}
+
 /** Returns a typed CPF or CNPJ in upper case without punctuation, or null when it is invalid. */
 export function parseTaxId(text: string): string | null {
-  const taxId = text.toUpperCase().replace(/[\s./-]/g, '');
+  const taxId = normalizeTaxId(text);
   const format = FORMATS.find(({ pattern }) => pattern.test(taxId));
   if (!format || REPEATED_CHARACTER_PATTERN.test(taxId)) return null;
 
