@@ -74,7 +74,7 @@ class _PhotoFill:
         other_texts = (
             self.scanner.read_text(box)
             for box in self.scanner.find_boxes(scale)[:MAX_PLATE_TRANSCRIPT_BOX_COUNT]
-            if box not in plate.boxes
+            if not plate.overlaps_box(box)
             and self.scanner.count_legible_characters(box) >= MIN_LEGIBLE_CHARACTER_COUNT
         )
         return FillResult(

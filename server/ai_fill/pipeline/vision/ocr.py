@@ -22,6 +22,9 @@ DETECTION_MODEL = "PP-OCRv6_det_small.onnx"
 RECOGNITION_MODEL = "PP-OCRv6_rec_small.onnx"
 
 DETECTION_STRIDE = 32
+# Bounds the detector's memory, which is proportional to the pixel count of its input.
+MAX_TILE_PIXEL_COUNT = 320_000
+TILE_OVERLAP = 32
 MIN_PIXEL_PROBABILITY = 0.3
 MIN_BOX_PROBABILITY = 0.5
 MIN_KERNEL_SIDE = 3
@@ -45,15 +48,11 @@ class TextReader:
         self._class_indices, self._projection = _build_projection(["\0", *characters, " "])
 
     @measure_stage("detect")
-    def detect_boxes(self, image: Pixels, scale: float, margin: int = 0) -> list[TextBox]:
-        """Find the text lines of `image`, resized by `scale` and padded by `margin` pixels."""
+    def detect_boxes(self, image: Pixels, scale: float) -> list[TextBox]:
+        """Find the text lines of `image` resized by `scale`, in the coordinates of `image`."""
         height, width = (max(1, round(side * scale)) for side in image.shape[:2])
-        padding = [
-            (margin, margin + -(side + 2 * margin) % DETECTION_STRIDE) for side in (height, width)
-        ]
         tensor = _convert_to_tensor(resize_image(image, (width, height)))
-        (heatmap,) = self._detector.run(None, {"x": np.pad(tensor, [(0, 0), (0, 0), *padding])})
-        return _extract_boxes(heatmap[0, 0, margin:, margin:][:height, :width], scale)
+        return _extract_boxes(self._compute_heatmap(tensor), scale)
 
     @measure_stage("recognize")
     def recognize_box(self, image: Pixels, box: TextBox, stretch: float = 1.0) -> Probabilities:
@@ -63,6 +62,21 @@ class TextReader:
         (output,) = self._recognizer.run(None, {"x": _convert_to_tensor(crop)})
         probabilities: Probabilities = output[0][:, self._class_indices] @ self._projection
         return probabilities
+
+    def _compute_heatmap(self, tensor: NDArray[np.float32]) -> NDArray[np.float32]:
+        """Return the text probability of each pixel, in overlapping halves for a large `tensor`."""
+        height, width = tensor.shape[-2:]
+        if height * width > MAX_TILE_PIXEL_COUNT:
+            axis = -2 if height > width else -1
+            indices = np.arange(tensor.shape[axis])
+            middle = len(indices) // 2
+            first = self._compute_heatmap(tensor.take(indices[: middle + TILE_OVERLAP], axis))
+            second = self._compute_heatmap(tensor.take(indices[middle - TILE_OVERLAP :], axis))
+            halves = np.split(first, [middle], axis)[0], np.split(second, [TILE_OVERLAP], axis)[1]
+            return np.concatenate(halves, axis)
+        padding = [(0, 0), (0, 0), (0, -height % DETECTION_STRIDE), (0, -width % DETECTION_STRIDE)]
+        (output,) = self._detector.run(None, {"x": np.pad(tensor, padding, mode="edge")})
+        return np.asarray(output[0, 0, :height, :width], np.float32)
 
 
 def _load_model(file_name: str, thread_count: int) -> onnxruntime.InferenceSession:

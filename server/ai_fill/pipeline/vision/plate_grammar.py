@@ -3,9 +3,10 @@
 import re
 import string
 from collections import defaultdict
-from collections.abc import Iterator, Sequence
-from itertools import product
+from collections.abc import Iterable, Iterator
+from itertools import chain, product
 from math import prod
+from statistics import fmean
 
 import numpy as np
 
@@ -23,6 +24,7 @@ from ai_fill.pipeline.vision.ctc import (
 OLD_FORMAT = "LLLDDDD"
 MERCOSUL_FORMAT = "LLLDLDD"
 PLATE_LENGTH = len(OLD_FORMAT)
+CERTAIN_PROBABILITY = 0.98
 
 # The weight of a character that was read where the format needs the other class.
 LOOK_ALIKE_WEIGHTS = {
@@ -43,7 +45,7 @@ LOOK_ALIKE_WEIGHTS = {
 }
 # The weight of dropping a first or last character, which may be a screw or the frame.
 EXTRA_CHARACTER_WEIGHT = 0.1
-OLD_FORMAT_WEIGHT_WITH_BAND = 0.001
+OLD_FORMAT_WEIGHT_WITH_BAND = 0.08
 MERCOSUL_FORMAT_WEIGHT_WITHOUT_BAND = 0.5
 
 # Upper case letters and at least two digits, in up to four groups.
@@ -64,13 +66,17 @@ _FOLDING_MATRIX = np.eye(len(ALPHABET), dtype=np.float32)[
 ]
 
 
-def decode_identifiers(readings: Sequence[Probabilities]) -> dict[str, float]:
-    """Return texts of upper case letters and digits, with their mean probability in `readings`."""
-    identifiers: dict[str, float] = defaultdict(float)
+def decode_identifiers(readings: Iterable[Probabilities]) -> dict[str, float]:
+    """Return texts of upper case letters and digits, with their mean probability in `readings`.
+
+    It consumes `readings` only until one of them leaves no doubt.
+    """
+    beams = []
     for reading in readings:
-        for text, probability in decode_beam(reading @ _FOLDING_MATRIX).items():
-            identifiers[text] += probability / len(readings)
-    return identifiers
+        beams.append(decode_beam(reading @ _FOLDING_MATRIX))
+        if max(beams[-1].values()) >= CERTAIN_PROBABILITY:
+            break
+    return {text: fmean(beam.get(text, 0) for beam in beams) for text in chain(*beams)}
 
 
 def score_brazilian_plates(identifiers: dict[str, float], *, has_band: bool) -> dict[str, float]:

@@ -19,7 +19,11 @@ from ai_fill.pipeline.vision.scanner import CROP_VARIANTS, CropVariant, PhotoSca
 from ai_fill.pipeline.vision.surfaces import get_band_box, has_blue_band, has_frame
 
 MAX_CANDIDATE_COUNT = 12
-ASPECT_RATIO_RANGE = (0.9, 8)
+MAX_REFINEMENT_COUNT = 3
+MIN_ASPECT_RATIO = 0.7
+MAX_SQUARE_ASPECT_RATIO = 1.6
+MAX_ASPECT_RATIO = 8
+PLATE_FRAGMENT = re.compile(r"(?=.*\d)[A-Z\d -]{3,6}")
 # The wide margin recovers a first or last character that the detector left out.
 PLATE_CROP_VARIANTS = (CROP_VARIANTS[0], CropVariant(0, -0.08, 1.1), CropVariant(0.45, 0, 1.0))
 SINGLE_BOX_LENGTHS = range(5, 11)
@@ -37,6 +41,7 @@ OLD_PLATE_SEPARATOR = re.compile(r"\w{2} ?[-:.] ?\w{4}\W*$")
 # Limits for two boxes of one plate or one paragraph. Distances are in line heights.
 MIN_HEIGHT_RATIO = 0.6
 MAX_GROUP_DISTANCE = 1.5
+MAX_GROUP_GAP = 1.0
 MAX_GROUP_MISALIGNMENT = 0.7
 MAX_NEIGHBOR_DISTANCE = 4
 
@@ -51,13 +56,38 @@ class Plate:
     has_band: bool
     has_frame: bool
 
+    def overlaps_box(self, box: TextBox) -> bool:
+        return any(
+            own.get_gap(box) < 0 and abs(own.get_offset(box)[1]) < own.height / 2
+            for own in self.boxes
+        )
+
 
 def find_plate(scanner: PhotoScanner, boxes: Sequence[TextBox], index: MatchIndex) -> Plate | None:
     """Return the first plate in `boxes`, which are sorted by descending height."""
-    min_ratio, max_ratio = ASPECT_RATIO_RANGE
-    candidates = [box for box in boxes if min_ratio <= box.aspect_ratio <= max_ratio]
-    groups = _iterate_groups(scanner, candidates[:MAX_CANDIDATE_COUNT])
-    return next(filter(None, (_read_plate(scanner, group, index) for group in groups)), None)
+    candidates = _select_candidates(boxes)
+    refinement_count = 0
+    for box in candidates:
+        groups = _list_groups(scanner, box, candidates)
+        # A square box may hold both lines of a motorcycle's plate.
+        is_fragment = box.aspect_ratio < MAX_SQUARE_ASPECT_RATIO or PLATE_FRAGMENT.fullmatch(
+            scanner.read_text(box)
+        )
+        is_refinable = groups == [(box,)] or (is_fragment and not groups)
+        if is_refinable and refinement_count < MAX_REFINEMENT_COUNT:
+            refinement_count += 1
+            parts = _select_candidates(scanner.refine_box(box))
+            groups[:0] = [
+                group for part in parts[:2] for group in _list_groups(scanner, part, parts)
+            ]
+        plates = []
+        for plate in filter(None, (_read_plate(scanner, group, index) for group in groups)):
+            if plate.is_certain:
+                return plate
+            plates.append(plate)
+        if plates:
+            return max(plates, key=lambda plate: plate.score)
+    return None
 
 
 def count_neighbor_lines(plate: Plate, boxes: Sequence[TextBox]) -> int:
@@ -67,25 +97,34 @@ def count_neighbor_lines(plate: Plate, boxes: Sequence[TextBox]) -> int:
         max(abs(first.get_offset(box)[1]), first.get_gap(box))
         <= MAX_NEIGHBOR_DISTANCE * first.height
         for box in boxes
-        if box not in plate.boxes and box.aspect_ratio >= 2 and _have_similar_height(first, box)
+        if not plate.overlaps_box(box)
+        and box.aspect_ratio >= 2
+        and _have_similar_height(first, box)
     )
 
 
-def _iterate_groups(
-    scanner: PhotoScanner, boxes: Sequence[TextBox]
-) -> Iterator[tuple[TextBox, ...]]:
-    """Yield the boxes, and the pairs of boxes, that have about as many characters as a plate."""
+def _select_candidates(boxes: Sequence[TextBox]) -> list[TextBox]:
+    candidates = [box for box in boxes if MIN_ASPECT_RATIO <= box.aspect_ratio <= MAX_ASPECT_RATIO]
+    return candidates[:MAX_CANDIDATE_COUNT]
+
+
+def _list_groups(
+    scanner: PhotoScanner, first: TextBox, boxes: Sequence[TextBox]
+) -> list[tuple[TextBox, ...]]:
+    """Return `first`, alone or with its next box, when the text is about as long as a plate."""
 
     def count_characters(box: TextBox) -> int:
         return len(normalize_identifier(scanner.read_text(box)))
 
-    for box in boxes:
-        if count_characters(box) in SINGLE_BOX_LENGTHS and re.search(r"\d", scanner.read_text(box)):
-            yield (box,)
-        elif count_characters(box) in LETTER_GROUP_LENGTHS:
-            for other in boxes:
-                if _is_next_group(box, other) and count_characters(other) in DIGIT_GROUP_LENGTHS:
-                    yield box, other
+    if count_characters(first) in SINGLE_BOX_LENGTHS:
+        return [(first,)] if re.search(r"\d", scanner.read_text(first)) else []
+    if count_characters(first) not in LETTER_GROUP_LENGTHS:
+        return []
+    return [
+        (first, box)
+        for box in boxes
+        if _is_next_group(first, box) and count_characters(box) in DIGIT_GROUP_LENGTHS
+    ]
 
 
 def _have_similar_height(first: TextBox, second: TextBox) -> bool:
@@ -96,7 +135,7 @@ def _is_next_group(first: TextBox, second: TextBox) -> bool:
     along, below = (distance / first.height for distance in first.get_offset(second))
     gap = first.get_gap(second) / first.height
     is_below = abs(along) <= MAX_GROUP_MISALIGNMENT and 0 < below <= MAX_GROUP_DISTANCE
-    is_beside = abs(below) <= MAX_GROUP_MISALIGNMENT and along > 0 and gap <= MAX_GROUP_DISTANCE
+    is_beside = abs(below) <= MAX_GROUP_MISALIGNMENT and along > 0 and abs(gap) <= MAX_GROUP_GAP
     return _have_similar_height(first, second) and (is_below or is_beside)
 
 
@@ -109,10 +148,8 @@ def _read_plate(
     if SIGN_WORD.match(text) and not text.startswith("BR") and not has_band:
         return None
     identifiers = decode_identifiers(
-        [
-            np.concatenate([scanner.recognize_box(box, variant) for box in boxes])
-            for variant in PLATE_CROP_VARIANTS
-        ]
+        np.concatenate([scanner.recognize_box(box, variant) for box in boxes])
+        for variant in PLATE_CROP_VARIANTS
     )
     is_framed = any(has_frame(scanner.image, box) for box in boxes)
     number, score = _choose_number(score_brazilian_plates(identifiers, has_band=has_band), index)

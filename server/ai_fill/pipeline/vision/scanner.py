@@ -1,13 +1,14 @@
 """Finds and reads the text of one photo, at any scale and in any orientation."""
 
+import heapq
 import math
 import statistics
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass, replace
 
 from ai_fill.pipeline.vision.ctc import Character, Probabilities, decode_greedy
 from ai_fill.pipeline.vision.decoding import Pixels
-from ai_fill.pipeline.vision.geometry import TextBox, average_angles
+from ai_fill.pipeline.vision.geometry import TextBox, average_angles, crop_box
 from ai_fill.pipeline.vision.ocr import TextReader
 
 # A detection size is the square root of the pixel count that the detector receives. The detector
@@ -22,11 +23,15 @@ MAX_DETECTION_SCALE = 2.0
 MIN_LINE_HEIGHT = 17
 TARGET_LINE_HEIGHT = 26
 MAX_BOX_COUNT = 200
+REFINEMENT_SIZE = 208
+REFINEMENT_MARGINS = (0.8, 0.45)
 
 ORIENTATION_SAMPLE_COUNT = 3
 # The angle of a box with a smaller aspect ratio does not show the direction of its text.
 MIN_DIRECTED_ASPECT_RATIO = 1.5
-UPSIDE_DOWN_WEIGHT = 0.8
+# Legible characters for each line height of width, above which no other direction is tried.
+MIN_LEGIBLE_DENSITY = 1.3
+TURNED_TEXT_WEIGHT = 0.8
 LEGIBLE_CONFIDENCE = 0.9
 
 
@@ -63,9 +68,8 @@ class PhotoScanner:
     def find_boxes(self, scale: float) -> list[TextBox]:
         """Return the text boxes at `scale`, turned to the direction of the text, tallest first."""
         if scale not in self._boxes_by_scale:
-            boxes = self._orient_boxes(self._reader.detect_boxes(self.image, scale))
-            boxes.sort(key=lambda box: box.height, reverse=True)
-            self._boxes_by_scale[scale] = boxes[:MAX_BOX_COUNT]
+            boxes = self._reader.detect_boxes(self.image, scale)
+            self._boxes_by_scale[scale] = _orient_boxes(boxes, self._find_text_angle(boxes))
         return self._boxes_by_scale[scale]
 
     def find_document_boxes(self, scale: float) -> list[TextBox]:
@@ -76,6 +80,26 @@ class PhotoScanner:
             return boxes
         max_scale = self._get_scale(MAX_DETECTION_SIZE)
         return self.find_boxes(min(TARGET_LINE_HEIGHT / line_height, max_scale))
+
+    def refine_box(self, box: TextBox) -> list[TextBox]:
+        """Detect again in an enlarged crop around `box`, which tightens it and splits its lines."""
+        region = box.pad(*REFINEMENT_MARGINS)
+        scale = REFINEMENT_SIZE / math.sqrt(region.width * region.height)
+        crop = crop_box(
+            self.image, region, (round(region.width * scale), round(region.height * scale))
+        )
+        corner = region.translate(-region.width / 2, -region.height / 2)
+        boxes = [
+            replace(
+                corner.translate(found.x / scale, found.y / scale),
+                width=found.width / scale,
+                height=found.height / scale,
+                angle=region.angle + found.angle,
+            )
+            for found in self._reader.detect_boxes(crop, 1)
+        ]
+        is_directed = box.aspect_ratio >= MIN_DIRECTED_ASPECT_RATIO
+        return _orient_boxes(boxes, box.angle if is_directed else self._find_text_angle(boxes))
 
     def recognize_box(self, box: TextBox, variant: CropVariant = CROP_VARIANTS[0]) -> Probabilities:
         if (box, variant) not in self._probabilities_by_crop:
@@ -103,29 +127,36 @@ class PhotoScanner:
         scale = detection_size / math.sqrt(height * width)
         return min(scale, MAX_DETECTION_SIDE / max(height, width), MAX_DETECTION_SCALE)
 
-    def _orient_boxes(self, boxes: Sequence[TextBox]) -> list[TextBox]:
+    def _find_text_angle(self, boxes: Sequence[TextBox]) -> float:
+        """Return the direction in which the longest of `boxes` are most legible."""
         lengthwise = (
             box if box.aspect_ratio >= 1 else box.align(box.angle + math.pi / 2) for box in boxes
         )
-        directed = [box for box in lengthwise if box.aspect_ratio >= MIN_DIRECTED_ASPECT_RATIO]
-        directed.sort(key=lambda box: box.width, reverse=True)
-        samples = map(self._choose_direction, directed[:ORIENTATION_SAMPLE_COUNT])
-        # The constant pair keeps a photo upright when none of its samples is legible.
-        angle = average_angles(
-            [(2, 0), *((self.count_legible_characters(box) ** 2, box.angle) for box in samples)]
-        )
-        aligned = (box.align(angle) for box in boxes)
-        return [
-            box if box.aspect_ratio >= MIN_DIRECTED_ASPECT_RATIO else replace(box, angle=angle)
-            for box in aligned
-        ]
+        directed = (box for box in lengthwise if box.aspect_ratio >= MIN_DIRECTED_ASPECT_RATIO)
+        samples = heapq.nlargest(ORIENTATION_SAMPLE_COUNT, directed, key=lambda box: box.width)
 
-    def _choose_direction(self, box: TextBox) -> TextBox:
-        """Return `box` or its half turn, whichever is more legible."""
-        legible_count = self.count_legible_characters(box)
-        character_count = sum(map(str.isalnum, self.read_text(box)))
-        if legible_count >= max(UPSIDE_DOWN_WEIGHT * character_count, box.aspect_ratio):
-            return box
-        turned_box = box.align(box.angle + math.pi)
-        is_turned = UPSIDE_DOWN_WEIGHT * self.count_legible_characters(turned_box) > legible_count
-        return turned_box if is_turned else box
+        def count_legible(angle: float) -> int:
+            aligned = (box.align(angle) for box in samples)
+            return sum(
+                self.count_legible_characters(box) for box in aligned if box.aspect_ratio > 1
+            )
+
+        upright_count = count_legible(0)
+        if upright_count >= MIN_LEGIBLE_DENSITY * sum(box.aspect_ratio for box in samples):
+            return 0
+        angle = max(
+            (box.angle + turn for box in samples for turn in (0, math.pi)), key=count_legible
+        )
+        return angle if TURNED_TEXT_WEIGHT * count_legible(angle) > upright_count + 1 else 0
+
+
+def _orient_boxes(boxes: Iterable[TextBox], angle: float) -> list[TextBox]:
+    """Turn `boxes` to about `angle`, and sort them by descending height."""
+    aligned = [box.align(angle) for box in boxes]
+    directed = [box for box in aligned if box.aspect_ratio >= MIN_DIRECTED_ASPECT_RATIO]
+    skew = average_angles([(1, angle), *((box.width**2, box.angle) for box in directed)])
+    oriented = (
+        box if box.aspect_ratio >= MIN_DIRECTED_ASPECT_RATIO else replace(box, angle=skew)
+        for box in aligned
+    )
+    return heapq.nlargest(MAX_BOX_COUNT, oriented, key=lambda box: box.height)

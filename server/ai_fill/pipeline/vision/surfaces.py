@@ -12,12 +12,21 @@ from ai_fill.pipeline.vision.geometry import TextBox, crop_box, resize_image
 
 SAMPLE_SIZE = (64, 16)
 
+# Distances in line heights.
+BAND_OFFSET = 0.6
+BAND_HEIGHT = 0.5
+FRAME_MARGIN = 0.9
+# The detector's box includes a margin, in which the frame may already lie.
+FRAME_INSET = 0.1
+
 # Blueness is (blue - red) / (blue + red), which does not depend on exposure.
 MIN_BAND_BLUENESS = 0.14
+# Keeps a gray strip from counting as blue beside a yellowed plate.
+MIN_BACKGROUND_BLUENESS = -0.03
 MIN_BAND_COVERAGE = 0.5
+MIN_BAND_ROW_COUNT = 6
 DARK_NOISE_LEVEL = 10
 
-FRAME_MARGIN = 0.9
 FRAME_LINE_HEIGHT = 32
 MIN_EDGE_CONTRAST = 0.3
 MIN_EDGE_COVERAGE = 0.9
@@ -30,17 +39,29 @@ MAX_SURFACE_GRADIENT = (4, 4, 4)
 
 def get_band_box(box: TextBox) -> TextBox:
     """Return the area of the country band of a Mercosul plate whose first line is `box`."""
-    return replace(box.translate(0, -0.6 * box.height), height=0.5 * box.height)
+    return replace(box.translate(0, -BAND_OFFSET * box.height), height=BAND_HEIGHT * box.height)
 
 
 def has_blue_band(image: Pixels, box: TextBox) -> bool:
     """Tell whether the strip above `box` is bluer than the background of its characters."""
     characters = crop_box(image, box, SAMPLE_SIZE)
     brightness = characters.sum(axis=2)
-    background = np.median(_measure_blueness(characters)[brightness >= np.median(brightness)])
-    band = _measure_blueness(crop_box(image, get_band_box(box), SAMPLE_SIZE))
-    row_coverages = (band - background >= MIN_BAND_BLUENESS).mean(axis=1)
-    return bool(np.percentile(row_coverages, 75) >= MIN_BAND_COVERAGE)
+    background = float(
+        np.median(_measure_blueness(characters)[brightness >= np.median(brightness)])
+    )
+    threshold = max(background, MIN_BACKGROUND_BLUENESS) + MIN_BAND_BLUENESS
+
+    def has_blue_stripe(strip: TextBox) -> bool:
+        is_blue = _measure_blueness(crop_box(image, strip, SAMPLE_SIZE)) >= threshold
+        return bool((is_blue.mean(axis=1) >= MIN_BAND_COVERAGE).sum() >= MIN_BAND_ROW_COUNT)
+
+    band_box = get_band_box(box)
+    if has_blue_stripe(band_box):
+        return True
+    # Further up, blue is the vehicle's paint when the area under the plate is blue too.
+    return has_blue_stripe(band_box.translate(0, -band_box.height / 2)) and not has_blue_stripe(
+        replace(box.translate(0, box.height), height=band_box.height)
+    )
 
 
 def has_frame(image: Pixels, box: TextBox) -> bool:
@@ -49,8 +70,7 @@ def has_frame(image: Pixels, box: TextBox) -> bool:
     scale = FRAME_LINE_HEIGHT / box.height
     size = round(outer_box.width * scale), round(outer_box.height * scale)
     gray = crop_box(image, outer_box, size).mean(axis=2)
-    # The detector's box includes a margin, in which the frame may already lie.
-    margin = round((FRAME_MARGIN + 0.1) * FRAME_LINE_HEIGHT)
+    margin = round((FRAME_MARGIN + FRAME_INSET) * FRAME_LINE_HEIGHT)
     inner = slice(margin, -margin)
     darkest, background, lightest = np.percentile(gray[inner, inner], [5, 60, 95])
     is_edge = np.abs(gray - background) > MIN_EDGE_CONTRAST * (lightest - darkest)
