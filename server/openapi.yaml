@@ -4835,19 +4835,17 @@ components:
           format: uuid
         email:
           type: string
-        workspaceId:
-          type: string
-          format: uuid
-        memberId:
-          type: string
-          format: uuid
+        workspace:
+          $ref: '#/components/schemas/Workspace'
+        member:
+          $ref: '#/components/schemas/Member'
       required:
       - access
       - email
-      - memberId
+      - member
       - refresh
       - userId
-      - workspaceId
+      - workspace
     SignInResult:
       type: object
       properties:

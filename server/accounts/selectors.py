@@ -44,8 +44,8 @@ def _load_workspace_summaries(members: QuerySet[Member]) -> list[Member]:
     return list(
         members.select_related("workspace").annotate(
             owner_name=Subquery(owners.values("name")[:1]),
-            has_data=Exists(Order.objects.filter(workspace=workspace))
-            | Exists(Customer.objects.filter(workspace=workspace))
-            | Exists(CatalogItem.objects.filter(workspace=workspace)),
+            has_data=Q(Exists(Order.objects.filter(workspace=workspace)))
+            | Q(Exists(Customer.objects.filter(workspace=workspace)))
+            | Q(Exists(CatalogItem.objects.filter(workspace=workspace))),
         )
     )

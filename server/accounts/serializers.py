@@ -8,6 +8,7 @@ from rest_framework.request import Request
 from accounts.email_codes import CODE_LENGTH
 from accounts.models import MAX_NAME_LENGTH, OAuthProvider
 from core.model_serializers import FlatModelSerializer
+from sync.serializers.records import MemberSerializer, WorkspaceSerializer
 from workspaces.models import LineOfWork, Locale, Role, Workspace
 
 MAX_EMAIL_LENGTH = 254
@@ -96,8 +97,8 @@ class SessionSerializer(serializers.Serializer[Any]):
     refresh = serializers.CharField()
     user_id = serializers.UUIDField()
     email = serializers.CharField()
-    workspace_id = serializers.UUIDField()
-    member_id = serializers.UUIDField()
+    workspace = WorkspaceSerializer()
+    member = MemberSerializer()
 
 
 class MembershipSerializer(serializers.Serializer[Any]):

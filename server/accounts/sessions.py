@@ -12,7 +12,7 @@ from rest_framework_simplejwt.tokens import RefreshToken
 from accounts.models import DeviceSession
 from core.errors import ApplicationError
 from workspaces.authentication import MEMBER_ID_CLAIM, USER_ID_CLAIM, get_token_member
-from workspaces.models import Member
+from workspaces.models import Member, Workspace
 
 SESSION_ID_CLAIM = "session_id"
 GENERATION_CLAIM = "generation"
@@ -23,8 +23,8 @@ class Session(TypedDict):
     refresh: str
     user_id: UUID | None
     email: str
-    workspace_id: UUID
-    member_id: UUID
+    workspace: Workspace
+    member: Member
 
 
 class SessionExpiredError(ApplicationError):
@@ -97,6 +97,6 @@ def _issue_tokens(member: Member, device_session: DeviceSession) -> Session:
         "refresh": str(token),
         "user_id": member.user_id,
         "email": member.email,
-        "workspace_id": member.workspace_id,
-        "member_id": member.id,
+        "workspace": member.workspace,
+        "member": member,
     }
