@@ -13,14 +13,12 @@ from attachments.models import MEDIA_PATH_PREFIX, THUMBNAIL_PATH_SUFFIX
 from attachments.responses import build_attachment_response, build_logo_response
 from attachments.serializers import LOGO_PURPOSE, MediaSerializer, MediaUploadSerializer
 from attachments.services import upload_attachment, upload_logo
+from core.body_limit import MAX_FILE_BYTES, MAX_FILE_MEGABYTES
 from core.errors import ApplicationError
 from core.negotiation import IgnoreAcceptHeader
 from core.serializers import ErrorSerializer
 from workspaces.authentication import MemberAuthentication, get_actor, get_member
 from workspaces.permissions import IsMember
-
-MAX_FILE_MEGABYTES = 25
-MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024
 
 
 class MediaUploadView(APIView):

@@ -16,6 +16,7 @@ from sync.models import MutationResult, MutationStatus
 from sync.mutation_types import MUTATION_SERIALIZERS, MUTATION_SERVICES
 from workspaces.actors import Actor
 from workspaces.errors import InvalidFieldsError
+from workspaces.live import coalesce_broadcasts
 from workspaces.writes import is_new, lock_workspace
 
 logger = logging.getLogger(__name__)
@@ -25,6 +26,7 @@ MAX_FAILURE_COUNT = 3
 Mutation = dict[str, Any]
 
 
+@coalesce_broadcasts()
 def push_mutations(*, actor: Actor, mutations: list[Mutation]) -> list[MutationResult]:
     """Stops after a `retry` result, because later mutations may depend on that one."""
     results = []

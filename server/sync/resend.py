@@ -53,6 +53,9 @@ class _Merge:
     def store_collection(self, collection: Collection, copies: list[Patch]) -> None:
         model = collection.model
         is_removable_row = model in REMOVABLE_ORDER_ROWS
+        if model is Order:
+            # Free numbers first, so that a renumbered order does not take one of them.
+            copies = sorted(copies, key=lambda copy: not is_number_free(self.write, copy["number"]))
         for copy in copies:
             if collection.permission or copy.get("type") in PAYMENT_EVENT_TYPES:
                 self.write.actor.require_permission(Permission.FINANCE)

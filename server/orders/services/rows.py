@@ -80,7 +80,11 @@ def write_items(
         {change.row.catalog_item_id for change in changes} - {None}
     )
     for change in changes:
-        _resolve_price(write, change, catalog.get(change.row.catalog_item_id))
+        item, catalog_item = change.row, catalog.get(change.row.catalog_item_id)
+        if not write.actor.has_permission(Permission.PRICE_EDITS):
+            _restrict_price(change, catalog_item)
+        item.catalog_item = catalog_item
+        item.price_missing = item.price_missing and item.unit_price_cents == 0
     is_quote_changed = any(
         is_new(change.row) or change.changed_fields & QUOTED_ITEM_FIELDS for change in changes
     )
@@ -89,18 +93,15 @@ def write_items(
     return is_quote_changed or removed_count > 0
 
 
-def _resolve_price(
-    write: Write, change: RowChange[OrderItem], catalog_item: CatalogItem | None
-) -> None:
-    """Limits an actor without the `price_edits` permission to the catalog's price."""
+def _restrict_price(change: RowChange[OrderItem], catalog_item: CatalogItem | None) -> None:
+    """Allows the catalog's price, or no price on a new line."""
     item = change.row
-    has_catalog_price = catalog_item and catalog_item.price_cents == item.unit_price_cents
-    is_price_edit = "unit_price_cents" in change.changed_fields and not has_catalog_price
-    if is_price_edit and not write.actor.has_permission(Permission.PRICE_EDITS):
-        is_catalog_item_deleted = item.catalog_item_id and catalog_item is None
-        if not (is_new(item) and is_catalog_item_deleted):
-            raise PermissionRequiredError(Permission.PRICE_EDITS.value)
-        # The price can no longer be verified: the line is kept, flagged "set price".
+    if not is_new(item) and "unit_price_cents" not in change.changed_fields:
+        return
+    if catalog_item and catalog_item.price_cents == item.unit_price_cents:
+        return
+    is_catalog_item_deleted = item.catalog_item_id and catalog_item is None
+    if is_new(item) and (item.unit_price_cents == 0 or is_catalog_item_deleted):
         item.unit_price_cents, item.price_missing = 0, True
-    item.catalog_item = catalog_item
-    item.price_missing = item.price_missing and item.unit_price_cents == 0
+    else:
+        raise PermissionRequiredError(Permission.PRICE_EDITS.value)

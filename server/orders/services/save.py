@@ -13,6 +13,7 @@ from orders.services.status import start_revision
 from orders.services.totals import recalculate_total
 from workspaces.actors import Actor
 from workspaces.errors import RecordNotFoundError
+from workspaces.models import Permission
 from workspaces.plans import Feature
 from workspaces.writes import Patch, Write, apply_patch, begin_write, is_new
 
@@ -43,6 +44,8 @@ def save_order(
         is_created = is_new(order)
         links = _write_customer_and_asset(write, customer, asset)
         changed_fields = apply_patch(order, {**patch, **links})
+        if "discount_cents" in changed_fields:
+            actor.require_permission(Permission.PRICE_EDITS)
         _resolve_references(write, order, changed_fields)
 
         # Foreign keys are checked at commit, so the rows may precede a new order.
