@@ -8,7 +8,7 @@ from functools import cache
 
 from ai_fill.pipeline.context import CatalogItem, Customer, Locale
 from ai_fill.pipeline.text.language.lexicon import Lexicon, load_lexicon
-from ai_fill.pipeline.text.language.numbers import read_tokens
+from ai_fill.pipeline.text.language.reader import read_tokens
 from ai_fill.pipeline.text.matching.entries import (
     CustomerEntry,
     ItemEntry,
@@ -16,7 +16,6 @@ from ai_fill.pipeline.text.matching.entries import (
     build_catalog_entries,
     build_customer_entry,
 )
-from ai_fill.pipeline.text.matching.lattice import get_name_term
 from ai_fill.pipeline.text.matching.term_index import TermIndex
 
 _MERCOSUL_LETTERS = "ABCDEFGHIJ"
@@ -115,7 +114,7 @@ def convert_plate_to_mercosul(plate: str) -> str:
 def _list_assets(customers: Sequence[Customer], lexicon: Lexicon) -> list[OwnedAsset]:
     @cache
     def read_terms(label: str) -> tuple[str, ...]:
-        return tuple(map(get_name_term, read_tokens(label, lexicon)))
+        return tuple(token.name_term for token in read_tokens(label, lexicon))
 
     return [
         OwnedAsset(asset, customer, read_terms(asset.label))

@@ -1,7 +1,7 @@
 """Loads the word lists under `words/`. docs/fill-text.md describes their format."""
 
 from collections import defaultdict
-from collections.abc import Iterator
+from collections.abc import Collection, Iterator
 from configparser import ConfigParser
 from decimal import Decimal
 from functools import cache
@@ -55,6 +55,14 @@ class Lexicon:
 
     def get_tags(self, words: Phrase, terms: Phrase) -> frozenset[Tag]:
         return frozenset((*self._literal_tags.get(words, ()), *self._stem_tags.get(terms, ())))
+
+    def list_phrases(self, tags: Collection[Tag]) -> list[Phrase]:
+        """Return the words and phrases that are listed under any of `tags`."""
+        entries = (*self._read_section("literal"), *self._read_section("inflected"))
+        phrases = [phrase for key, pattern in entries if key in tags for phrase in _expand_pattern(pattern)]
+        if Tag.ACTION in tags:
+            phrases.extend((fold_text(word),) for pair in self._read_pairs("actions") for word in pair)
+        return list(dict.fromkeys(phrases))
 
     def _read_section(self, section: str) -> Iterator[tuple[str, str]]:
         for file in self._files:

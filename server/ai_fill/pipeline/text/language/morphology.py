@@ -17,6 +17,10 @@ _PLURAL_RULES: dict[Locale, tuple[tuple[str, str], ...]] = {
     ),
     "en": ((r"(?<=..)ies$", "y"), (r"(ch|sh|x|ss)es$", r"\1"), (r"(?<![su])s$", "")),
 }
+_VERB_ENDINGS: dict[Locale, str] = {
+    "pt-BR": r"..(ou|ei|[aei]ndo|[aei]ram|[aei]mos|ava|mente|[ai]r|eu|iu)$",
+    "en": r"...(ed|ing|ly)$",
+}
 _PORTUGUESE_ENDINGS = {
     "ar": ("ar", "a", "ei", "ou", "ando", "ado", "ada", "amos", "aram", "e", "em"),
     "er": ("er", "e", "i", "eu", "endo", "ido", "ida", "emos", "eram"),
@@ -58,3 +62,8 @@ def conjugate_verb(infinitive: str, locale: Locale) -> list[str]:
     root, conjugation = infinitive[:-2], infinitive[-2:]
     forms = [root + ending for ending in _PORTUGUESE_ENDINGS[conjugation]]
     return [re.sub(r"g(ei?)$", r"gu\1", re.sub(r"c(e[im]?)$", r"qu\1", form)) for form in forms]
+
+
+def has_verb_ending(word: str, locale: Locale) -> bool:
+    """Guess whether a word that no list has is a verb or an adverb."""
+    return re.search(_VERB_ENDINGS[locale], word) is not None

@@ -31,9 +31,8 @@ HALF = Decimal("0.5")
 Reading = tuple[int, Decimal]
 
 
-def read_tokens(text: str, lexicon: Lexicon) -> Tokens:
-    """Tokenize `text`, with one token for each spoken number."""
-    return _join_decimals(_join_cardinals(tokenize_text(text, lexicon), lexicon))
+def join_number_words(tokens: Tokens, lexicon: Lexicon) -> Tokens:
+    return _join_decimals(_join_cardinals(tokens, lexicon))
 
 
 def _join_cardinals(tokens: Tokens, lexicon: Lexicon) -> Tokens:

@@ -12,6 +12,11 @@ class Tag(StrEnum):
     RECIPIENT = auto()
     WITH = auto()
     CONJUNCTION = auto()
+    COORDINATOR = auto()
+    AUXILIARY = auto()
+    GREETING = auto()
+    SCHEDULE = auto()
+    JOB = auto()
     COPULA = auto()
     PRONOUN = auto()
     POSSESSIVE = auto()
@@ -21,6 +26,8 @@ class Tag(StrEnum):
     ABBREVIATION = auto()
     # Edits
     ADD = auto()
+    NEED = auto()
+    TAKE = auto()
     MORE = auto()
     ANOTHER = auto()
     FEWER = auto()
@@ -36,6 +43,8 @@ class Tag(StrEnum):
     INSTEAD = auto()
     REPLACEMENT_LINK = auto()
     LINE_REFERENCE = auto()
+    # In no list: marks a value that the speaker denied.
+    RETRACTED = auto()
     # Amounts
     CURRENCY = auto()
     CENTS = auto()
@@ -47,6 +56,7 @@ class Tag(StrEnum):
     LINE_TOTAL = auto()
     ORDER_TOTAL = auto()
     TARGET_TOTAL = auto()
+    WHOLE = auto()
     DISCOUNT = auto()
     QUANTITY_LABEL = auto()
     UNIT = auto()
@@ -66,6 +76,7 @@ class Tag(StrEnum):
     THIRD_PARTY = auto()
     TITLE = auto()
     BUSINESS = auto()
+    BUSINESS_NAME_WORD = auto()
     FIRST_NAME = auto()
     SURNAME = auto()
     PHONE_LABEL = auto()
@@ -100,4 +111,6 @@ LINK_TAGS = PREPOSITION_TAGS | {Tag.ARTICLE, Tag.POSSESSIVE, Tag.FILLER}
 FUNCTION_TAGS = LINK_TAGS | {Tag.CONJUNCTION, Tag.COPULA, Tag.PRONOUN}
 NOUN_TAGS = frozenset({Tag.PART, Tag.SERVICE, Tag.ACTION})
 TRADE_TAGS = NOUN_TAGS | {Tag.CONTAINER, Tag.MODIFIER}
+BRAND_TAGS = frozenset({Tag.MAKE, Tag.MODEL})
+WORK_TAGS = frozenset({Tag.SERVICE, Tag.ACTION})
 NAME_TAGS = frozenset({Tag.FIRST_NAME, Tag.SURNAME})

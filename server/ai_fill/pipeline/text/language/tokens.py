@@ -58,6 +58,11 @@ class Token:
         return self.value is not None
 
     @property
+    def name_term(self) -> str:
+        """The term in a proper name, which is not stemmed: Renata is not Renato."""
+        return self.term if self.is_number else self.text
+
+    @property
     def is_spoken_number(self) -> bool:
         return self.is_number and not self.text[0].isdigit()
 

@@ -6,11 +6,10 @@ from dataclasses import dataclass, replace
 
 from ai_fill.pipeline.context import Asset, CatalogItem, Customer, DraftItem
 from ai_fill.pipeline.text.language.lexicon import Lexicon
-from ai_fill.pipeline.text.language.numbers import read_tokens
-from ai_fill.pipeline.text.language.tags import FUNCTION_TAGS, NOUN_TAGS, Tag
+from ai_fill.pipeline.text.language.reader import read_tokens
+from ai_fill.pipeline.text.language.tags import BRAND_TAGS, FUNCTION_TAGS, NOUN_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import Token, Tokens
-from ai_fill.pipeline.text.matching.lattice import get_name_term
-from ai_fill.pipeline.text.matching.models import BRAND_TAGS, Model, build_model, find_label_end
+from ai_fill.pipeline.text.matching.models import Model, build_model, find_label_end
 
 # A term of every item that is not specific to a model. No token has it.
 ANY_MODEL_TERM = "<any model>"
@@ -29,10 +28,12 @@ class ItemEntry:
     terms: Mapping[str, float]
     # The noun that says what the item is: "filter" in "Oil filter".
     head: Token
+    # The noun that narrows the head, if any: "oil" in "Oil filter".
+    complement: str | None
     # The words of the name as they are spelled, without function words.
     words: tuple[str, ...]
     model: Model | None
-    is_alias: bool = False
+    is_asset_alias: bool = False
 
 
 @dataclass(frozen=True, slots=True, eq=False)
@@ -59,12 +60,12 @@ def build_catalog_entries(item: CatalogItem, lexicon: Lexicon) -> Iterator[ItemE
     entry = _build_item_entry(item, item.name, lexicon)
     yield entry
     for alias in item.aliases:
-        yield replace(_build_item_entry(item, alias, lexicon, entry.model), is_alias=True)
+        yield _build_item_entry(item, alias, lexicon, entry.model)
     for asset_alias in item.asset_aliases:
         label = read_tokens(asset_alias.asset_label, lexicon)
         model = build_model(label)
         model = model if model.terms else Model(frozenset(token.term for token in label))
-        yield replace(_build_item_entry(item, asset_alias.phrase, lexicon, model), is_alias=True)
+        yield replace(_build_item_entry(item, asset_alias.phrase, lexicon, model), is_asset_alias=True)
 
 
 def build_line_entry(line: DraftItem, lexicon: Lexicon) -> ItemEntry:
@@ -75,12 +76,12 @@ def build_line_entry(line: DraftItem, lexicon: Lexicon) -> ItemEntry:
 def build_customer_entry(customer: Customer, lexicon: Lexicon) -> CustomerEntry:
     tokens = read_tokens(customer.name, lexicon)
     names = [token for token in tokens if not token.has_any(FUNCTION_TAGS | {Tag.TITLE})]
-    terms = tuple(map(get_name_term, tokens))
-    return CustomerEntry(customer.id, customer, terms, tuple(map(get_name_term, names)) or terms)
+    terms = tuple(token.name_term for token in tokens)
+    return CustomerEntry(customer.id, customer, terms, tuple(token.name_term for token in names) or terms)
 
 
 def list_content_words(tokens: list[Token]) -> tuple[str, ...]:
-    return tuple(get_name_term(token) for token in tokens if not token.has_any(FUNCTION_TAGS))
+    return tuple(token.name_term for token in tokens if not token.has_any(FUNCTION_TAGS))
 
 
 def _build_item_entry(
@@ -104,7 +105,8 @@ def _build_item_entry(
     terms[head.term] = NOUN_WEIGHT
     for term in model.terms if model else (ANY_MODEL_TERM,):
         terms.setdefault(term, 0)
-    return ItemEntry(source.id, source, terms, head, list_content_words(tokens), model)
+    complement = _find_complement(tokens, main_tokens, head, lexicon)
+    return ItemEntry(source.id, source, terms, head, complement, list_content_words(tokens), model)
 
 
 def _find_model_tokens(tokens: Tokens) -> list[Token]:
@@ -137,3 +139,18 @@ def _find_head(tokens: list[Token], lexicon: Lexicon) -> Token:
     if not lexicon.is_head_final:
         return max(phrase, key=_weigh_token)
     return max(reversed(phrase), key=lambda token: (_weigh_token(token), token.has_any(NOUN_TAGS)))
+
+
+def _find_complement(tokens: Tokens, main_tokens: list[Token], head: Token, lexicon: Lexicon) -> str | None:
+    nouns = [
+        (index, token)
+        for index, token in enumerate(tokens)
+        if token is not head and token in main_tokens and _weigh_token(token) == NOUN_WEIGHT
+    ]
+    if lexicon.is_head_final:
+        return next((token.term for _, token in reversed(nouns) if token.start < head.start), None)
+    for index, token in nouns:
+        # An unknown word without a preposition is a brand: "Bateria Moura".
+        if token.tags or Tag.OF in tokens.get(index - 1).tags or Tag.ACTION in head.tags:
+            return token.term
+    return None

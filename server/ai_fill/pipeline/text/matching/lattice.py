@@ -54,20 +54,22 @@ def build_item_lattice(tokens: Tokens, index: TermIndex[RecordT], lexicon: Lexic
 
 
 def build_name_lattice(tokens: Tokens, index: TermIndex[RecordT], lexicon: Lexicon) -> Lattice:
-    """Build the lattice for proper names, which are not stemmed: Renata is not Renato."""
     lattice = []
     for start, token in enumerate(tokens):
-        edges = [Edge(start + 1, (get_name_term(token),), _get_gain(token))]
+        edges = [Edge(start + 1, (token.name_term,), _get_gain(token))]
         if lexicon.locale == "en" and token.text.endswith("s"):
             edges.append(Edge(start + 1, (token.text[:-1],), _get_gain(token) * PHONETIC_FACTOR))
         edges.extend(_list_synonym_edges(tokens, start, lexicon))
-        edges.extend(_list_phonetic_edges(tokens, start, index, is_stemmed=False))
+        edges.extend(
+            edge
+            for edge in _list_phonetic_edges(tokens, start, index, is_stemmed=False)
+            # Two listed names that only sound similar are two people.
+            if not (edge.needs_support and token.has_any(NAME_TAGS) and edge.gain < PHONETIC_FACTOR)
+        )
         lattice.append([edge for edge in edges if all(map(index.has_term, edge.terms))])
     return lattice
 
 
-def get_name_term(token: Token) -> str:
-    return token.term if token.is_number else token.text
 
 
 def _get_gain(token: Token) -> float:

@@ -4,10 +4,9 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 
 from ai_fill.pipeline.text.language.numbers import is_integer_between
-from ai_fill.pipeline.text.language.tags import FUNCTION_TAGS, NOUN_TAGS, Tag
+from ai_fill.pipeline.text.language.tags import BRAND_TAGS, FUNCTION_TAGS, NOUN_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import Token, Tokens
 
-BRAND_TAGS = frozenset({Tag.MAKE, Tag.MODEL})
 MODEL_YEARS = (1950, 2050)
 MAX_CODE_LETTERS = 3
 MAX_COUNT = 6

@@ -1,0 +1,77 @@
+"""Chooses the name that is the customer's, and the records that it may stand for."""
+
+import re
+
+from ai_fill.pipeline.context import Customer
+from ai_fill.pipeline.text.language.morphology import fold_text
+from ai_fill.pipeline.text.language.phonetics import encode_sound
+from ai_fill.pipeline.text.language.tags import LINK_TAGS, Tag
+from ai_fill.pipeline.text.language.tokens import Boundary
+from ai_fill.pipeline.text.matching.item_match import prefer_matching
+from ai_fill.pipeline.text.sentence.navigation import find_first, scan_backward, scan_forward
+from ai_fill.pipeline.text.spans.span import Kind, Span
+from ai_fill.pipeline.text.utterance import Utterance
+
+LABEL_WEIGHT = 3.0
+KNOWN_WEIGHT = 1.5
+OWNER_WEIGHT = 1.5
+BYSTANDER_PENALTY = 4.0
+MIN_OWNER_SOUND_LENGTH = 3
+
+
+def find_customer_span(utterance: Utterance, spans: list[Span]) -> Span | None:
+    scores = {span: _score_name(utterance, spans, index) for index, span in enumerate(spans) if span.kind is Kind.CUSTOMER}
+    names = [span for span, score in scores.items() if score > 0]
+    # A correction names the current customer only to replace them.
+    names = prefer_matching(names, lambda span: [entry.id for entry in span.customers] != [utterance.draft.customer_id])
+    return max(names, key=scores.__getitem__, default=None)
+
+
+def list_customer_candidates(utterance: Utterance, spans: list[Span], name_span: Span | None, phone: str | None) -> list[Customer]:
+    """Return the customers that were named. An empty list with a name means a new customer."""
+    if phone and (owner := utterance.index.find_customer_by_phone(phone)):
+        return [owner]
+    if name_span is None or not name_span.customers:
+        return _find_misheard_owners(utterance, spans)
+    if any(span.is_cue(Tag.NEW_CUSTOMER) for span in spans):
+        return []
+    entries = list(name_span.customers)
+    for other in spans:
+        # A second mention can narrow the first: "o Carlos, o Lima".
+        entries = prefer_matching(entries, other.customers.__contains__)
+    customers = [entry.customer for entry in entries if not (phone and entry.customer.phone)]
+    is_correction = any(span.is_cue(Tag.ANOTHER, Tag.SELF_CORRECTION, Tag.RETRACTED) for span in spans)
+    return prefer_matching(customers, lambda customer: (customer.id == utterance.draft.customer_id) != is_correction)
+
+
+def _score_name(utterance: Utterance, spans: list[Span], index: int) -> float:
+    span = spans[index]
+    previous = find_first(scan_backward(spans, index, Boundary.PHRASE), LINK_TAGS)
+    following = find_first(scan_forward(spans, index, Boundary.PHRASE), LINK_TAGS)
+    is_owner = any(other.kind in (Kind.ASSET, Kind.PHONE, Kind.PLATE) for other in (previous, following))
+    is_greeted = find_first(scan_backward(spans, index)).is_cue(Tag.GREETING) and not is_owner
+    is_bystander = is_greeted or (previous.is_cue(Tag.THIRD_PARTY) and sum(other.kind is Kind.CUSTOMER for other in spans) > 1)
+    return (
+        span.score
+        + LABEL_WEIGHT * bool(span.tags)
+        + KNOWN_WEIGHT * bool(span.customers)
+        + OWNER_WEIGHT * is_owner
+        - BYSTANDER_PENALTY * is_bystander
+    )
+
+
+def _find_misheard_owners(utterance: Utterance, spans: list[Span]) -> list[Customer]:
+    """Match a garbled word before a model against the few people who own that model."""
+    asset = next((span for span in spans if span.kind is Kind.ASSET and Tag.MODEL in span.tags), None)
+    if asset is None or not (word := utterance.tokens.get_preceding(asset.start)).is_unknown:
+        return []
+
+    def encode_loosely(text: str) -> str:
+        return re.sub("[aeiou]+", "a", encode_sound(text, utterance.lexicon.locale))
+
+    owners = {}
+    for owned in utterance.index.assets.find_records([utterance.tokens[asset.start].text]):
+        first_name = encode_loosely(fold_text(owned.owner.name).partition(" ")[0])
+        if len(first_name) >= MIN_OWNER_SOUND_LENGTH and encode_loosely(word.text).startswith(first_name):
+            owners[owned.owner.id] = owned.owner
+    return list(filter(utterance.index.is_current, owners.values()))

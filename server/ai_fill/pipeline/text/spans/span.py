@@ -1,0 +1,78 @@
+"""A span is one reading of a stretch of tokens. Detectors propose spans, and they compete."""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from decimal import Decimal
+from enum import Enum, auto
+
+from ai_fill.pipeline.text.language.tags import Tag
+from ai_fill.pipeline.text.language.tokens import Boundary
+from ai_fill.pipeline.text.matching.entries import CustomerEntry
+from ai_fill.pipeline.text.matching.item_match import ItemMatch
+
+
+class Kind(Enum):
+    # A word or listed phrase, described by its tags alone.
+    WORD = auto()
+    ITEM = auto()
+    AMOUNT = auto()
+    # A number that describes an item: "aro 15", "5W30".
+    SIZE = auto()
+    # Text that belongs in the notes, such as a date or a passcode.
+    REMARK = auto()
+    CUSTOMER = auto()
+    PHONE = auto()
+    ASSET = auto()
+    PLATE = auto()
+    SERIAL = auto()
+
+
+class AmountRole(Enum):
+    UNKNOWN = auto()
+    MONEY = auto()
+    QUANTITY = auto()
+    PERCENT = auto()
+
+
+@dataclass(frozen=True, slots=True)
+class Amount:
+    value: Decimal
+    role: AmountRole = AmountRole.UNKNOWN
+    # The less likely reading of a price spoken in groups: 1.20 for "one twenty".
+    alternative: Decimal | None = None
+    unit: str = ""
+    unit_tags: frozenset[Tag] = frozenset()
+    is_doubtful: bool = False
+
+
+@dataclass(frozen=True, slots=True, eq=False)
+class Span:
+    kind: Kind
+    start: int
+    end: int
+    score: float = 0
+    tags: frozenset[Tag] = frozenset()
+    boundary: Boundary = Boundary.NONE
+    # For an item, the count inside its name: "install three fans".
+    amount: Amount | None = None
+    # None for an item that is in neither the catalog nor the draft.
+    match: ItemMatch | None = None
+    # Empty for a new customer.
+    customers: tuple[CustomerEntry, ...] = ()
+    # A normalized phone, plate or serial.
+    identifier: str = ""
+
+    @property
+    def is_word(self) -> bool:
+        return self.kind is Kind.WORD
+
+    @property
+    def is_unknown_word(self) -> bool:
+        return self.is_word and not self.tags
+
+    def has_any(self, tags: Collection[Tag]) -> bool:
+        return not self.tags.isdisjoint(tags)
+
+    def is_cue(self, *tags: Tag) -> bool:
+        """Tell whether this is a word or phrase, outside any name, with one of `tags`."""
+        return self.kind is Kind.WORD and not self.tags.isdisjoint(tags)
