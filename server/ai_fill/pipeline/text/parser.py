@@ -3,7 +3,14 @@
 from collections.abc import Sequence
 
 from ai_fill.pipeline.context import Draft, LineOfWork
-from ai_fill.pipeline.operations import FillResult
+from ai_fill.pipeline.operations import (
+    AddItem,
+    AppendNote,
+    FillResult,
+    Operation,
+    SetAsset,
+    SetCustomer,
+)
 from ai_fill.pipeline.text.index import MatchIndex
 from ai_fill.pipeline.text.resolution.result import build_result
 from ai_fill.pipeline.text.sentence.attachment import attach_amounts
@@ -15,7 +22,6 @@ from ai_fill.pipeline.text.sentence.self_corrections import apply_self_correctio
 from ai_fill.pipeline.text.sentence.symptoms import demote_non_items
 from ai_fill.pipeline.text.spans.segmentation import segment_utterance
 from ai_fill.pipeline.text.utterance import read_utterance
-from ai_fill.pipeline.operations import AddItem, AppendNote, Operation, SetAsset, SetCustomer
 
 REWRITE_STAGES = (complete_ellipses, group_phrases, demote_non_items, apply_self_corrections)
 
@@ -25,7 +31,9 @@ GROUNDED_BONUS = 0.75
 UNGROUNDED_PENALTY = 0.5
 
 
-def parse_text(text: str, *, index: MatchIndex, draft: Draft, line_of_work: LineOfWork) -> FillResult:
+def parse_text(
+    text: str, *, index: MatchIndex, draft: Draft, line_of_work: LineOfWork
+) -> FillResult:
     utterance = read_utterance(text, index, draft, line_of_work)
     spans = segment_utterance(utterance)
     for rewrite_spans in REWRITE_STAGES:
@@ -37,7 +45,13 @@ def parse_text(text: str, *, index: MatchIndex, draft: Draft, line_of_work: Line
     return build_result(utterance, spans, mentions, discount)
 
 
-def parse_hypotheses(hypotheses: Sequence[tuple[str, float]], *, index: MatchIndex, draft: Draft, line_of_work: LineOfWork) -> FillResult:
+def parse_hypotheses(
+    hypotheses: Sequence[tuple[str, float]],
+    *,
+    index: MatchIndex,
+    draft: Draft,
+    line_of_work: LineOfWork,
+) -> FillResult:
     """Parse (text, log probability) pairs and return the likeliest result, given the workspace."""
     best_score, best_result = float("-inf"), FillResult(outcome="unrecognized_input", transcript="")
     for text, log_probability in hypotheses:
@@ -51,9 +65,17 @@ def parse_hypotheses(hypotheses: Sequence[tuple[str, float]], *, index: MatchInd
 
 def _score_grounding(operation: Operation) -> float:
     match operation:
-        case AddItem(catalog_item_id=None, price_source="missing") | AppendNote(visibility="internal"):
+        case (
+            AddItem(catalog_item_id=None, price_source="missing")
+            | AppendNote(visibility="internal")
+        ):
             return -UNGROUNDED_PENALTY
-        case AddItem(catalog_item_id=None) | SetCustomer(customer_id=None) | SetAsset(asset_id=None) | AppendNote():
+        case (
+            AddItem(catalog_item_id=None)
+            | SetCustomer(customer_id=None)
+            | SetAsset(asset_id=None)
+            | AppendNote()
+        ):
             return 0
         case _:
             return GROUNDED_BONUS

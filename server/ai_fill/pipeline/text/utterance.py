@@ -46,10 +46,14 @@ class Utterance:
         return match
 
 
-def read_utterance(text: str, index: MatchIndex, draft: Draft, line_of_work: LineOfWork) -> Utterance:
+def read_utterance(
+    text: str, index: MatchIndex, draft: Draft, line_of_work: LineOfWork
+) -> Utterance:
     lexicon = index.lexicon
     items = index.items.with_records([build_line_entry(line, lexicon) for line in draft.items])
-    tokens = repair_tokens(read_tokens(text, lexicon), (items, index.assets, index.customers), lexicon)
+    tokens = repair_tokens(
+        read_tokens(text, lexicon), (items, index.assets, index.customers), lexicon
+    )
     return Utterance(
         text=text,
         tokens=tokens,

@@ -35,10 +35,11 @@ class Lexicon:
             for verb, noun in self._read_pairs("actions")
             for form in conjugate_verb(verb, locale)
         }
-        self._literal_tags = self._build_literal_tags()
         self._stem_tags = self._build_stem_tags()
+        self._literal_tags = self._build_literal_tags()
         self.synonyms = self._build_groups("synonyms")
         self.opposites = self._build_groups("opposites")
+        self.listed_words = frozenset(word for phrase in self._literal_tags for word in phrase)
         self.phrase_prefixes = frozenset(
             phrase[:length]
             for phrase in (*self._literal_tags, *self._stem_tags, *self.synonyms)
@@ -59,9 +60,13 @@ class Lexicon:
     def list_phrases(self, tags: Collection[Tag]) -> list[Phrase]:
         """Return the words and phrases that are listed under any of `tags`."""
         entries = (*self._read_section("literal"), *self._read_section("inflected"))
-        phrases = [phrase for key, pattern in entries if key in tags for phrase in _expand_pattern(pattern)]
+        phrases = [
+            phrase for key, pattern in entries if key in tags for phrase in _expand_pattern(pattern)
+        ]
         if Tag.ACTION in tags:
-            phrases.extend((fold_text(word),) for pair in self._read_pairs("actions") for word in pair)
+            phrases.extend(
+                (fold_text(word),) for pair in self._read_pairs("actions") for word in pair
+            )
         return list(dict.fromkeys(phrases))
 
     def _read_section(self, section: str) -> Iterator[tuple[str, str]]:
@@ -84,6 +89,12 @@ class Lexicon:
         for key, pattern in self._read_section("literal"):
             for phrase in _expand_pattern(pattern):
                 tags[phrase].add(Tag(key))
+        for key, verb in self._read_section("tables"):
+            for form in (
+                conjugate_verb(fold_text(verb), self.locale) if key == "common_verbs" else ()
+            ):
+                if (self.stem_word(form),) not in self._stem_tags:
+                    tags.setdefault((form,), {Tag.COMMON})
         for form, noun in self.action_nouns.items():
             if form != fold_text(noun):
                 tags[(form,)].add(Tag.VERB)

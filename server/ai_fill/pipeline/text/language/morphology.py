@@ -58,7 +58,11 @@ def conjugate_verb(infinitive: str, locale: Locale) -> list[str]:
     if locale == "en":
         root = infinitive.removesuffix("e")
         roots = (root, root + root[-1])
-        return [infinitive, *(stem + ending for stem in roots for ending in ("ed", "ing"))]
+        return [
+            infinitive,
+            infinitive + "s",
+            *(stem + ending for stem in roots for ending in ("ed", "ing")),
+        ]
     root, conjugation = infinitive[:-2], infinitive[-2:]
     forms = [root + ending for ending in _PORTUGUESE_ENDINGS[conjugation]]
     return [re.sub(r"g(ei?)$", r"gu\1", re.sub(r"c(e[im]?)$", r"qu\1", form)) for form in forms]

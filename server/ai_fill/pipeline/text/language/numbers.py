@@ -14,7 +14,6 @@ from ai_fill.pipeline.text.language.tokens import (
     Token,
     Tokens,
     format_number,
-    tokenize_text,
 )
 
 THOUSAND = 1000
@@ -143,7 +142,7 @@ def _ends_with_count(tokens: Tokens, start: int, readings: list[Reading]) -> boo
     (head_end, head), (end, value) = readings[-2:]
     count, following = value - head, tokens.get_continuation(end)
     is_marked = tokens.get(start - 1).has_any((Tag.PRICE_MARKER, Tag.OF))
-    is_code = tokens.get(start - 1).is_letter and tokens.get(start - 1).text not in "aeo"
+    is_code = tokens.get(start - 1).is_code_letter
     if following.has_any((Tag.CURRENCY, Tag.SIZE_UNIT, Tag.REMARK_UNIT, Tag.MINUTE, Tag.CENTS)):
         return False
     if Tag.UNIT in following.tags:

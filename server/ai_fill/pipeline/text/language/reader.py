@@ -19,7 +19,9 @@ def read_tokens(text: str, lexicon: Lexicon) -> Tokens:
     return tokens
 
 
-def find_phrases(tokens: Tokens, start: int, lexicon: Lexicon) -> Iterator[tuple[int, frozenset[Tag]]]:
+def find_phrases(
+    tokens: Tokens, start: int, lexicon: Lexicon
+) -> Iterator[tuple[int, frozenset[Tag]]]:
     """Yield the end and the tags of each listed phrase of several words at `start`."""
     first = tokens[start]
     words: tuple[str, ...] = (first.text,)

@@ -71,6 +71,11 @@ class Token:
         return len(self.text) == 1 and self.text.isalpha()
 
     @property
+    def is_code_letter(self) -> bool:
+        """Tell whether this is a single letter that is not also a word, as "a" and "e" are."""
+        return self.is_letter and self.text not in "aeio"
+
+    @property
     def is_unknown(self) -> bool:
         return not self.tags and not self.is_number
 

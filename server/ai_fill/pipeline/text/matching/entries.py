@@ -65,7 +65,9 @@ def build_catalog_entries(item: CatalogItem, lexicon: Lexicon) -> Iterator[ItemE
         label = read_tokens(asset_alias.asset_label, lexicon)
         model = build_model(label)
         model = model if model.terms else Model(frozenset(token.term for token in label))
-        yield replace(_build_item_entry(item, asset_alias.phrase, lexicon, model), is_asset_alias=True)
+        yield replace(
+            _build_item_entry(item, asset_alias.phrase, lexicon, model), is_asset_alias=True
+        )
 
 
 def build_line_entry(line: DraftItem, lexicon: Lexicon) -> ItemEntry:
@@ -77,7 +79,9 @@ def build_customer_entry(customer: Customer, lexicon: Lexicon) -> CustomerEntry:
     tokens = read_tokens(customer.name, lexicon)
     names = [token for token in tokens if not token.has_any(FUNCTION_TAGS | {Tag.TITLE})]
     terms = tuple(token.name_term for token in tokens)
-    return CustomerEntry(customer.id, customer, terms, tuple(token.name_term for token in names) or terms)
+    return CustomerEntry(
+        customer.id, customer, terms, tuple(token.name_term for token in names) or terms
+    )
 
 
 def list_content_words(tokens: list[Token]) -> tuple[str, ...]:
@@ -141,7 +145,9 @@ def _find_head(tokens: list[Token], lexicon: Lexicon) -> Token:
     return max(reversed(phrase), key=lambda token: (_weigh_token(token), token.has_any(NOUN_TAGS)))
 
 
-def _find_complement(tokens: Tokens, main_tokens: list[Token], head: Token, lexicon: Lexicon) -> str | None:
+def _find_complement(
+    tokens: Tokens, main_tokens: list[Token], head: Token, lexicon: Lexicon
+) -> str | None:
     nouns = [
         (index, token)
         for index, token in enumerate(tokens)

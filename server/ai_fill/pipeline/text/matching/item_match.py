@@ -31,7 +31,9 @@ class ItemMatch:
         return entry.head.term in self.terms
 
     def covers_name(self, entry: ItemEntry) -> bool:
-        return all(weight <= DETAIL_WEIGHT or term in self.terms for term, weight in entry.terms.items())
+        return all(
+            weight <= DETAIL_WEIGHT or term in self.terms for term, weight in entry.terms.items()
+        )
 
     def measure_coverage(self, entry: ItemEntry) -> float:
         covered = sum(weight for term, weight in entry.terms.items() if term in self.terms)

@@ -13,12 +13,13 @@ WORD_GAIN = 1.0
 NUMBER_GAIN = 0.9
 LETTER_GAIN = 0.4
 FUNCTION_WORD_GAIN = 0.05
-SYNONYM_FACTOR = 0.85
+SYNONYM_PENALTY = 0.1
 ABBREVIATION_GAIN = 0.8
 PHONETIC_FACTOR = 0.9
 JOINED_WORD_GAIN = 0.5
 MIN_SIMILARITY = 0.82
 MIN_JOINED_SIMILARITY = 0.86
+MIN_LISTED_JOINED_SIMILARITY = 0.94
 MIN_SUPPORTED_SIMILARITY = 0.72
 MIN_JOINED_LENGTH = 5
 MIN_INEXACT_JOINED_LENGTH = 7
@@ -70,8 +71,6 @@ def build_name_lattice(tokens: Tokens, index: TermIndex[RecordT], lexicon: Lexic
     return lattice
 
 
-
-
 def _get_gain(token: Token) -> float:
     if token.is_letter and token.is_attached:
         return LETTER_GAIN
@@ -103,9 +102,8 @@ def _is_size_context(tokens: Tokens, index: int) -> bool:
         or following.is_attached
         or following.has_any((Tag.SIZE_UNIT, Tag.SIZE_LINK))
         or previous.has_any((Tag.SIZE_LABEL, Tag.SIZE_LINK, Tag.OF))
-        or any(
-            token.is_letter and not token.has_any(FUNCTION_TAGS) for token in (previous, following)
-        )
+        or previous.is_code_letter
+        or following.is_code_letter
     )
 
 
@@ -115,7 +113,7 @@ def _list_synonym_edges(tokens: Tokens, start: int, lexicon: Lexicon) -> Iterato
         end = start + len(phrase)
         for synonym in lexicon.synonyms.get(phrase, ()):
             gain = max(WORD_GAIN, sum(map(_get_gain, tokens[start:end])))
-            yield Edge(end, synonym, gain * SYNONYM_FACTOR)
+            yield Edge(end, synonym, gain - SYNONYM_PENALTY)
         if phrase not in lexicon.phrase_prefixes:
             return
         phrase = (*phrase, tokens.get_continuation(end).term)
@@ -136,7 +134,7 @@ def _list_abbreviation_edges(
         if index.has_term(prefix):
             tags = lexicon.get_tags((prefix,), (prefix,))
             if not tags or Tag.ABBREVIATION in tags:
-                yield Edge(start + 1, (prefix,), ABBREVIATION_GAIN, needs_support=True)
+                yield Edge(start + 1, (prefix,), ABBREVIATION_GAIN, needs_support=not tags)
     letter = lexicon.spelled_characters.get(token.text, "")
     if letter.isalpha() and (tokens.get(start + 1).is_number or tokens.get(start - 1).is_number):
         yield Edge(start + 1, (letter,), LETTER_GAIN)
@@ -148,10 +146,11 @@ def _list_phonetic_edges(
     token = tokens[start]
     spellings = dict.fromkeys((token.term, token.text) if is_stemmed else (token.text,))
     if not token.is_number and not token.has_any(FUNCTION_TAGS):
+        threshold = MIN_SUPPORTED_SIMILARITY if token.tags <= NAME_TAGS else MIN_SIMILARITY
         is_indexed = any(map(index.has_term, spellings))
         for spelling in spellings:
             for similarity, term in index.find_similar_terms(spelling)[:MAX_ALTERNATIVES]:
-                if similarity >= MIN_SUPPORTED_SIMILARITY and term not in spellings:
+                if similarity >= threshold and term not in spellings:
                     is_certain = not is_indexed and _is_misspelling(token, similarity, is_stemmed)
                     yield Edge(start + 1, (term,), similarity * PHONETIC_FACTOR, not is_certain)
     yield from _list_joined_edges(tokens, start, index)
@@ -174,7 +173,12 @@ def _list_joined_edges(tokens: Tokens, start: int, index: TermIndex[RecordT]) ->
             return
         if len(joined) < MIN_JOINED_LENGTH:
             continue
-        threshold = MIN_JOINED_SIMILARITY if len(joined) >= MIN_INEXACT_JOINED_LENGTH else 1
+        threshold = (
+            MIN_JOINED_SIMILARITY
+            if any(word.tags <= NAME_TAGS for word in words)
+            else MIN_LISTED_JOINED_SIMILARITY
+        )
+        threshold = threshold if len(joined) >= MIN_INEXACT_JOINED_LENGTH else 1
         singular = joined.removesuffix("s") if words[-1].is_plural else joined
         for similarity, term in index.find_similar_terms(singular)[:1]:
             if similarity >= threshold and _improves_on_parts(words, term, similarity, index):

@@ -94,5 +94,9 @@ def _is_model_number(tokens: Tokens, index: int) -> bool:
     return (
         token.term.isdigit()
         and (is_digit_group or not previous.is_number)
-        and not previous.has_any((Tag.DESCRIPTOR, Tag.DEVICE, Tag.SIZE_UNIT))
+        and (
+            previous.is_letter
+            or Tag.AMBIGUOUS_MODEL in previous.tags
+            or not previous.has_any((Tag.DESCRIPTOR, Tag.DEVICE, Tag.SIZE_UNIT))
+        )
     )

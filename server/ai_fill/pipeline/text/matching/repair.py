@@ -37,9 +37,17 @@ def repair_tokens(tokens: Tokens, vocabularies: Sequence[Vocabulary], lexicon: L
     for index, token in enumerate(tokens):
         if _is_stutter(token, tokens.get_preceding(index), lexicon):
             continue
-        is_repairable = token.is_unknown and MIN_REPAIRED_LENGTH <= len(token.text) <= MAX_FUZZY_LENGTH
-        if is_repairable and not _sounds_indexed(token, vocabularies):
-            repaired.extend(_respell_word(token, lexicon) or _split_word(token, vocabularies, lexicon))
+        is_repairable = (
+            token.is_unknown and MIN_REPAIRED_LENGTH <= len(token.text) <= MAX_FUZZY_LENGTH
+        )
+        if (
+            is_repairable
+            and token.text not in lexicon.listed_words
+            and not _sounds_indexed(token, vocabularies)
+        ):
+            repaired.extend(
+                _respell_word(token, lexicon) or _split_word(token, vocabularies, lexicon)
+            )
         else:
             repaired.append(token)
     return repaired
@@ -54,13 +62,19 @@ def build_spelling_index(lexicon: Lexicon) -> TermIndex[_ListedWord]:
 
 def _is_stutter(token: Token, previous: Token, lexicon: Lexicon) -> bool:
     is_character = token.is_number or token.is_letter or token.text in lexicon.spelled_characters
-    return token.text == previous.text and token.has_any(FUNCTION_TAGS | {Tag.ACTION}) and not is_character
+    return (
+        token.text == previous.text
+        and token.has_any(FUNCTION_TAGS | {Tag.ACTION})
+        and not is_character
+    )
 
 
 def _sounds_indexed(token: Token, vocabularies: Sequence[Vocabulary]) -> bool:
     return any(
         vocabulary.has_term(word)
-        or any(similarity >= MIN_SIMILARITY for similarity, _ in vocabulary.find_similar_terms(word))
+        or any(
+            similarity >= MIN_SIMILARITY for similarity, _ in vocabulary.find_similar_terms(word)
+        )
         for vocabulary in vocabularies
         for word in {token.text, token.term}
     )
@@ -89,7 +103,13 @@ def _split_word(token: Token, vocabularies: Sequence[Vocabulary], lexicon: Lexic
             middle = token.start + offset
             return [
                 replace(first, end=middle),
-                Token(text=second.text, term=second.term, tags=second.tags, start=middle, end=token.end),
+                Token(
+                    text=second.text,
+                    term=second.term,
+                    tags=second.tags,
+                    start=middle,
+                    end=token.end,
+                ),
             ]
     return [token]
 

@@ -20,14 +20,22 @@ MIN_OWNER_SOUND_LENGTH = 3
 
 
 def find_customer_span(utterance: Utterance, spans: list[Span]) -> Span | None:
-    scores = {span: _score_name(utterance, spans, index) for index, span in enumerate(spans) if span.kind is Kind.CUSTOMER}
+    scores = {
+        span: _score_name(utterance, spans, index)
+        for index, span in enumerate(spans)
+        if span.kind is Kind.CUSTOMER
+    }
     names = [span for span, score in scores.items() if score > 0]
     # A correction names the current customer only to replace them.
-    names = prefer_matching(names, lambda span: [entry.id for entry in span.customers] != [utterance.draft.customer_id])
+    names = prefer_matching(
+        names, lambda span: [entry.id for entry in span.customers] != [utterance.draft.customer_id]
+    )
     return max(names, key=scores.__getitem__, default=None)
 
 
-def list_customer_candidates(utterance: Utterance, spans: list[Span], name_span: Span | None, phone: str | None) -> list[Customer]:
+def list_customer_candidates(
+    utterance: Utterance, spans: list[Span], name_span: Span | None, phone: str | None
+) -> list[Customer]:
     """Return the customers that were named. An empty list with a name means a new customer."""
     if phone and (owner := utterance.index.find_customer_by_phone(phone)):
         return [owner]
@@ -40,17 +48,25 @@ def list_customer_candidates(utterance: Utterance, spans: list[Span], name_span:
         # A second mention can narrow the first: "o Carlos, o Lima".
         entries = prefer_matching(entries, other.customers.__contains__)
     customers = [entry.customer for entry in entries if not (phone and entry.customer.phone)]
-    is_correction = any(span.is_cue(Tag.ANOTHER, Tag.SELF_CORRECTION, Tag.RETRACTED) for span in spans)
-    return prefer_matching(customers, lambda customer: (customer.id == utterance.draft.customer_id) != is_correction)
+    is_correction = any(
+        span.is_cue(Tag.ANOTHER, Tag.SELF_CORRECTION, Tag.RETRACTED) for span in spans
+    )
+    return prefer_matching(
+        customers, lambda customer: (customer.id == utterance.draft.customer_id) != is_correction
+    )
 
 
 def _score_name(utterance: Utterance, spans: list[Span], index: int) -> float:
     span = spans[index]
     previous = find_first(scan_backward(spans, index, Boundary.PHRASE), LINK_TAGS)
     following = find_first(scan_forward(spans, index, Boundary.PHRASE), LINK_TAGS)
-    is_owner = any(other.kind in (Kind.ASSET, Kind.PHONE, Kind.PLATE) for other in (previous, following))
+    is_owner = any(
+        other.kind in (Kind.ASSET, Kind.PHONE, Kind.PLATE) for other in (previous, following)
+    )
     is_greeted = find_first(scan_backward(spans, index)).is_cue(Tag.GREETING) and not is_owner
-    is_bystander = is_greeted or (previous.is_cue(Tag.THIRD_PARTY) and sum(other.kind is Kind.CUSTOMER for other in spans) > 1)
+    is_bystander = is_greeted or (
+        previous.is_cue(Tag.THIRD_PARTY) and sum(other.kind is Kind.CUSTOMER for other in spans) > 1
+    )
     return (
         span.score
         + LABEL_WEIGHT * bool(span.tags)
@@ -62,7 +78,9 @@ def _score_name(utterance: Utterance, spans: list[Span], index: int) -> float:
 
 def _find_misheard_owners(utterance: Utterance, spans: list[Span]) -> list[Customer]:
     """Match a garbled word before a model against the few people who own that model."""
-    asset = next((span for span in spans if span.kind is Kind.ASSET and Tag.MODEL in span.tags), None)
+    asset = next(
+        (span for span in spans if span.kind is Kind.ASSET and Tag.MODEL in span.tags), None
+    )
     if asset is None or not (word := utterance.tokens.get_preceding(asset.start)).is_unknown:
         return []
 
@@ -72,6 +90,8 @@ def _find_misheard_owners(utterance: Utterance, spans: list[Span]) -> list[Custo
     owners = {}
     for owned in utterance.index.assets.find_records([utterance.tokens[asset.start].text]):
         first_name = encode_loosely(fold_text(owned.owner.name).partition(" ")[0])
-        if len(first_name) >= MIN_OWNER_SOUND_LENGTH and encode_loosely(word.text).startswith(first_name):
+        if len(first_name) >= MIN_OWNER_SOUND_LENGTH and encode_loosely(word.text).startswith(
+            first_name
+        ):
             owners[owned.owner.id] = owned.owner
     return list(filter(utterance.index.is_current, owners.values()))

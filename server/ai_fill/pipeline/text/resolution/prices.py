@@ -24,18 +24,28 @@ class SpokenValues:
     unit_price_cents: int | None
 
 
-def read_spoken_values(utterance: Utterance, mention: Mention, known_price_cents: int, known_quantity: Decimal) -> SpokenValues:
+def read_spoken_values(
+    utterance: Utterance, mention: Mention, known_price_cents: int, known_quantity: Decimal
+) -> SpokenValues:
     quantity, price = mention.quantity, mention.price
     if price and quantity is None and _is_quantity(utterance, mention, price, known_price_cents):
         quantity, price = price, None
     count = _convert_quantity(utterance, mention, quantity) if quantity else None
     if price is None or price.is_doubtful:
-        is_free = Tag.FREE in mention.cues_after or (Tag.FREE in mention.cues_before and mention.is_first_in_clause)
+        is_free = Tag.FREE in mention.cues_after or (
+            Tag.FREE in mention.cues_before and mention.is_first_in_clause
+        )
         return SpokenValues(count, 0 if is_free else None)
     divisor = (count or known_quantity or 1) if mention.is_line_total else 1
-    readings = [convert_to_cents(value / divisor) for value in (price.value, price.alternative) if value is not None]
+    readings = [
+        convert_to_cents(value / divisor)
+        for value in (price.value, price.alternative)
+        if value is not None
+    ]
     if known_price_cents > 0:
-        readings.sort(key=lambda cents: max(cents, known_price_cents) / max(min(cents, known_price_cents), 1))
+        readings.sort(
+            key=lambda cents: max(cents, known_price_cents) / max(min(cents, known_price_cents), 1)
+        )
     return SpokenValues(count, readings[0])
 
 
@@ -47,13 +57,29 @@ def round_half_up(value: Decimal) -> int:
     return int(value.to_integral_value(ROUND_HALF_UP))
 
 
-def _is_quantity(utterance: Utterance, mention: Mention, amount: Amount, known_price_cents: int) -> bool:
-    if amount.role is not AmountRole.UNKNOWN or amount.alternative or amount.is_doubtful or not amount.value or amount.value * 2 % 1:
+def _is_quantity(
+    utterance: Utterance, mention: Mention, amount: Amount, known_price_cents: int
+) -> bool:
+    if (
+        amount.role is not AmountRole.UNKNOWN
+        or amount.alternative
+        or amount.is_doubtful
+        or not amount.value
+        or amount.value * 2 % 1
+    ):
         return False
-    is_plural = any(token.is_plural for token in utterance.tokens[mention.span.start : mention.span.end])
-    if amount.value > (MAX_RELATIVE_QUANTITY if is_plural and known_price_cents else MAX_BARE_QUANTITY):
+    is_plural = any(
+        token.is_plural for token in utterance.tokens[mention.span.start : mention.span.end]
+    )
+    if amount.value > (
+        MAX_RELATIVE_QUANTITY if is_plural and known_price_cents else MAX_BARE_QUANTITY
+    ):
         return False
-    return not known_price_cents or amount.value * 100 < known_price_cents * MIN_PRICE_RATIO or (is_plural and amount.value <= MAX_BARE_QUANTITY)
+    return (
+        not known_price_cents
+        or amount.value * 100 < known_price_cents * MIN_PRICE_RATIO
+        or (is_plural and amount.value <= MAX_BARE_QUANTITY)
+    )
 
 
 def _convert_quantity(utterance: Utterance, mention: Mention, quantity: Amount) -> Decimal:

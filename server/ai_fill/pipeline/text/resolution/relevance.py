@@ -11,11 +11,24 @@ WEAK_EVIDENCE = 1.0
 COMMON_WORD_COST = 0.6
 UNKNOWN_WORD_COST = 1.0
 
-_EXPLAINED_TAGS = FUNCTION_TAGS | {Tag.ADD, Tag.NEED, Tag.AUXILIARY, Tag.ADVERB, Tag.NO, Tag.ANOTHER, Tag.JOB, Tag.SELF_CORRECTION, Tag.MORE, Tag.PRICE_MARKER}
+_EXPLAINED_TAGS = FUNCTION_TAGS | {
+    Tag.ADD,
+    Tag.NEED,
+    Tag.AUXILIARY,
+    Tag.ADVERB,
+    Tag.NO,
+    Tag.ANOTHER,
+    Tag.JOB,
+    Tag.SELF_CORRECTION,
+    Tag.MORE,
+    Tag.PRICE_MARKER,
+}
 
 
 def describes_job(spans: list[Span], mentions: Mentions) -> bool:
-    weights = [_weigh_mention(mentions[span]) if span in mentions else _weigh_span(span) for span in spans]
+    weights = [
+        _weigh_mention(mentions[span]) if span in mentions else _weigh_span(span) for span in spans
+    ]
     # Evidence of different kinds, such as a name and an asset, is stronger than its sum.
     kind_count = len({span.kind for span, weight in zip(spans, weights, strict=True) if weight})
     cost = sum(
@@ -31,8 +44,13 @@ def _weigh_mention(mention: Mention) -> float:
     span = mention.span
     if span.kind is Kind.AMOUNT:
         return WEAK_EVIDENCE
-    is_priced = mention.price is not None and (mention.price.role is AmountRole.MONEY or span.has_any(NOUN_TAGS) or span.match is not None)
-    is_requested = bool(mention.cues_before & {Tag.ADD, Tag.CHANGE, Tag.NEED}) or mention.intent is not Intent.INCLUDE
+    is_priced = mention.price is not None and (
+        mention.price.role is AmountRole.MONEY or span.has_any(NOUN_TAGS) or span.match is not None
+    )
+    is_requested = (
+        bool(mention.cues_before & {Tag.ADD, Tag.CHANGE, Tag.NEED})
+        or mention.intent is not Intent.INCLUDE
+    )
     if span.match or span.is_word:
         is_clear = span.match is None or len(span.match.terms) > 1 or span.has_any(WORK_TAGS)
         return STRONG_EVIDENCE if is_clear or is_priced or is_requested else MODERATE_EVIDENCE
@@ -48,10 +66,16 @@ def _weigh_span(span: Span) -> float:
         case Kind.PLATE | Kind.SERIAL:
             return STRONG_EVIDENCE
         case Kind.CUSTOMER:
-            return MODERATE_EVIDENCE if span.tags else WEAK_EVIDENCE * (1.5 if span.customers else 0.5)
+            return (
+                MODERATE_EVIDENCE if span.tags else WEAK_EVIDENCE * (1.5 if span.customers else 0.5)
+            )
         case Kind.ASSET:
             return WEAK_EVIDENCE if span.tags != {Tag.DEVICE} else WEAK_EVIDENCE / 2
         case Kind.PHONE:
             return WEAK_EVIDENCE
         case _:
-            return WEAK_EVIDENCE / 2 if span.has_any((Tag.SYMPTOM, Tag.PASSCODE_LABEL, Tag.RETRACTED, Tag.JOB)) else 0
+            return (
+                WEAK_EVIDENCE / 2
+                if span.has_any((Tag.SYMPTOM, Tag.PASSCODE_LABEL, Tag.RETRACTED, Tag.JOB))
+                else 0
+            )

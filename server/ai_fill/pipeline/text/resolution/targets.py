@@ -4,8 +4,13 @@ from dataclasses import dataclass
 
 from ai_fill.pipeline.context import CatalogItem, DraftItem
 from ai_fill.pipeline.text.language.reader import read_tokens
-from ai_fill.pipeline.text.language.tags import WORK_TAGS, Tag
-from ai_fill.pipeline.text.matching.entries import ANY_MODEL_TERM, ItemEntry, build_line_entry, list_content_words
+from ai_fill.pipeline.text.language.tags import FUNCTION_TAGS, WORK_TAGS, Tag
+from ai_fill.pipeline.text.matching.entries import (
+    ANY_MODEL_TERM,
+    ItemEntry,
+    build_line_entry,
+    list_content_words,
+)
 from ai_fill.pipeline.text.matching.item_match import ItemMatch, prefer_matching, select_best
 from ai_fill.pipeline.text.matching.models import Model, build_model
 from ai_fill.pipeline.text.sentence.mentions import Intent, Mention
@@ -22,26 +27,57 @@ class Target:
     items: tuple[CatalogItem, ...] = ()
 
 
-def find_target(utterance: Utterance, mention: Mention, asset_label: str | None, neighbors: list[Mention]) -> Target:
+def find_target(
+    utterance: Utterance, mention: Mention, asset_label: str | None, neighbors: list[Mention]
+) -> Target:
     """Resolve `mention`. `neighbors` are the coordinated items, whose words can settle a tie."""
     if mention.span.kind is not Kind.ITEM:
         return Target(lines=_find_unnamed_lines(utterance, mention))
     match = mention.span.match
     if match is None:
         return Target()
-    model = build_model(read_tokens(asset_label or "", utterance.lexicon))
+    label = read_tokens(asset_label or "", utterance.lexicon)
+    model = build_model(label)
     entries = _rank_entries(utterance, mention, match, _filter_by_model(utterance, match, model))
     lines = _list_lines(utterance, entries)
-    is_edit = mention.intent is not Intent.INCLUDE or Tag.CHANGE in mention.cues_before or (mention.price is not None and Tag.ADD not in mention.cues_before)
+    is_edit = (
+        mention.intent is not Intent.INCLUDE
+        or Tag.CHANGE in mention.cues_before
+        or (mention.price is not None and Tag.ADD not in mention.cues_before)
+    )
     if not lines and is_edit and not mention.replaces and not any(map(match.covers_name, entries)):
-        on_draft = [entry for entry in match.entries if _list_lines(utterance, [entry]) and (match.covers_head(entry) or entry.head.has_any(WORK_TAGS))]
+        on_draft = [
+            entry
+            for entry in match.entries
+            if _list_lines(utterance, [entry])
+            and (match.covers_head(entry) or entry.head.has_any(WORK_TAGS))
+        ]
         lines = _list_lines(utterance, _rank_entries(utterance, mention, match, on_draft))
-    if not is_edit and not match.has_head and len(match.terms) == 1 and Tag.PART in mention.span.tags and Tag.ADD in mention.cues_before:
+    if (
+        not is_edit
+        and not match.has_head
+        and len(match.terms) == 1
+        and Tag.PART in mention.span.tags
+        and Tag.ADD in mention.cues_before
+    ):
         return Target()
+    label_terms = {
+        token.term
+        for token in label
+        if not token.has_any(FUNCTION_TAGS | {Tag.DESCRIPTOR}) and len(token.term) > 1
+    }
+    entries = select_best(
+        entries, lambda entry: sum(entry.terms.get(term, 0) for term in label_terms)
+    )
     for neighbor in neighbors:
         terms = set(neighbor.span.match.terms if neighbor.span.match else ()) - set(match.terms)
         if neighbor.span.match and not match.shares_head(neighbor.span.match):
-            entries = prefer_matching(entries, lambda entry, terms=terms: any(entry.terms.get(term) and term.isalpha() and len(term) > 1 for term in terms))
+            entries = prefer_matching(
+                entries,
+                lambda entry, terms=terms: any(
+                    entry.terms.get(term) and term.isalpha() and len(term) > 1 for term in terms
+                ),
+            )
     items = {entry.id: entry.source for entry in entries if isinstance(entry.source, CatalogItem)}
     return Target(lines, tuple(items.values()))
 
@@ -55,7 +91,9 @@ def _find_unnamed_lines(utterance: Utterance, mention: Mention) -> tuple[DraftIt
     quantity = mention.quantity
     if quantity and quantity.unit_tags:
         entries = (build_line_entry(line, utterance.lexicon) for line in lines)
-        return _list_lines(utterance, [entry for entry in entries if is_sold_by(utterance, entry, quantity)])
+        return _list_lines(
+            utterance, [entry for entry in entries if is_sold_by(utterance, entry, quantity)]
+        )
     return (prefer_matching(lines, lambda line: mention.price and not line.unit_price_cents)[-1],)
 
 
@@ -63,29 +101,51 @@ def _filter_by_model(utterance: Utterance, match: ItemMatch, model: Model) -> li
     """Drop the parts of other models, and prefer a part of `model` to a generic one."""
     entries = list(match.entries)
     # `match.entries` is truncated, so a large catalog is searched again for this model.
-    for term in (*sorted(model.terms), ANY_MODEL_TERM) if any(entry.model for entry in entries) else ():
+    for term in (
+        (*sorted(model.terms), ANY_MODEL_TERM) if any(entry.model for entry in entries) else ()
+    ):
         entries.extend(utterance.items.find_records((*match.terms, term)))
     entries = prefer_matching(list(dict.fromkeys(entries)), match.covers_head)
     if not model.terms:
         return [entry for entry in entries if not entry.is_asset_alias]
-    generic = [entry for entry in entries if entry.model is None or isinstance(entry.source, DraftItem)]
+    generic = [
+        entry for entry in entries if entry.model is None or isinstance(entry.source, DraftItem)
+    ]
     fitting = [entry for entry in entries if entry.model and entry.model.fits_asset(model)]
-    specific = select_best(fitting, lambda entry: len(entry.model.terms & model.terms) if entry.model else 0)
+    specific = select_best(
+        fitting, lambda entry: len(entry.model.terms & model.terms) if entry.model else 0
+    )
     if not specific:
         return generic
-    return specific + [entry for entry in generic if isinstance(entry.source, DraftItem) or (match.covers_name(entry) and not any(map(match.covers_name, specific)))]
+    return specific + [
+        entry
+        for entry in generic
+        if isinstance(entry.source, DraftItem)
+        or (match.covers_name(entry) and not any(map(match.covers_name, specific)))
+    ]
 
 
-def _rank_entries(utterance: Utterance, mention: Mention, match: ItemMatch, entries: list[ItemEntry]) -> list[ItemEntry]:
+def _rank_entries(
+    utterance: Utterance, mention: Mention, match: ItemMatch, entries: list[ItemEntry]
+) -> list[ItemEntry]:
     def has_unsaid_work(entry: ItemEntry) -> bool:
-        unsaid = (term for term, weight in entry.terms.items() if weight and term not in match.terms and term != entry.complement)
+        unsaid = (
+            term
+            for term, weight in entry.terms.items()
+            if weight and term not in match.terms and term != entry.complement
+        )
         return any(utterance.lexicon.get_tags((), (term,)) & WORK_TAGS for term in unsaid)
 
     if complete := [entry for entry in entries if match.covers_name(entry)]:
         words = list_content_words(utterance.tokens[mention.span.start : mention.span.end])
         complete = prefer_matching(complete, lambda entry: match.measure_coverage(entry) == 1)
         complete = prefer_matching(complete, lambda entry: entry.is_asset_alias)
-        return prefer_matching(complete, lambda entry: " ".join(entry.words) in " ".join(words) or isinstance(entry.source, DraftItem))
+        return prefer_matching(
+            complete,
+            lambda entry: (
+                " ".join(entry.words) in " ".join(words) or isinstance(entry.source, DraftItem)
+            ),
+        )
     if mention.quantity and mention.quantity.unit:
         quantity = mention.quantity
         entries = prefer_matching(entries, lambda entry: is_sold_by(utterance, entry, quantity))

@@ -7,7 +7,13 @@ from ai_fill.pipeline.text.language.tags import LINK_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import Boundary
 from ai_fill.pipeline.text.matching.lattice import MAX_COUNT
 from ai_fill.pipeline.text.sentence.mentions import Intent, Mention, Mentions
-from ai_fill.pipeline.text.sentence.navigation import NO_SPAN, collect_cues, find_first, scan_backward, scan_forward
+from ai_fill.pipeline.text.sentence.navigation import (
+    NO_SPAN,
+    collect_cues,
+    find_first,
+    scan_backward,
+    scan_forward,
+)
 from ai_fill.pipeline.text.sentence.units import accepts_unit
 from ai_fill.pipeline.text.spans.span import Amount, AmountRole, Kind, Span
 from ai_fill.pipeline.text.utterance import Utterance
@@ -18,7 +24,20 @@ MAX_WORDS_FROM_ITEM = 8
 
 _QUANTITY_LEAD_TAGS = (Tag.OF, Tag.FILLER, Tag.MORE, Tag.FEWER, Tag.MODIFIER, Tag.CONTAINER)
 _PRICE_LEAD_TAGS = LINK_TAGS | {Tag.REPLACEMENT_LINK, Tag.EACH, Tag.LINE_TOTAL}
-_EDIT_TAGS = frozenset({Tag.CHANGE, Tag.COPULA, Tag.MORE, Tag.ADD, Tag.PRICE_MARKER, Tag.SELF_CORRECTION, Tag.QUANTITY_LABEL, Tag.EACH, Tag.RETRACTED, Tag.FEWER})
+_EDIT_TAGS = frozenset(
+    {
+        Tag.CHANGE,
+        Tag.COPULA,
+        Tag.MORE,
+        Tag.ADD,
+        Tag.PRICE_MARKER,
+        Tag.SELF_CORRECTION,
+        Tag.QUANTITY_LABEL,
+        Tag.EACH,
+        Tag.RETRACTED,
+        Tag.FEWER,
+    }
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -36,16 +55,22 @@ class _AmountContext:
 
     @property
     def is_marked_as_price(self) -> bool:
-        return self.word_before.is_cue(Tag.PRICE_MARKER, Tag.EACH) or self.word_after.is_cue(Tag.EACH)
+        return self.word_before.is_cue(Tag.PRICE_MARKER, Tag.EACH) or self.word_after.is_cue(
+            Tag.EACH
+        )
 
     @property
     def is_previous_waiting(self) -> bool:
         """Tell whether the previous item has no price and nothing separates it from the amount."""
-        is_separated = self.span.boundary or self.word_before.is_cue(Tag.CONJUNCTION, Tag.WITH, Tag.MORE, Tag.ADD, Tag.NEED)
+        is_separated = self.span.boundary or self.word_before.is_cue(
+            Tag.CONJUNCTION, Tag.WITH, Tag.MORE, Tag.ADD, Tag.NEED
+        )
         return self.previous is not None and self.previous.price is None and not is_separated
 
 
-def attach_amounts(utterance: Utterance, spans: list[Span], mentions: Mentions, reserved: Collection[Span]) -> None:
+def attach_amounts(
+    utterance: Utterance, spans: list[Span], mentions: Mentions, reserved: Collection[Span]
+) -> None:
     """Set the amounts of `mentions`. An edit that names no item adds a mention for it."""
     for index, span in enumerate(spans):
         if span.kind is not Kind.AMOUNT or span.amount is None or span in reserved:
@@ -59,18 +84,31 @@ def attach_amounts(utterance: Utterance, spans: list[Span], mentions: Mentions, 
             _set_price(context.priced, context)
         elif context.previous:
             _attach_trailing_amount(utterance, context, context.previous)
-        elif not mentions and utterance.draft.items and (context.cues_before | context.word_after.tags) & _EDIT_TAGS and not any(other.is_unknown_word for other in spans):
+        elif (
+            not mentions
+            and utterance.draft.items
+            and (context.cues_before | context.word_after.tags) & _EDIT_TAGS
+            and not any(other.is_unknown_word for other in spans)
+        ):
             mentions[span] = Mention(span, context.cues_before)
             _attach_trailing_amount(utterance, context, mentions[span])
 
 
-def _read_context(spans: list[Span], index: int, amount: Amount, mentions: Mentions) -> _AmountContext:
+def _read_context(
+    spans: list[Span], index: int, amount: Amount, mentions: Mentions
+) -> _AmountContext:
     def find_item(skipping: Collection[Tag]) -> Mention | None:
-        later = (span for span in scan_forward(spans, index) if span.kind not in (Kind.SIZE, Kind.ASSET))
+        later = (
+            span for span in scan_forward(spans, index) if span.kind not in (Kind.SIZE, Kind.ASSET)
+        )
         return mentions.get(find_first(later, skipping))
 
     word_after = find_first(scan_forward(spans, index), (Tag.FILLER,))
-    lead_tags = (*_QUANTITY_LEAD_TAGS, Tag.ARTICLE) if word_after.is_cue(Tag.OF, Tag.MORE) else _QUANTITY_LEAD_TAGS
+    lead_tags = (
+        (*_QUANTITY_LEAD_TAGS, Tag.ARTICLE)
+        if word_after.is_cue(Tag.OF, Tag.MORE)
+        else _QUANTITY_LEAD_TAGS
+    )
     return _AmountContext(
         span=spans[index],
         amount=amount,
@@ -99,7 +137,12 @@ def _is_order_total(context: _AmountContext) -> bool:
     if Tag.ORDER_TOTAL not in context.cues_before:
         return False
     previous = context.previous
-    is_line_total = Tag.LINE_TOTAL in context.cues_before and previous and previous.quantity and not previous.price
+    is_line_total = (
+        Tag.LINE_TOTAL in context.cues_before
+        and previous
+        and previous.quantity
+        and not previous.price
+    )
     return not is_line_total or Tag.ORDER_TOTAL not in previous.cues_after if previous else True
 
 
@@ -108,12 +151,24 @@ def _is_leading_quantity(utterance: Utterance, context: _AmountContext, mention:
     if amount.role is AmountRole.QUANTITY:
         # In "óleo 4 litros filtro" the unit belongs to the item before it.
         previous = context.previous
-        is_trailing = previous is not None and previous.span.end == context.span.start and context.is_previous_waiting and previous.quantity is None and not context.word_after.is_cue(Tag.OF) and bool(amount.unit) and accepts_unit(utterance, previous.span, amount, strictly=True)
+        is_trailing = (
+            previous is not None
+            and previous.span.end == context.span.start
+            and context.is_previous_waiting
+            and previous.quantity is None
+            and not context.word_after.is_cue(Tag.OF)
+            and bool(amount.unit)
+            and accepts_unit(utterance, previous.span, amount, strictly=True)
+        )
         return not is_trailing and accepts_unit(utterance, mention.span, amount, is_leading=True)
     if amount.role is AmountRole.MONEY or amount.alternative or not amount.value:
         return False
-    is_plural = any(token.is_plural for token in utterance.tokens[mention.span.start : mention.span.end])
-    if context.is_marked_as_price and not (context.previous and context.previous.intent is Intent.REMOVE):
+    is_plural = any(
+        token.is_plural for token in utterance.tokens[mention.span.start : mention.span.end]
+    )
+    if context.is_marked_as_price and not (
+        context.previous and context.previous.intent is Intent.REMOVE
+    ):
         return is_plural and amount.value <= MAX_SINGULAR_COUNT
     if context.is_previous_waiting:
         return amount.value <= (MAX_COUNT if is_plural else MAX_SINGULAR_COUNT)
@@ -127,27 +182,40 @@ def _is_leading_price(context: _AmountContext) -> bool:
     previous = context.previous
     if previous is None or previous.intent is not Intent.INCLUDE:
         return context.amount.role is AmountRole.MONEY or context.word_after.is_word
-    is_linked = context.word_after.is_cue(Tag.OF, Tag.LOCATIVE, Tag.REPLACEMENT_LINK) and not context.word_after.is_cue(Tag.WITH)
+    is_linked = context.word_after.is_cue(
+        Tag.OF, Tag.LOCATIVE, Tag.REPLACEMENT_LINK
+    ) and not context.word_after.is_cue(Tag.WITH)
     if previous.price is not None:
-        return not context.word_before.is_cue(Tag.RECIPIENT) and (is_linked or previous.price.value > MAX_COUNT)
+        return not context.word_before.is_cue(Tag.RECIPIENT) and (
+            is_linked or previous.price.value > MAX_COUNT
+        )
     if context.span.boundary:
         return True
     is_known_price = previous.span.match is not None and not context.is_marked_as_price
     return is_linked and (is_known_price or not context.is_previous_waiting)
 
 
-def _attach_trailing_amount(utterance: Utterance, context: _AmountContext, mention: Mention) -> None:
+def _attach_trailing_amount(
+    utterance: Utterance, context: _AmountContext, mention: Mention
+) -> None:
     amount = context.amount
     is_bare = amount.role is AmountRole.UNKNOWN and not context.is_marked_as_price
     if amount.role is not AmountRole.MONEY and _is_in_remark(utterance, context, mention):
         return
-    is_count = is_bare and (Tag.QUANTITY_LABEL in context.cues_before or (amount.value <= MAX_COUNT and _read_sign(context) != 0))
+    is_count = is_bare and (
+        Tag.QUANTITY_LABEL in context.cues_before
+        or (amount.value <= MAX_COUNT and _read_sign(context) != 0)
+    )
     if amount.role is AmountRole.QUANTITY or is_count:
         if accepts_unit(utterance, mention.span, amount):
             _set_quantity(mention, context)
     elif mention.price is None or context.cues_before & {Tag.RECIPIENT, Tag.CHANGE}:
         _set_price(mention, context)
-    elif mention.quantity is None and mention.price.role is AmountRole.UNKNOWN and mention.price.value <= MAX_COUNT * (3 if context.is_marked_as_price else 1):
+    elif (
+        mention.quantity is None
+        and mention.price.role is AmountRole.UNKNOWN
+        and mention.price.value <= MAX_COUNT * (3 if context.is_marked_as_price else 1)
+    ):
         mention.quantity = mention.price
         _set_price(mention, context)
     elif is_bare and mention.quantity is None and amount.value <= MAX_COUNT:
@@ -159,19 +227,32 @@ def _attach_trailing_amount(utterance: Utterance, context: _AmountContext, menti
 def _is_in_remark(utterance: Utterance, context: _AmountContext, mention: Mention) -> bool:
     """Detect a number that belongs to other words: "tem um barulho", "chego umas 5"."""
     if Tag.INDEFINITE in context.span.tags:
-        return context.word_after is not NO_SPAN and not context.word_after.is_cue(Tag.ADVERB, Tag.CONJUNCTION, Tag.MORE, Tag.FEWER)
-    if context.is_marked_as_price or context.cues_before & {Tag.PRICE_MARKER, Tag.CHANGE, Tag.QUANTITY_LABEL}:
+        return context.word_after is not NO_SPAN and not context.word_after.is_cue(
+            Tag.ADVERB, Tag.CONJUNCTION, Tag.MORE, Tag.FEWER
+        )
+    if context.is_marked_as_price or context.cues_before & {
+        Tag.PRICE_MARKER,
+        Tag.CHANGE,
+        Tag.QUANTITY_LABEL,
+    }:
         return False
     between = utterance.tokens[mention.span.end : context.span.start + 1]
     is_other_sentence = any(token.boundary >= Boundary.SENTENCE for token in between[:-1])
-    return is_other_sentence and context.word_before.is_word and context.amount.role is AmountRole.UNKNOWN and not context.word_before.is_cue(Tag.COPULA, Tag.PRONOUN)
+    return (
+        is_other_sentence
+        and context.word_before.is_word
+        and context.amount.role is AmountRole.UNKNOWN
+        and not context.word_before.is_cue(Tag.COPULA, Tag.PRONOUN)
+    )
 
 
 def _read_sign(context: _AmountContext) -> int:
     neighbors = context.word_before.tags | context.word_after.tags
     if Tag.FEWER in neighbors:
         return -1
-    is_more = context.word_before.is_cue(Tag.MORE, Tag.ANOTHER) or (context.word_after.is_cue(Tag.MORE) and not context.word_after.is_cue(Tag.ADD))
+    is_more = context.word_before.is_cue(Tag.MORE, Tag.ANOTHER) or (
+        context.word_after.is_cue(Tag.MORE) and not context.word_after.is_cue(Tag.ADD)
+    )
     return int(is_more)
 
 

@@ -5,14 +5,26 @@ from decimal import Decimal
 
 from ai_fill.pipeline.text.language.tags import FUNCTION_TAGS, LINK_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import Boundary
-from ai_fill.pipeline.text.sentence.navigation import NO_SPAN, find_first, scan_backward, scan_forward
+from ai_fill.pipeline.text.sentence.navigation import (
+    NO_SPAN,
+    find_first,
+    scan_backward,
+    scan_forward,
+)
 from ai_fill.pipeline.text.spans.span import Amount, AmountRole, Kind, Span
 from ai_fill.pipeline.text.utterance import Utterance
 
 MIN_BARE_DISCOUNT = 5
 
 _CLEARING_TAGS = (Tag.REMOVE, Tag.EXCLUDE, Tag.EXCLUDE_NEXT, Tag.NO, Tag.FREE)
-_NEUTRAL_TAGS = FUNCTION_TAGS | {Tag.COMMON, Tag.ADVERB, Tag.PRICE_MARKER, Tag.CHANGE, Tag.LINE_TOTAL, Tag.CUSTOMER_LABEL}
+_NEUTRAL_TAGS = FUNCTION_TAGS | {
+    Tag.COMMON,
+    Tag.ADVERB,
+    Tag.PRICE_MARKER,
+    Tag.CHANGE,
+    Tag.LINE_TOTAL,
+    Tag.CUSTOMER_LABEL,
+}
 
 
 @dataclass(frozen=True)
@@ -39,12 +51,18 @@ def find_discount(utterance: Utterance, spans: list[Span]) -> Discount | None:
 
 
 def _get_money(span: Span) -> Amount | None:
-    is_money = span.kind is Kind.AMOUNT and span.amount and span.amount.role is not AmountRole.QUANTITY
+    is_money = (
+        span.kind is Kind.AMOUNT and span.amount and span.amount.role is not AmountRole.QUANTITY
+    )
     return span.amount if is_money and Tag.INDEFINITE not in span.tags else None
 
 
 def _find_following(spans: list[Span], index: int) -> Span:
-    later = (span for span in scan_forward(spans, index, Boundary.PHRASE) if span.kind is not Kind.CUSTOMER)
+    later = (
+        span
+        for span in scan_forward(spans, index, Boundary.PHRASE)
+        if span.kind is not Kind.CUSTOMER
+    )
     following = find_first(later, _NEUTRAL_TAGS)
     # "De 20 pra 30" names the old value first.
     if find_first(later).is_cue(Tag.RECIPIENT) and _get_money(new_value := find_first(later)):
@@ -55,9 +73,18 @@ def _find_following(spans: list[Span], index: int) -> Span:
 def _read_discount(utterance: Utterance, spans: list[Span], index: int) -> Discount | None:
     cue = spans[index]
     is_particle = utterance.tokens[cue.start].text == "off"
-    preceding = find_first(scan_backward(spans, index), (Tag.OF, Tag.FILLER, *((Tag.COMMON,) if utterance.lexicon.is_head_final and not is_particle else ())))
+    preceding = find_first(
+        scan_backward(spans, index),
+        (
+            Tag.OF,
+            Tag.FILLER,
+            *((Tag.COMMON,) if utterance.lexicon.is_head_final and not is_particle else ()),
+        ),
+    )
     following = NO_SPAN if is_particle else _find_following(spans, index)
-    is_linked = spans[index - 1].is_cue(Tag.OF) or bool(preceding.amount and preceding.amount.role is AmountRole.PERCENT)
+    is_linked = spans[index - 1].is_cue(Tag.OF) or bool(
+        preceding.amount and preceding.amount.role is AmountRole.PERCENT
+    )
     for span in (preceding, following) if is_linked else (following, preceding):
         if amount := _get_money(span):
             return Discount(amount, (cue, span))
@@ -70,9 +97,16 @@ def _read_discount(utterance: Utterance, spans: list[Span], index: int) -> Disco
 def _read_target_total(utterance: Utterance, spans: list[Span], index: int) -> Discount | None:
     cue = spans[index]
     items = [span for span in spans[:index] if span.kind is Kind.ITEM]
-    names_order = any(token.has_any((Tag.LINE_TOTAL, Tag.WHOLE)) for token in utterance.tokens[cue.start : cue.end])
+    names_order = any(
+        token.has_any((Tag.LINE_TOTAL, Tag.WHOLE))
+        for token in utterance.tokens[cue.start : cue.end]
+    )
     # With one item, "fechei em 280" is that item's price.
-    if len(items) == 1 and not (names_order and utterance.draft.items) and not any(_get_money(span) for span in spans[spans.index(items[0]) : index]):
+    if (
+        len(items) == 1
+        and not (names_order and utterance.draft.items)
+        and not any(_get_money(span) for span in spans[spans.index(items[0]) : index])
+    ):
         return None
     for span in (_find_following(spans, index), find_first(scan_backward(spans, index), LINK_TAGS)):
         amount = _get_money(span)
@@ -89,4 +123,8 @@ def _read_deduction(spans: list[Span], index: int) -> Discount | None:
     if amount is None:
         return None
     is_count = amount.value < MIN_BARE_DISCOUNT or find_first(later, LINK_TAGS).kind is Kind.ITEM
-    return None if amount.role is AmountRole.UNKNOWN and is_count else Discount(amount, (spans[index], span))
+    return (
+        None
+        if amount.role is AmountRole.UNKNOWN and is_count
+        else Discount(amount, (spans[index], span))
+    )

@@ -6,7 +6,13 @@ from enum import Enum, auto
 
 from ai_fill.pipeline.text.language.tags import FUNCTION_TAGS, LINK_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import Boundary
-from ai_fill.pipeline.text.sentence.navigation import NO_SPAN, collect_cues, find_first, scan_backward, scan_forward
+from ai_fill.pipeline.text.sentence.navigation import (
+    NO_SPAN,
+    collect_cues,
+    find_first,
+    scan_backward,
+    scan_forward,
+)
 from ai_fill.pipeline.text.spans.span import Amount, Kind, Span
 from ai_fill.pipeline.text.utterance import Utterance
 
@@ -44,7 +50,12 @@ Mentions = dict[Span, Mention]
 _FORWARD_CUES = (Tag.REMOVE, Tag.EXCLUDE, Tag.EXCLUDE_NEXT, Tag.INSTEAD_OF)
 _BACKWARD_CUES = (Tag.REMOVE, Tag.EXCLUDE, Tag.EXCLUDE_PREVIOUS)
 _OBJECT_LEAD_TAGS = LINK_TAGS | {Tag.ADVERB, Tag.GENERIC_ACTION, Tag.AUXILIARY, Tag.CONTAINER}
-_SUBJECT_TRAIL_TAGS = FUNCTION_TAGS | {Tag.ADVERB, Tag.COMMON, Tag.CUSTOMER_LABEL, Tag.SELF_CORRECTION}
+_SUBJECT_TRAIL_TAGS = FUNCTION_TAGS | {
+    Tag.ADVERB,
+    Tag.COMMON,
+    Tag.CUSTOMER_LABEL,
+    Tag.SELF_CORRECTION,
+}
 
 
 def build_mentions(utterance: Utterance, spans: list[Span], reserved: Collection[Span]) -> Mentions:
@@ -54,7 +65,9 @@ def build_mentions(utterance: Utterance, spans: list[Span], reserved: Collection
             span,
             collect_cues(scan_backward(spans, index), (Kind.AMOUNT,)),
             collect_cues(scan_forward(spans, index, Boundary.PHRASE), (Kind.ASSET, Kind.CUSTOMER)),
-            is_first_in_clause=all(other.kind is not Kind.ITEM for other in scan_backward(spans, index)),
+            is_first_in_clause=all(
+                other.kind is not Kind.ITEM for other in scan_backward(spans, index)
+            ),
             quantity=span.amount,
         )
         for index, span in enumerate(spans)
@@ -69,7 +82,9 @@ def build_mentions(utterance: Utterance, spans: list[Span], reserved: Collection
     return mentions
 
 
-def _find_negated(utterance: Utterance, spans: list[Span], index: int, mentions: Mentions) -> list[Mention]:
+def _find_negated(
+    utterance: Utterance, spans: list[Span], index: int, mentions: Mentions
+) -> list[Mention]:
     cue = spans[index]
     is_english = utterance.lexicon.locale == "en"
     if cue.is_cue(*_FORWARD_CUES) or (cue.is_cue(Tag.NO) and is_english):
@@ -77,12 +92,23 @@ def _find_negated(utterance: Utterance, spans: list[Span], index: int, mentions:
             return objects
     following = find_first(scan_forward(spans, index))
     is_final = following is NO_SPAN or following.is_cue(Tag.CONJUNCTION, Tag.ADVERB)
-    is_particle = utterance.tokens[cue.start].text in ("off", "out") and cue.end == cue.start + 1 and any(Tag.TAKE in span.tags for span in scan_backward(spans, index))
+    is_particle = (
+        utterance.tokens[cue.start].text in ("off", "out")
+        and cue.end == cue.start + 1
+        and any(Tag.TAKE in span.tags for span in scan_backward(spans, index))
+    )
     if is_particle or (cue.is_cue(Tag.NO) and is_final and not is_english):
         subject = find_first(scan_backward(spans, index), (Tag.MODIFIER,))
     elif cue.is_cue(*_BACKWARD_CUES) and not _has_other_object(spans, index):
-        earlier = (span for span in scan_backward(spans, index, Boundary.PHRASE) if span.kind not in (Kind.CUSTOMER, Kind.ASSET))
-        subject = find_first(earlier, _SUBJECT_TRAIL_TAGS | ({Tag.SYMPTOM, Tag.EXCLUDE} if cue.is_cue(Tag.REMOVE) else set()))
+        earlier = (
+            span
+            for span in scan_backward(spans, index, Boundary.PHRASE)
+            if span.kind not in (Kind.CUSTOMER, Kind.ASSET)
+        )
+        subject = find_first(
+            earlier,
+            _SUBJECT_TRAIL_TAGS | ({Tag.SYMPTOM, Tag.EXCLUDE} if cue.is_cue(Tag.REMOVE) else set()),
+        )
     else:
         return []
     return [mentions[subject]] if subject in mentions else []
@@ -90,7 +116,11 @@ def _find_negated(utterance: Utterance, spans: list[Span], index: int, mentions:
 
 def _has_other_object(spans: list[Span], index: int) -> bool:
     following = find_first(scan_forward(spans, index), _OBJECT_LEAD_TAGS)
-    is_object = following.kind is Kind.AMOUNT or following.is_unknown_word or following.is_cue(Tag.DISCOUNT, Tag.PART, Tag.SYMPTOM)
+    is_object = (
+        following.kind is Kind.AMOUNT
+        or following.is_unknown_word
+        or following.is_cue(Tag.DISCOUNT, Tag.PART, Tag.SYMPTOM)
+    )
     return is_object and not spans[index].is_cue(Tag.EXCLUDE_PREVIOUS)
 
 
@@ -103,10 +133,15 @@ def _find_objects(spans: list[Span], index: int, mentions: Mentions) -> list[Men
     objects = [mentions[first]]
     while spans[index].is_cue(Tag.REMOVE, Tag.EXCLUDE):
         position = spans.index(objects[-1].span)
-        following = find_first(scan_forward(spans, position, Boundary.PHRASE), (Tag.ARTICLE, Tag.COORDINATOR, Tag.OF))
+        following = find_first(
+            scan_forward(spans, position, Boundary.PHRASE), (Tag.ARTICLE, Tag.COORDINATOR, Tag.OF)
+        )
         if following not in mentions or _has_own_predicate(spans, spans.index(following)):
             break
-        if not spans[index].is_cue(Tag.REMOVE) and Tag.COORDINATOR not in mentions[following].cues_before:
+        if (
+            not spans[index].is_cue(Tag.REMOVE)
+            and Tag.COORDINATOR not in mentions[following].cues_before
+        ):
             break
         objects.append(mentions[following])
     return objects
@@ -114,7 +149,10 @@ def _find_objects(spans: list[Span], index: int, mentions: Mentions) -> list[Men
 
 def _has_own_predicate(spans: list[Span], index: int) -> bool:
     """Detect a second clause: "tira o filtro e o óleo é 100"."""
-    following = find_first(scan_forward(spans, index), FUNCTION_TAGS | {Tag.COMMON, Tag.ADVERB, Tag.PRICE_MARKER, Tag.CHANGE})
+    following = find_first(
+        scan_forward(spans, index),
+        FUNCTION_TAGS | {Tag.COMMON, Tag.ADVERB, Tag.PRICE_MARKER, Tag.CHANGE},
+    )
     if following.kind is not Kind.AMOUNT:
         return following.is_cue(Tag.KEEP, Tag.INSTEAD)
     after_amount = find_first(scan_forward(spans, spans.index(following)), (Tag.OF,))
@@ -124,12 +162,16 @@ def _has_own_predicate(spans: list[Span], index: int) -> bool:
 def _link_replacements(utterance: Utterance, spans: list[Span], mentions: Mentions) -> None:
     ordered = list(mentions.values())
     for first, second in zip(ordered, ordered[1:], strict=False):
-        if first.intent is second.intent is Intent.INCLUDE and _is_swap(utterance, spans, first, second):
+        if first.intent is second.intent is Intent.INCLUDE and _is_swap(
+            utterance, spans, first, second
+        ):
             first.intent = Intent.REMOVE
             second.replaces = first
         elif (first.intent is Intent.INCLUDE) != (second.intent is Intent.INCLUDE):
             old, new = (second, first) if first.intent is Intent.INCLUDE else (first, second)
-            is_sibling = old.span.match and new.span.match and old.span.match.shares_head(new.span.match)
+            is_sibling = (
+                old.span.match and new.span.match and old.span.match.shares_head(new.span.match)
+            )
             if is_sibling or Tag.INSTEAD_OF in old.cues_before or Tag.INSTEAD in new.cues_after:
                 new.replaces = new.replaces or old
 
@@ -140,7 +182,15 @@ def _is_swap(utterance: Utterance, spans: list[Span], first: Mention, second: Me
     if not has_verb or not utterance.draft.items:
         return False
     between = spans[spans.index(first.span) + 1 : spans.index(second.span)]
-    is_interrupted = second.span.boundary or any(span.boundary or span.is_cue(Tag.CONJUNCTION) for span in between)
+    is_interrupted = second.span.boundary or any(
+        span.boundary or span.is_cue(Tag.CONJUNCTION) for span in between
+    )
     amounts = [position for position, span in enumerate(between) if span.kind is Kind.AMOUNT]
-    is_price_change = any(span.is_cue(Tag.ARTICLE, Tag.ADD) for position in amounts for span in between[position:]) or any(span.amount and span.amount.value > 36 for span in between)
-    return any(span.is_cue(Tag.REPLACEMENT_LINK) for span in between) and not is_interrupted and not is_price_change
+    is_price_change = any(
+        span.is_cue(Tag.ARTICLE, Tag.ADD) for position in amounts for span in between[position:]
+    ) or any(span.amount and span.amount.value > 36 for span in between)
+    return (
+        any(span.is_cue(Tag.REPLACEMENT_LINK) for span in between)
+        and not is_interrupted
+        and not is_price_change
+    )

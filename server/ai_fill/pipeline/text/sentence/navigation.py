@@ -10,7 +10,9 @@ from ai_fill.pipeline.text.spans.span import Kind, Span
 NO_SPAN = Span(Kind.REMARK, 0, 0, boundary=Boundary.LINE)
 
 
-def scan_forward(spans: Sequence[Span], index: int, limit: Boundary = Boundary.NONE) -> Iterator[Span]:
+def scan_forward(
+    spans: Sequence[Span], index: int, limit: Boundary = Boundary.NONE
+) -> Iterator[Span]:
     """Yield the spans after `index`, up to punctuation stronger than `limit`."""
     for position in range(index + 1, len(spans)):
         if spans[position].boundary > limit:
@@ -18,7 +20,9 @@ def scan_forward(spans: Sequence[Span], index: int, limit: Boundary = Boundary.N
         yield spans[position]
 
 
-def scan_backward(spans: Sequence[Span], index: int, limit: Boundary = Boundary.NONE) -> Iterator[Span]:
+def scan_backward(
+    spans: Sequence[Span], index: int, limit: Boundary = Boundary.NONE
+) -> Iterator[Span]:
     """Yield the spans before `index`, nearest first, up to punctuation stronger than `limit`."""
     for position in range(index, 0, -1):
         if spans[position].boundary > limit:

@@ -5,13 +5,26 @@ from dataclasses import replace
 from ai_fill.pipeline.context import DraftItem
 from ai_fill.pipeline.text.language.tags import FUNCTION_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import Boundary
-from ai_fill.pipeline.text.sentence.navigation import NO_SPAN, find_first, scan_backward, scan_forward
+from ai_fill.pipeline.text.sentence.navigation import (
+    NO_SPAN,
+    find_first,
+    scan_backward,
+    scan_forward,
+)
 from ai_fill.pipeline.text.spans.span import AmountRole, Kind, Span
 from ai_fill.pipeline.text.utterance import Utterance
 
 MAX_WORDS_BEFORE_REPAIR = 5
 
-_NEW_REQUEST_TAGS = (Tag.REMOVE, Tag.EXCLUDE, Tag.EXCLUDE_NEXT, Tag.MORE, Tag.KEEP, Tag.DISCOUNT, Tag.SYMPTOM)
+_NEW_REQUEST_TAGS = (
+    Tag.REMOVE,
+    Tag.EXCLUDE,
+    Tag.EXCLUDE_NEXT,
+    Tag.MORE,
+    Tag.KEEP,
+    Tag.DISCOUNT,
+    Tag.SYMPTOM,
+)
 _NEGATABLE_KINDS = (Kind.AMOUNT, Kind.CUSTOMER, Kind.ASSET, Kind.PLATE, Kind.PHONE)
 _FILLER = frozenset({Tag.FILLER})
 
@@ -20,7 +33,9 @@ def apply_self_corrections(utterance: Utterance, spans: list[Span]) -> list[Span
     """Move each repair to the position of the span that it retracts."""
     spans = list(spans)
     for index in range(len(spans)):
-        if spans[index].is_cue(Tag.SELF_CORRECTION, Tag.NO) or _is_unpunctuated_correction(utterance, spans, index):
+        if spans[index].is_cue(Tag.SELF_CORRECTION, Tag.NO) or _is_unpunctuated_correction(
+            utterance, spans, index
+        ):
             _apply_correction(utterance, spans, index)
         if spans[index].is_cue(Tag.EXCLUDE_NEXT, Tag.INSTEAD_OF):
             _drop_negated_value(spans, index)
@@ -30,7 +45,11 @@ def apply_self_corrections(utterance: Utterance, spans: list[Span]) -> list[Span
 def _is_unpunctuated_correction(utterance: Utterance, spans: list[Span], index: int) -> bool:
     """Read "oitenta não é noventa" as "oitenta, não, é noventa" when nothing follows to affirm."""
     cue = spans[index]
-    if not cue.is_cue(Tag.EXCLUDE_NEXT) or Tag.NO not in utterance.tokens[cue.start].tags or cue.boundary:
+    if (
+        not cue.is_cue(Tag.EXCLUDE_NEXT)
+        or Tag.NO not in utterance.tokens[cue.start].tags
+        or cue.boundary
+    ):
         return False
     kind = find_first(scan_backward(spans, index)).kind
     later = [span for span in scan_forward(spans, index, Boundary.PHRASE) if not span.is_word]
@@ -41,7 +60,13 @@ def _apply_correction(utterance: Utterance, spans: list[Span], index: int) -> No
     cue = spans[index]
     earlier = [span for span in scan_backward(spans, index, Boundary.LINE) if not span.is_word]
     repair = _find_repair(spans, index)
-    if repair is NO_SPAN and cue.is_cue(Tag.SELF_CORRECTION) and len(earlier) > 1 and earlier[1].end == earlier[0].start and earlier[0].kind is earlier[1].kind:
+    if (
+        repair is NO_SPAN
+        and cue.is_cue(Tag.SELF_CORRECTION)
+        and len(earlier) > 1
+        and earlier[1].end == earlier[0].start
+        and earlier[0].kind is earlier[1].kind
+    ):
         # The cue can also follow the repair: "H7... H4, na verdade".
         repair, earlier = earlier[0], earlier[1:]
     retracted = _find_retracted(earlier, repair, cue)
@@ -56,7 +81,11 @@ def _apply_correction(utterance: Utterance, spans: list[Span], index: int) -> No
     for position in range(index, max(repair_index, index + 1)):
         spans[position] = _convert_to_filler(spans[position])
     # The repair can repeat a whole phrase: "dois pneus, não, quatro amortecedores".
-    if earlier[0] is not retracted and companion.kind is earlier[0].kind and companion is not NO_SPAN:
+    if (
+        earlier[0] is not retracted
+        and companion.kind is earlier[0].kind
+        and companion is not NO_SPAN
+    ):
         _move_repair(spans, earlier[0], companion)
 
 
@@ -66,7 +95,9 @@ def _find_repair(spans: list[Span], index: int) -> Span:
         if not span.is_word:
             return span
         is_explicit = is_explicit or bool(span.boundary) or span.is_cue(Tag.SELF_CORRECTION)
-        is_neutral = span.has_any(FUNCTION_TAGS | {Tag.NO, Tag.PRICE_MARKER, Tag.CHANGE, Tag.ADVERB})
+        is_neutral = span.has_any(
+            FUNCTION_TAGS | {Tag.NO, Tag.PRICE_MARKER, Tag.CHANGE, Tag.ADVERB}
+        )
         if span.is_cue(*_NEW_REQUEST_TAGS) or not (is_explicit or is_neutral):
             break
     return NO_SPAN
@@ -79,7 +110,9 @@ def _find_retracted(earlier: list[Span], repair: Span, cue: Span) -> Span | None
     is_unique_kind = repair.kind not in (Kind.ITEM, Kind.AMOUNT)
     reach = len(earlier) if is_unique_kind and cue.is_cue(Tag.SELF_CORRECTION) else 2
     for span in earlier[:reach]:
-        roles = {other.amount.role for other in (span, repair) if other.amount} - {AmountRole.UNKNOWN}
+        roles = {other.amount.role for other in (span, repair) if other.amount} - {
+            AmountRole.UNKNOWN
+        }
         if span.kind is repair.kind and not (AmountRole.QUANTITY in roles and len(roles) > 1):
             return span
     return None
@@ -87,11 +120,17 @@ def _find_retracted(earlier: list[Span], repair: Span, cue: Span) -> Span | None
 
 def _is_negation(utterance: Utterance, cue: Span, retracted: Span, repair: Span) -> bool:
     """Tell "oil change, no filter" and "é a Ana, não a Bia" from a correction."""
-    if _is_on_draft(utterance, repair) and not _is_on_draft(utterance, retracted) and not repair.boundary:
+    if (
+        _is_on_draft(utterance, repair)
+        and not _is_on_draft(utterance, retracted)
+        and not repair.boundary
+    ):
         return True
     if repair.kind is not Kind.ITEM or utterance.lexicon.locale != "en":
         return False
-    is_sibling = bool(repair.match and retracted.match and repair.match.shares_head(retracted.match))
+    is_sibling = bool(
+        repair.match and retracted.match and repair.match.shares_head(retracted.match)
+    )
     return repair.start == cue.end and not repair.boundary and not (is_sibling and not cue.boundary)
 
 
@@ -99,14 +138,22 @@ def _is_on_draft(utterance: Utterance, span: Span) -> bool:
     if span.match:
         return any(isinstance(entry.source, DraftItem) for entry in span.match.entries)
     if span.kind is Kind.ASSET and (owned := utterance.index.get_asset(utterance.draft.asset_id)):
-        return all(token.name_term in owned.terms for token in utterance.tokens[span.start : span.end])
+        return all(
+            token.name_term in owned.terms for token in utterance.tokens[span.start : span.end]
+        )
     return [entry.id for entry in span.customers] == [utterance.draft.customer_id]
 
 
 def _move_repair(spans: list[Span], retracted: Span, repair: Span) -> None:
     moved = replace(repair, boundary=retracted.boundary, amount=repair.amount or retracted.amount)
     if repair.amount and retracted.amount and repair.amount.role is AmountRole.UNKNOWN:
-        moved = replace(moved, amount=replace(retracted.amount, value=repair.amount.value, alternative=repair.amount.alternative), tags=frozenset())
+        moved = replace(
+            moved,
+            amount=replace(
+                retracted.amount, value=repair.amount.value, alternative=repair.amount.alternative
+            ),
+            tags=frozenset(),
+        )
     spans[spans.index(repair)] = _convert_to_filler(repair)
     spans[spans.index(retracted)] = moved
 
@@ -121,10 +168,16 @@ def _drop_negated_value(spans: list[Span], index: int) -> None:
     following = find_first(later, (Tag.OF, Tag.POSSESSIVE))
     if value.kind not in _NEGATABLE_KINDS:
         return
-    if following.kind is Kind.ITEM and not any(span.kind is Kind.AMOUNT for span in spans if span is not value):
+    if following.kind is Kind.ITEM and not any(
+        span.kind is Kind.AMOUNT for span in spans if span is not value
+    ):
         return
     dropped = [spans[index], value]
-    if following.kind in (Kind.ASSET, Kind.CUSTOMER) and sum(span.kind is following.kind for span in spans) > 1 and following.kind is not value.kind:
+    if (
+        following.kind in (Kind.ASSET, Kind.CUSTOMER)
+        and sum(span.kind is following.kind for span in spans) > 1
+        and following.kind is not value.kind
+    ):
         dropped.append(following)
     for span in dropped:
         spans[spans.index(span)] = replace(_convert_to_filler(span), tags=_FILLER | {Tag.RETRACTED})

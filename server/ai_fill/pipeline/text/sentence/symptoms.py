@@ -6,7 +6,13 @@ from ai_fill.pipeline.text.language.morphology import has_verb_ending
 from ai_fill.pipeline.text.language.tags import FUNCTION_TAGS, LINK_TAGS, NOUN_TAGS, WORK_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import Boundary
 from ai_fill.pipeline.text.matching.lattice import MAX_COUNT
-from ai_fill.pipeline.text.sentence.navigation import NO_SPAN, collect_cues, find_first, scan_backward, scan_forward
+from ai_fill.pipeline.text.sentence.navigation import (
+    NO_SPAN,
+    collect_cues,
+    find_first,
+    scan_backward,
+    scan_forward,
+)
 from ai_fill.pipeline.text.spans.span import AmountRole, Kind, Span
 from ai_fill.pipeline.text.utterance import Utterance
 
@@ -27,23 +33,58 @@ def demote_non_items(utterance: Utterance, spans: list[Span]) -> list[Span]:
 
 def _is_requested(utterance: Utterance, spans: list[Span], index: int) -> bool:
     span = spans[index]
-    previous = find_first(scan_backward(spans, index), (Tag.ARTICLE, Tag.FILLER, Tag.ADVERB, Tag.OF))
+    previous = find_first(
+        scan_backward(spans, index), (Tag.ARTICLE, Tag.FILLER, Tag.ADVERB, Tag.OF)
+    )
     is_counted = previous.kind is Kind.AMOUNT and Tag.INDEFINITE not in previous.tags
-    if Tag.HISTORY in collect_cues(scan_backward(spans, index)) | find_first(scan_forward(spans, index), FUNCTION_TAGS).tags and not previous.is_cue(*_REQUEST_TAGS):
+    if Tag.HISTORY in collect_cues(scan_backward(spans, index)) | find_first(
+        scan_forward(spans, index), FUNCTION_TAGS
+    ).tags and not previous.is_cue(*_REQUEST_TAGS):
         return _is_priced(spans, index)
     if span.match is None and not span.has_any(NOUN_TAGS):
         is_plural = any(token.is_plural for token in utterance.tokens[span.start : span.end])
-        is_measured = previous.amount is not None and (is_plural or previous.amount.role is not AmountRole.UNKNOWN and spans[index - 1].is_cue(Tag.OF))
-        is_introduced = previous.is_cue(*_REQUEST_TAGS) or (Tag.INDEFINITE in previous.tags and index > 1 and spans[index - 2].is_cue(*_REQUEST_TAGS))
-        return _is_priced(spans, index) or (is_counted and is_measured) or (is_introduced and not _is_verb(utterance, span))
+        is_measured = previous.amount is not None and (
+            is_plural
+            or (previous.amount.role is not AmountRole.UNKNOWN and spans[index - 1].is_cue(Tag.OF))
+        )
+        is_introduced = previous.is_cue(*_REQUEST_TAGS) or (
+            Tag.INDEFINITE in previous.tags
+            and index > 1
+            and spans[index - 2].is_cue(*_REQUEST_TAGS)
+        )
+        return (
+            _is_priced(spans, index)
+            or (is_counted and is_measured)
+            or (is_introduced and not _is_verb(utterance, span))
+        )
     if span.match is None and Tag.VERB in span.tags and span.end == span.start + 1:
         return _is_priced(spans, index) or Tag.SERVICE in span.tags
-    if span.has_any(WORK_TAGS) or is_counted or previous.is_cue(*_REQUEST_TAGS) or _is_priced(spans, index):
+    if (
+        span.has_any(WORK_TAGS)
+        or is_counted
+        or previous.is_cue(*_REQUEST_TAGS)
+        or _is_priced(spans, index)
+    ):
         return True
     if _is_in_complaint(utterance, spans, index):
         return _has_later_request(spans, index)
+    is_verb_object = (
+        previous.tags == {Tag.COMMON}
+        and spans[index - 1].tags == {Tag.ARTICLE}
+        and span.end == span.start + 1
+    )
+    if span.match is None and is_verb_object and utterance.lexicon.locale == "en":
+        return False
     # A part that only says where: "dois pneus na roda da frente".
-    return span.match is not None or not previous.is_cue(Tag.LOCATIVE) or Tag.ADD in collect_cues(scan_backward(spans, index)) or (index > 1 and any(other.kind is Kind.AMOUNT for other in spans[max(index - 3, 0) : index]))
+    return (
+        span.match is not None
+        or not previous.is_cue(Tag.LOCATIVE)
+        or Tag.ADD in collect_cues(scan_backward(spans, index))
+        or (
+            index > 1
+            and any(other.kind is Kind.AMOUNT for other in spans[max(index - 3, 0) : index])
+        )
+    )
 
 
 def _is_verb(utterance: Utterance, span: Span) -> bool:
@@ -51,19 +92,38 @@ def _is_verb(utterance: Utterance, span: Span) -> bool:
 
 
 def _is_priced(spans: list[Span], index: int) -> bool:
-    if collect_cues(scan_forward(spans, index, Boundary.PHRASE), _PARTY_KINDS) & {Tag.PRICE_PENDING, Tag.FREE}:
+    if collect_cues(scan_forward(spans, index, Boundary.PHRASE), _PARTY_KINDS) & {
+        Tag.PRICE_PENDING,
+        Tag.FREE,
+    }:
         return True
-    later = (span for span in scan_forward(spans, index, Boundary.PHRASE) if span.kind not in _PARTY_KINDS)
+    later = (
+        span
+        for span in scan_forward(spans, index, Boundary.PHRASE)
+        if span.kind not in _PARTY_KINDS
+    )
     following = find_first(later, _PRICE_LEAD_TAGS)
-    if following.kind is not Kind.AMOUNT or following.amount is None or find_first(later, (Tag.OF,)).is_cue(Tag.DISCOUNT):
+    if (
+        following.kind is not Kind.AMOUNT
+        or following.amount is None
+        or find_first(later, (Tag.OF,)).is_cue(Tag.DISCOUNT)
+    ):
         return False
     amount = following.amount
-    return amount.role is AmountRole.MONEY or (amount.role is AmountRole.UNKNOWN and amount.value > MAX_COUNT / 2)
+    return amount.role is AmountRole.MONEY or (
+        amount.role is AmountRole.UNKNOWN and amount.value > MAX_COUNT / 2
+    )
 
 
 def _is_in_complaint(utterance: Utterance, spans: list[Span], index: int) -> bool:
-    later = (span for span in scan_forward(spans, index) if span.kind not in _PARTY_KINDS and Tag.INDEFINITE not in span.tags)
-    predicate = find_first(later, (Tag.COPULA, Tag.ADVERB, Tag.OF, Tag.WITH, Tag.PRONOUN, Tag.AUXILIARY, Tag.FILLER))
+    later = (
+        span
+        for span in scan_forward(spans, index)
+        if span.kind not in _PARTY_KINDS and Tag.INDEFINITE not in span.tags
+    )
+    predicate = find_first(
+        later, (Tag.COPULA, Tag.ADVERB, Tag.OF, Tag.WITH, Tag.PRONOUN, Tag.AUXILIARY, Tag.FILLER)
+    )
     if predicate.is_cue(Tag.SYMPTOM):
         return True
     previous = find_first(scan_backward(spans, index), (Tag.ARTICLE,))
@@ -71,7 +131,12 @@ def _is_in_complaint(utterance: Utterance, spans: list[Span], index: int) -> boo
         # An English adjective precedes its noun; a Portuguese verb takes an article: "quebrou a tela".
         if utterance.lexicon.is_head_final:
             subject = find_first(scan_backward(spans, index - 1), (Tag.ADVERB,))
-            return previous.end - previous.start == 1 and previous.end == spans[index].start and (subject is NO_SPAN or subject.is_cue(Tag.ARTICLE, Tag.WITH)) and not utterance.tokens[previous.start].text.endswith(("ing", "s"))
+            return (
+                previous.end - previous.start == 1
+                and previous.end == spans[index].start
+                and (subject is NO_SPAN or subject.is_cue(Tag.ARTICLE, Tag.WITH))
+                and not utterance.tokens[previous.start].text.endswith(("ing", "s"))
+            )
         return previous.end < spans[index].start
     earlier = find_first(scan_backward(spans, index), LINK_TAGS | {Tag.AUXILIARY})
     return previous.is_cue(Tag.LOCATIVE, Tag.OF) and earlier.is_cue(Tag.SYMPTOM)
@@ -83,6 +148,8 @@ def _has_later_request(spans: list[Span], index: int) -> bool:
         following = find_first(scan_forward(spans, position), LINK_TAGS)
         if span.kind is Kind.ITEM:
             return False
-        if span.is_cue(Tag.GENERIC_ACTION) or (span.amount and span.amount.role is AmountRole.MONEY):
+        if span.is_cue(Tag.GENERIC_ACTION) or (
+            span.amount and span.amount.role is AmountRole.MONEY
+        ):
             return following.kind is not Kind.ITEM
     return False

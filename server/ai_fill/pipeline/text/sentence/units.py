@@ -10,7 +10,14 @@ from ai_fill.pipeline.text.utterance import Utterance
 MAX_QUANTITY = 2000
 
 
-def accepts_unit(utterance: Utterance, item: Span, amount: Amount, *, is_leading: bool = False, strictly: bool = False) -> bool:
+def accepts_unit(
+    utterance: Utterance,
+    item: Span,
+    amount: Amount,
+    *,
+    is_leading: bool = False,
+    strictly: bool = False,
+) -> bool:
     """Tell whether `amount` can be the quantity of `item`.
 
     With `strictly`, a catalog item must be sold by the unit of `amount`.
@@ -28,8 +35,14 @@ def accepts_unit(utterance: Utterance, item: Span, amount: Amount, *, is_leading
 
 def is_sold_by(utterance: Utterance, entry: ItemEntry, amount: Amount) -> bool:
     lexicon, source = utterance.lexicon, entry.source
-    item = source if isinstance(source, CatalogItem) else utterance.index.get_catalog_item(source.catalog_item_id)
+    item = (
+        source
+        if isinstance(source, CatalogItem)
+        else utterance.index.get_catalog_item(source.catalog_item_id)
+    )
     units = {*entry.terms, lexicon.stem_word(fold_text(item.unit))} if item else set(entry.terms)
     if class_tags := amount.unit_tags & {Tag.HOUR, Tag.PAIR}:
         return any(class_tags & lexicon.get_tags((unit,), ()) for unit in units)
-    return amount.unit in units or any((unit,) in lexicon.synonyms.get((amount.unit,), ()) for unit in units)
+    return amount.unit in units or any(
+        (unit,) in lexicon.synonyms.get((amount.unit,), ()) for unit in units
+    )

@@ -4,7 +4,13 @@ from collections.abc import Iterator
 from dataclasses import replace
 from decimal import Decimal
 
-from ai_fill.pipeline.text.language.numbers import HALF, NUMBER_CONJUNCTIONS, find_half_end, is_integer_between, read_digit_groups
+from ai_fill.pipeline.text.language.numbers import (
+    HALF,
+    NUMBER_CONJUNCTIONS,
+    find_half_end,
+    is_integer_between,
+    read_digit_groups,
+)
 from ai_fill.pipeline.text.language.reader import find_phrases
 from ai_fill.pipeline.text.language.tags import Tag
 from ai_fill.pipeline.text.language.tokens import FRACTION_PRECISION, Tokens
@@ -41,9 +47,9 @@ def _read_amounts(utterance: Utterance, start: int) -> Iterator[Reading]:
     if token.text == "$":
         for end, amount in _read_numbers(utterance, start + 1):
             yield end, replace(amount, role=AmountRole.MONEY)
-    elif token.text == "x" and following.value and not tokens.get_preceding(start).is_number:
-        yield start + 2, Amount(following.value, AmountRole.QUANTITY)
-    elif token.text == "x" and following.value and following.is_attached and not token.is_attached:
+    elif (token.text == "x" and following.value and not tokens.get_preceding(start).is_number) or (
+        token.text == "x" and following.value and following.is_attached and not token.is_attached
+    ):
         yield start + 2, Amount(following.value, AmountRole.QUANTITY)
     elif token.is_number:
         for reading in _read_numbers(utterance, start):
@@ -57,7 +63,9 @@ def _read_amounts(utterance: Utterance, start: int) -> Iterator[Reading]:
 
 def _follows_price(tokens: Tokens, index: int) -> bool:
     previous = tokens.get_preceding(index)
-    is_quantity = tokens.get(index + 2).has_any((Tag.OF, Tag.LABOR)) or find_half_end(tokens, index + 2)
+    is_quantity = tokens.get(index + 2).has_any((Tag.OF, Tag.LABOR)) or find_half_end(
+        tokens, index + 2
+    )
     return (previous.is_number or Tag.CURRENCY in previous.tags) and not is_quantity
 
 
@@ -79,7 +87,9 @@ def _read_numbers(utterance: Utterance, start: int) -> Iterator[Reading]:
 def _read_english_groups(tokens: Tokens, start: int) -> Iterator[Reading]:
     """Read "one twenty" (120), "nineteen ninety nine" (19.99) and "one ten fifty" (110.50)."""
     groups = read_digit_groups(tokens, start)
-    if groups is None or tokens.get_continuation(groups[0]).has_any((Tag.SIZE_UNIT, Tag.SIZE_LINK, Tag.PERCENT, Tag.UNIT, Tag.MINUTE)):
+    if groups is None or tokens.get_continuation(groups[0]).has_any(
+        (Tag.SIZE_UNIT, Tag.SIZE_LINK, Tag.PERCENT, Tag.UNIT, Tag.MINUTE)
+    ):
         return
     end, hundreds = groups
     if is_integer_between(tokens[start], 1, 9):
@@ -98,16 +108,26 @@ def _read_portuguese_groups(tokens: Tokens, start: int, whole: Decimal) -> Itera
     if part.value is None or _counts_next_word(tokens, end) or _precedes_discount(tokens, end):
         return
     is_digit = is_integer_between(tokens[start], 1, 9)
-    if is_integer_between(part, 10, 99) and (has_conjunction or (part.is_spoken_number and part.value in TYPICAL_CENTS and not is_digit)):
+    if is_integer_between(part, 10, 99) and (
+        has_conjunction or (part.is_spoken_number and part.value in TYPICAL_CENTS and not is_digit)
+    ):
         alternative = whole * 100 + part.value if is_digit else None
         yield end, Amount(whole + part.value / 100, alternative=alternative)
-    elif has_conjunction and is_digit and part.is_spoken_number and is_integer_between(part, 100, 999):
+    elif (
+        has_conjunction
+        and is_digit
+        and part.is_spoken_number
+        and is_integer_between(part, 100, 999)
+    ):
         yield end, Amount(whole * 1000 + part.value)
 
 
 def _counts_next_word(tokens: Tokens, index: int) -> bool:
     word = tokens.get_continuation(index)
-    if word.has_any((Tag.UNIT, Tag.SIZE_UNIT, Tag.PERCENT, Tag.MINUTE)) or tokens.get(index + 1).text == "cento":
+    if (
+        word.has_any((Tag.UNIT, Tag.SIZE_UNIT, Tag.PERCENT, Tag.MINUTE))
+        or tokens.get(index + 1).text == "cento"
+    ):
         return True
     return word.is_plural and Tag.PART in word.tags and tokens[index - 1].value not in TYPICAL_CENTS
 
@@ -126,7 +146,10 @@ def _read_suffix(utterance: Utterance, end: int, amount: Amount) -> Iterator[Rea
         yield end + 1, replace(amount, role=AmountRole.MONEY)
         yield from _read_cents(tokens, end + 1, amount.value)
     elif Tag.CENTS in suffix.tags:
-        yield end + 1, Amount(amount.value if amount.value % 1 else amount.value / 100, AmountRole.MONEY)
+        yield (
+            end + 1,
+            Amount(amount.value if amount.value % 1 else amount.value / 100, AmountRole.MONEY),
+        )
     elif Tag.PERCENT in suffix.tags:
         yield end + 1, Amount(amount.value, AmountRole.PERCENT)
     elif suffix.text == "x" and not (following.is_number and following.is_attached):
@@ -147,7 +170,11 @@ def _read_cents(tokens: Tokens, start: int, whole: Decimal) -> Iterator[Reading]
     amount = Amount(whole + cents.value / 100, AmountRole.MONEY)
     if Tag.CENTS in tokens.get_continuation(end).tags:
         yield end + 1, amount
-    elif cents.value in TYPICAL_CENTS and not _counts_next_word(tokens, end) and not _precedes_discount(tokens, end):
+    elif (
+        cents.value in TYPICAL_CENTS
+        and not _counts_next_word(tokens, end)
+        and not _precedes_discount(tokens, end)
+    ):
         yield end, amount
 
 
@@ -156,7 +183,10 @@ def _read_unit(tokens: Tokens, start: int, value: Decimal) -> Iterator[Reading]:
         start += 1
     unit, end = tokens.get_continuation(start), start + 1
     if Tag.MINUTE in unit.tags:
-        yield end, Amount(_convert_minutes(value), AmountRole.QUANTITY, unit_tags=frozenset({Tag.HOUR}))
+        yield (
+            end,
+            Amount(_convert_minutes(value), AmountRole.QUANTITY, unit_tags=frozenset({Tag.HOUR})),
+        )
     is_code = unit.is_letter and not unit.is_attached and tokens.get_continuation(end).is_number
     if Tag.UNIT not in unit.tags or is_code:
         return

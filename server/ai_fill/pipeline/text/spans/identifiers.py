@@ -74,7 +74,14 @@ def _spell_token(utterance: Utterance, index: int) -> str:
     if token.is_spoken_number:
         return token.term if token.term.isdigit() else ""
     characters = token.text if token.is_number else token.text.replace(".", "")
-    is_group = len(characters) <= MAX_LETTER_GROUP and (token.is_unknown or utterance.get_text(index, index + 1).isupper() or Tag.PLATE_LABEL in utterance.tokens.get(index - 1).tags and not token.has_any(FUNCTION_TAGS))
+    is_group = len(characters) <= MAX_LETTER_GROUP and (
+        token.is_unknown
+        or utterance.get_text(index, index + 1).isupper()
+        or (
+            Tag.PLATE_LABEL in utterance.tokens.get(index - 1).tags
+            and not token.has_any(FUNCTION_TAGS)
+        )
+    )
     is_spelled = is_written_code or is_group or token.is_letter or characters.isdigit()
     return characters if is_spelled and characters.isascii() and characters.isalnum() else ""
 
@@ -84,14 +91,20 @@ def _find_label(tokens: Tokens, start: int, label: Tag) -> int | None:
     found = None
     for index in range(start - 1, start - 2 - MAX_WORDS_AFTER_LABEL, -1):
         token = tokens.get(index)
-        if label in token.tags or (label is Tag.SERIAL_LABEL and token.text + tokens.get(index + 1).text == "sn"):
+        if label in token.tags or (
+            label is Tag.SERIAL_LABEL and token.text + tokens.get(index + 1).text == "sn"
+        ):
             found = index
-        elif found is not None or not token.has_any(FUNCTION_TAGS | {Tag.PHONE_LABEL, Tag.SIZE_LABEL}):
+        elif found is not None or not token.has_any(
+            FUNCTION_TAGS | {Tag.PHONE_LABEL, Tag.SIZE_LABEL}
+        ):
             break
     return found
 
 
-def _build_span(kind: Kind, label_index: int | None, start: int, end: int, identifier: str, bonus: float) -> Span:
+def _build_span(
+    kind: Kind, label_index: int | None, start: int, end: int, identifier: str, bonus: float
+) -> Span:
     score = TOKEN_SCORE * (end - start) + bonus
     if label_index is None:
         return Span(kind, start, end, score, identifier=identifier)
@@ -109,7 +122,9 @@ def _propose_phone(utterance: Utterance, start: int, end: int, digits: str) -> I
     if is_international or re.fullmatch(_PHONE_PATTERNS[locale], digits):
         if phone := _format_phone("+" * is_international + digits, locale):
             yield _build_span(Kind.PHONE, label_index, start, end, phone, FORMAT_BONUS)
-    elif re.fullmatch(_LOCAL_PHONE_PATTERNS[locale], digits) and (label_index is not None or tokens[end - 1].is_attached):
+    elif re.fullmatch(_LOCAL_PHONE_PATTERNS[locale], digits) and (
+        label_index is not None or tokens[end - 1].is_attached
+    ):
         # Without its area code the number cannot be dialed, so it goes to the notes.
         yield _build_span(Kind.REMARK, label_index, start, end, digits, 0)
 
@@ -137,10 +152,14 @@ def _propose_plate(utterance: Utterance, start: int, end: int, plate: str) -> It
         yield _build_span(Kind.PLATE, label_index, start, end, plate, KNOWN_RECORD_BONUS)
     elif _BRAZILIAN_PLATE.fullmatch(plate):
         is_one_word = all(token.is_attached for token in tokens[start + 1 : end])
-        is_unmistakable = (is_one_word or plate[4].isalpha()) and not tokens[start].has_any(BRAND_TAGS)
+        is_unmistakable = (is_one_word or plate[4].isalpha()) and not tokens[start].has_any(
+            BRAND_TAGS
+        )
         if label_index is not None or (is_unmistakable and utterance.line_of_work == "automotive"):
             yield _build_span(Kind.PLATE, label_index, start, end, plate, FORMAT_BONUS)
-    elif label_index is not None and _ANY_PLATE.fullmatch(plate) and utterance.lexicon.locale == "en":
+    elif (
+        label_index is not None and _ANY_PLATE.fullmatch(plate) and utterance.lexicon.locale == "en"
+    ):
         if not _ends_with_next_phrase(tokens, start, end):
             yield _build_span(Kind.PLATE, label_index, start, end, plate, 0)
 
@@ -150,8 +169,15 @@ def _ends_with_next_phrase(tokens: Tokens, start: int, end: int) -> bool:
     last = tokens[end - 1]
     if last.is_attached or end == start + 1:
         return False
-    is_written = any(token.is_attached for token in tokens[start:end]) or len(tokens[start].text) >= IMEI_LENGTH
-    is_count = last.is_number and tokens.get_continuation(end).is_plural and tokens[end].has_any((Tag.PART, Tag.UNIT))
+    is_written = (
+        any(token.is_attached for token in tokens[start:end])
+        or len(tokens[start].text) >= IMEI_LENGTH
+    )
+    is_count = (
+        last.is_number
+        and tokens.get_continuation(end).is_plural
+        and tokens[end].has_any((Tag.PART, Tag.UNIT))
+    )
     return is_written or is_count or bool(last.boundary) or last.has_any(FUNCTION_TAGS)
 
 

@@ -58,7 +58,10 @@ def find_remark_spans(utterance: Utterance) -> Iterator[Span]:
             yield Span(Kind.REMARK, start, start + 2, LABELED_NUMBER_SCORE)
         if Tag.ADDRESS_LABEL in token.tags:
             yield _build_remark(start, _find_address_end(tokens, start + 1))
-        for label_end, tags in ((start + 1, token.tags), *find_phrases(tokens, start, utterance.lexicon)):
+        for label_end, tags in (
+            (start + 1, token.tags),
+            *find_phrases(tokens, start, utterance.lexicon),
+        ):
             if Tag.PASSCODE_LABEL in tags and (code_end := _find_passcode_end(tokens, label_end)):
                 yield _build_remark(start, code_end, Tag.PASSCODE_LABEL)
 
@@ -69,12 +72,16 @@ def _build_remark(start: int, end: int, *tags: Tag) -> Span:
 
 def _continues_size(tokens: Tokens, index: int) -> bool:
     previous, token = tokens[index - 1], tokens.get_continuation(index)
-    if Tag.CURRENCY in previous.tags or token.has_any((Tag.CURRENCY, Tag.PERCENT)):
+    if Tag.CURRENCY in previous.tags or token.has_any((Tag.CURRENCY, Tag.PERCENT, Tag.POSSESSIVE)):
         return False
     if token.is_attached:
         return not previous.has_any(NOUN_TAGS) and not token.has_any(NOUN_TAGS)
     if token.is_number:
-        is_linked = Tag.SIZE_LINK in previous.tags and Tag.PRICE_MARKER not in previous.tags and tokens.get(index - 2).is_number
+        is_linked = (
+            Tag.SIZE_LINK in previous.tags
+            and Tag.PRICE_MARKER not in previous.tags
+            and tokens.get(index - 2).is_number
+        )
         is_spelled = _is_code_letter(previous) and not previous.is_attached
         return is_linked or is_spelled or Tag.SIZE_LABEL in previous.tags
     is_infix = token.has_any((Tag.SIZE_LINK, Tag.SIZE_LABEL)) and tokens.get(index + 1).is_number
@@ -100,13 +107,19 @@ def _is_labeled_number(tokens: Tokens, start: int) -> bool:
     first, second = tokens[start], tokens.get(start + 1)
     if first.is_number:
         return Tag.REMARK_UNIT in second.tags and not second.boundary
-    if Tag.REMARK_LABEL not in first.tags or not second.is_number or second.boundary > Boundary.PHRASE:
+    if (
+        Tag.REMARK_LABEL not in first.tags
+        or not second.is_number
+        or second.boundary > Boundary.PHRASE
+    ):
         return False
     following = tokens.get_continuation(start + 2)
     if Tag.ARTICLE in first.tags and (following.is_unknown or following.has_any(TRADE_TAGS)):
         return False
     is_place = tokens.get(start - 1).has_any((Tag.OF, Tag.LOCATIVE, Tag.ARTICLE))
-    return not following.has_any(_AMOUNT_SUFFIX_TAGS) and not (is_place and Tag.ABBREVIATION not in first.tags and Tag.REMARK_UNIT not in first.tags)
+    return not following.has_any(_AMOUNT_SUFFIX_TAGS) and not (
+        is_place and Tag.ABBREVIATION not in first.tags and Tag.REMARK_UNIT not in first.tags
+    )
 
 
 def _find_address_end(tokens: Tokens, start: int) -> int:
@@ -136,7 +149,10 @@ def _starts_digits(tokens: Tokens, start: int) -> bool:
     """Tell a code from the price in "remoção de senha 80"."""
     start += Tag.COPULA in tokens.get(start).tags
     code = tokens[start : _find_code_end(tokens, start)] if tokens.get(start).is_number else []
-    return sum(len(token.term if token.is_spoken_number else token.text) for token in code) >= MIN_PASSCODE_DIGITS
+    return (
+        sum(len(token.term if token.is_spoken_number else token.text) for token in code)
+        >= MIN_PASSCODE_DIGITS
+    )
 
 
 def _find_code_end(tokens: Tokens, start: int) -> int:
@@ -144,7 +160,9 @@ def _find_code_end(tokens: Tokens, start: int) -> int:
     end, digit_count = start + 1, len(tokens[start].term)
     while True:
         token = tokens.get_continuation(end)
-        is_same_group = len(token.term) == len(tokens[start].term) or digit_count < MIN_PASSCODE_DIGITS
+        is_same_group = (
+            len(token.term) == len(tokens[start].term) or digit_count < MIN_PASSCODE_DIGITS
+        )
         is_digit = is_integer_between(token, 0, 99) and is_same_group
         if not (token.is_attached or (is_digit and digit_count < MAX_SPOKEN_PASSCODE_DIGITS)):
             return end

@@ -4,7 +4,6 @@ from collections.abc import Iterator
 
 from ai_fill.pipeline.text.language.reader import find_phrases
 from ai_fill.pipeline.text.language.tags import TRADE_TAGS, Tag
-from ai_fill.pipeline.text.language.tokens import Tokens
 from ai_fill.pipeline.text.spans.span import Kind, Span
 from ai_fill.pipeline.text.utterance import Utterance
 
@@ -18,14 +17,19 @@ def find_word_spans(utterance: Utterance) -> Iterator[Span]:
     for start, token in enumerate(tokens):
         yield Span(Kind.WORD, start, start + 1, tags=token.tags)
         for end, tags in find_phrases(tokens, start, utterance.lexicon):
-            if _fits_context(tokens, start, end, tags):
-                word_score = TRADE_WORD_SCORE if tags & {*TRADE_TAGS, Tag.DEVICE} else CUE_WORD_SCORE
+            if _fits_context(utterance, start, end, tags):
+                word_score = (
+                    TRADE_WORD_SCORE if tags & {*TRADE_TAGS, Tag.DEVICE} else CUE_WORD_SCORE
+                )
                 yield Span(Kind.WORD, start, end, word_score * (end - start), tags)
 
 
-def _fits_context(tokens: Tokens, start: int, end: int, tags: frozenset[Tag]) -> bool:
+def _fits_context(utterance: Utterance, start: int, end: int, tags: frozenset[Tag]) -> bool:
+    tokens = utterance.tokens
     previous, following = tokens.get_preceding(start), tokens.get_continuation(end)
     is_before_noun = following.is_unknown or following.has_any(TRADE_TAGS | {Tag.UNIT})
+    if Tag.ARTICLE in tokens[end - 1].tags and following.text in utterance.lexicon.line_indexes:
+        return False
     if Tag.EACH in tags:
         # "Ninety an hour" is a rate; "an hour of labor" is a quantity.
         is_after_price = previous.is_number or Tag.CURRENCY in previous.tags
