@@ -12,8 +12,7 @@ from ai_fill.pipeline.text.language.tags import NOUN_TAGS, TRADE_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import (
     FRACTION_PRECISION,
     Token,
-    Tokens,
-    format_number,
+    Tokens, format_number, tokenize_text,
 )
 
 THOUSAND = 1000
@@ -28,6 +27,10 @@ DECIMAL_POINTS = ("ponto", "virgula", "point")
 HALF = Decimal("0.5")
 
 Reading = tuple[int, Decimal]
+
+
+def read_tokens(text: str, lexicon: Lexicon) -> Tokens:
+    return join_number_words(tokenize_text(text, lexicon), lexicon)
 
 
 def join_number_words(tokens: Tokens, lexicon: Lexicon) -> Tokens:
@@ -57,14 +60,14 @@ def _join_decimals(tokens: Tokens) -> Tokens:
     index = 0
     while index < len(tokens):
         token, end = tokens[index], index + 1
-        if token.value is not None and token.term.isdigit():
+        if (whole := token.value) is not None and token.term.isdigit():
             decimals = tokens.get_continuation(index + 2)
             if tokens.get_continuation(end).text in DECIMAL_POINTS and decimals.term.isdigit():
                 end = index + 3
                 token = _merge_tokens(tokens[index:end], Decimal(f"{token.term}.{decimals.term}"))
             elif half_end := find_half_end(tokens, end):
                 end = half_end
-                token = _merge_tokens(tokens[index:end], token.value + HALF)
+                token = _merge_tokens(tokens[index:end], whole + HALF)
         joined.append(token)
         index = end
     return joined

@@ -14,7 +14,7 @@ from ai_fill.pipeline.text.sentence.mentions import Intent, Mention, Mentions
 from ai_fill.pipeline.text.spans.span import AmountRole, Kind, Span
 from ai_fill.pipeline.text.utterance import Utterance
 
-MAX_PERCENT = 100
+MAX_PERCENT = Decimal(100)
 
 
 def build_result(
@@ -63,7 +63,7 @@ def _resolve_discount(
     cents = convert_to_cents(amount.value)
     if amount.role is AmountRole.PERCENT:
         cents = round_half_up(
-            subtotal_cents * min(amount.value, MAX_PERCENT) / Decimal(MAX_PERCENT)
+            subtotal_cents * min(amount.value, MAX_PERCENT) / MAX_PERCENT
         )
     elif discount.is_target_total:
         totals = [convert_to_cents(value) for value in (amount.value, amount.alternative) if value]

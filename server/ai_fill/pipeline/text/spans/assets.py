@@ -25,6 +25,7 @@ OTHER_WORD_SCORE = 0.6
 # Below the score of an amount.
 LIKELY_PRICE_SCORE = 0.2
 MIN_LIKELY_PRICE = 30
+SPAN_PENALTY = 0.01
 OWNER_BONUS = 0.6
 MIN_WORD_LENGTH = 3
 
@@ -54,7 +55,7 @@ def _build_span(utterance: Utterance, start: int, end: int, head_tag: Tag) -> Sp
         Tag.MAKE in tags and has_device and not _is_part_of_service(utterance, start, end)
     )
     word_score = MODEL_WORD_SCORE if Tag.MODEL in tags or is_branded_device else OTHER_WORD_SCORE
-    score = OWNER_BONUS * _follows_owner(tokens, start) + sum(
+    score = OWNER_BONUS * _follows_owner(tokens, start) - SPAN_PENALTY + sum(
         LIKELY_PRICE_SCORE if _is_likely_price(utterance, start, index) else word_score
         for index in range(start, end)
     )
