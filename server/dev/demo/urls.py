@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from dev.demo.views import DemoShopView
+
+urlpatterns = [path("demo-shop", DemoShopView.as_view())]
