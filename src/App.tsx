@@ -1,18 +1,20 @@
 import '@/theme/global.css';
 
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { preventAutoHideAsync } from 'expo-splash-screen';
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AdaptersContext, type Adapters } from '@/adapters/adapters';
+import { ScreenErrorBoundary } from '@/components/common/ScreenErrorBoundary';
 import { ConfirmDialogHost } from '@/components/ui/ConfirmDialog';
 import { ToastHost } from '@/components/ui/Toast';
 import { i18n } from '@/locales/i18n';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { useArePreferencesLoaded, useLocale, usePreferences } from '@/store/preferences';
+import { DataProvider } from '@/sync/DataProvider';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 import { useAppFonts } from '@/theme/useAppFonts';
 
@@ -43,7 +45,11 @@ export function App({ adapters }: { adapters: Adapters }): ReactNode {
           <SafeAreaProvider>
             <KeyboardProvider>
               <ThemeProvider preference={theme} textSize={textSize}>
-                {areFontsLoaded && arePreferencesLoaded && <RootNavigator />}
+                <ScreenErrorBoundary onError={hideSplashScreen}>
+                  <DataProvider>
+                    {areFontsLoaded && arePreferencesLoaded && <RootNavigator />}
+                  </DataProvider>
+                </ScreenErrorBoundary>
                 <ConfirmDialogHost />
                 <ToastHost />
               </ThemeProvider>

@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
 
 import { FormatProvider } from '@/locales/FormatProvider';
+import { useWorkspace } from '@/store/hooks';
 import { useLocale } from '@/store/preferences';
 import { useTheme } from '@/theme/ThemeProvider';
 
@@ -14,6 +15,7 @@ const Navigation = createStaticNavigation(RootStack);
 export function RootNavigator(): ReactNode {
   const { scheme, colors } = useTheme();
   const locale = useLocale();
+  const { currency, timeZone } = useWorkspace();
 
   const navigationTheme = useMemo(() => {
     const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -29,7 +31,7 @@ export function RootNavigator(): ReactNode {
   }, [scheme, colors]);
 
   return (
-    <FormatProvider locale={locale} currency="BRL" timeZone="UTC">
+    <FormatProvider locale={locale} currency={currency} timeZone={timeZone}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <Navigation theme={navigationTheme} onReady={hideSplashScreen} />
     </FormatProvider>

@@ -13,6 +13,7 @@ import { financeRoutes } from '@/features/finance/routes';
 import { importsRoutes } from '@/features/imports/routes';
 import { integrationsRoutes } from '@/features/integrations/routes';
 import { invoicesRoutes } from '@/features/invoices/routes';
+import { OnboardingScreen } from '@/features/onboarding/screens/OnboardingScreen';
 import { orderEditorRoutes } from '@/features/order-editor/routes';
 import { ordersRoutes } from '@/features/orders/routes';
 import { plansRoutes } from '@/features/plans/routes';
@@ -22,14 +23,22 @@ import { settingsRoutes } from '@/features/settings/routes';
 import { stagesRoutes } from '@/features/stages/routes';
 import { syncRoutes } from '@/features/sync/routes';
 import { teamRoutes } from '@/features/team/routes';
+import { useHasWorkspace } from '@/store/hooks';
 
+import { MainTabs } from './MainTabs';
 import { RootLayout } from './RootLayout';
+
+function useNeedsOnboarding(): boolean {
+  return !useHasWorkspace();
+}
 
 export const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   layout: ({ children }) => <RootLayout>{children}</RootLayout>,
   screenLayout: ({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>,
   screens: {
+    Onboarding: { screen: OnboardingScreen, if: useNeedsOnboarding },
+    Tabs: { screen: MainTabs, if: useHasWorkspace },
     ...accountRoutes,
     ...attachmentsRoutes,
     ...catalogRoutes,

@@ -3,10 +3,11 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 
 import { ScrollScreen } from '@/components/ui/Screen';
+import { translateError } from '@/locales/translateError';
 
 import { EmptyState } from './EmptyState';
 
-function ErrorFallback({ resetErrorBoundary }: FallbackProps): ReactNode {
+function ErrorFallback({ error, resetErrorBoundary }: FallbackProps): ReactNode {
   const { t } = useTranslation();
 
   return (
@@ -14,7 +15,7 @@ function ErrorFallback({ resetErrorBoundary }: FallbackProps): ReactNode {
       <EmptyState
         icon="alert"
         tone="danger"
-        title={t('states.crashTitle')}
+        title={translateError(error)}
         message={t('states.crashMessage')}
         action={{ label: t('actions.retry'), onPress: () => resetErrorBoundary() }}
       />
@@ -23,6 +24,9 @@ function ErrorFallback({ resetErrorBoundary }: FallbackProps): ReactNode {
 }
 
 /** Keeps a rendering error inside one screen. */
-export function ScreenErrorBoundary({ children }: { children: ReactNode }): ReactNode {
-  return <ErrorBoundary FallbackComponent={ErrorFallback}>{children}</ErrorBoundary>;
+export function ScreenErrorBoundary(props: {
+  children: ReactNode;
+  onError?: () => void;
+}): ReactNode {
+  return <ErrorBoundary FallbackComponent={ErrorFallback} {...props} />;
 }

@@ -1,3 +1,4 @@
 import { AppearanceScreen } from './screens/AppearanceScreen';
+import { SettingsScreen } from './screens/SettingsScreen';
 
-export const settingsRoutes = { Appearance: AppearanceScreen };
+export const settingsRoutes = { Settings: SettingsScreen, Appearance: AppearanceScreen };
