@@ -1,0 +1,7 @@
+/** The keyboard settings of an input for an email address. */
+export const EMAIL_INPUT_PROPS = {
+  inputMode: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  maxLength: 254,
+} as const;

@@ -1,0 +1,75 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorBanner } from '@/components/common/ErrorBanner';
+import { showErrorToast } from '@/components/common/showErrorToast';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { StackHeader } from '@/components/ui/Header';
+import { ScrollScreen } from '@/components/ui/Screen';
+import { SkeletonList } from '@/components/ui/SkeletonList';
+import { TextField } from '@/components/ui/TextField';
+import { showToast } from '@/components/ui/Toast';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useDataLayer } from '@/sync/hooks';
+
+import { DeletionEffects } from '../components/DeletionEffects';
+import { useAccount } from '../hooks/useAccount';
+
+export function DeleteAccountScreen(): ReactNode {
+  const { t } = useTranslation('account');
+  const navigation = useAppNavigation();
+  const dataLayer = useDataLayer();
+  const query = useAccount();
+  const [typedWord, setTypedWord] = useState('');
+  const word = t('deletion.word');
+
+  const deletion = useMutation({
+    async mutationFn() {
+      await dataLayer.apiClient.delete('/account');
+      navigation.popToTop();
+      await dataLayer.signOut({ eraseData: true });
+      showToast({ message: t('deletion.done') });
+    },
+    onError: showErrorToast,
+  });
+
+  return (
+    <ScrollScreen
+      header={<StackHeader title={t('deletion.title')} />}
+      footer={
+        <Button
+          label={t('deletion.confirm')}
+          variant="danger"
+          size="large"
+          disabled={typedWord.trim().toUpperCase() !== word}
+          loading={deletion.isPending}
+          onPress={() => deletion.mutate()}
+        />
+      }
+    >
+      <Banner
+        tone="danger"
+        icon="warning"
+        title={t('deletion.warningTitle')}
+        message={t('deletion.warningMessage')}
+      />
+      {query.isPending && <SkeletonList rowCount={3} />}
+      {query.error && <ErrorBanner error={query.error} onRetry={query.refetch} />}
+      {query.data && (
+        <>
+          <DeletionEffects account={query.data} />
+          <TextField
+            label={t('deletion.typeWord', { word })}
+            className="mt-2"
+            autoCapitalize="characters"
+            autoCorrect={false}
+            value={typedWord}
+            onChangeText={setTypedWord}
+          />
+        </>
+      )}
+    </ScrollScreen>
+  );
+}
