@@ -3,10 +3,10 @@ import pytest
 from django.core.cache import cache
 from rest_framework.test import APIClient
 
+from accounts.sessions import start_session
 from tests.factories import MemberFactory, WorkspaceFactory
 from tests.phone import Phone
 from workspaces.actors import Actor
-from workspaces.authentication import issue_tokens
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, max_examples=50)
 hypothesis.settings.load_profile("seeded")
@@ -54,7 +54,7 @@ def create_client():
 
     def create_member_client(member):
         client = APIClient()
-        client.credentials(HTTP_AUTHORIZATION=f"Bearer {issue_tokens(member)['access']}")
+        client.credentials(HTTP_AUTHORIZATION=f"Bearer {start_session(member=member)['access']}")
         return client
 
     return create_member_client

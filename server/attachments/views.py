@@ -16,6 +16,7 @@ from attachments.services import upload_attachment, upload_logo
 from core.body_limit import MAX_FILE_BYTES, MAX_FILE_MEGABYTES
 from core.errors import ApplicationError
 from core.negotiation import IgnoreAcceptHeader
+from core.parsing import parse_body
 from core.serializers import ErrorSerializer
 from workspaces.authentication import MemberAuthentication, get_actor, get_member
 from workspaces.permissions import IsMember
@@ -33,9 +34,7 @@ class MediaUploadView(APIView):
     )
     def post(self, request: Request) -> Response:
         """Stores a photo, a file or the workspace's logo. Idempotent on `attachmentId`."""
-        serializer = MediaUploadSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        upload = serializer.validated_data
+        upload = parse_body(request, MediaUploadSerializer)
         if upload["file"].size > MAX_FILE_BYTES:
             message = f"`file` exceeds the limit of {MAX_FILE_MEGABYTES} MB."
             raise ApplicationError("file_too_large", message, status_code=413)

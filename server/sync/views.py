@@ -8,6 +8,7 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.views import APIView
 
+from core.parsing import parse_body
 from core.serializers import ErrorSerializer
 from sync.cursors import Cursor
 from sync.parsers import SyncParser
@@ -29,13 +30,11 @@ class SyncView(APIView):
     )
     def post(self, request: Request) -> JsonResponse:
         """Applies the phone's mutations in order, then returns the next page of changes."""
-        serializer = SyncSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        cursor = serializer.validated_data["cursor"]
+        body = parse_body(request, SyncSerializer)
         outcome = run_sync(
             member=get_member(request),
-            cursor=Cursor(**cursor) if cursor else None,
-            mutations=serializer.validated_data["mutations"],
+            cursor=Cursor(**body["cursor"]) if body["cursor"] else None,
+            mutations=body["mutations"],
         )
         # The records already have camelCase keys: the default renderer would visit each again.
         return JsonResponse(

@@ -1,13 +1,11 @@
 """Session tokens. A token names a member, and so one user in one workspace."""
 
-from typing import TypedDict
-
 from drf_spectacular.contrib.rest_framework_simplejwt import SimpleJWTScheme
 from rest_framework.exceptions import AuthenticationFailed, NotAuthenticated
 from rest_framework.request import Request
 from rest_framework_simplejwt.authentication import JWTAuthentication
 from rest_framework_simplejwt.exceptions import TokenError
-from rest_framework_simplejwt.tokens import AccessToken, RefreshToken, Token
+from rest_framework_simplejwt.tokens import AccessToken, Token
 
 from accounts.models import User
 from workspaces.actors import Actor
@@ -15,19 +13,6 @@ from workspaces.models import Member
 
 MEMBER_ID_CLAIM = "member_id"
 USER_ID_CLAIM = "user_id"
-
-
-class Tokens(TypedDict):
-    access: str
-    refresh: str
-
-
-def issue_tokens(member: Member) -> Tokens:
-    if member.user is None:
-        raise ValueError(f"Member {member.id} is a pending invitation: it has no user.")
-    refresh_token = RefreshToken.for_user(member.user)
-    refresh_token[MEMBER_ID_CLAIM] = str(member.id)
-    return {"access": str(refresh_token.access_token), "refresh": str(refresh_token)}
 
 
 def get_token_member(token: Token) -> Member:

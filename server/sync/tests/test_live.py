@@ -6,20 +6,20 @@ from channels.db import database_sync_to_async
 from channels.layers import InMemoryChannelLayer
 from channels.testing import WebsocketCommunicator
 
+from accounts.sessions import start_session
 from config.asgi import application
 from customers.services import save_customer
 from sync import consumers
 from tests.factories import WorkspaceFactory
 from tests.phone import build_order_creation
 from workspaces.actors import Actor
-from workspaces.authentication import issue_tokens
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
 
 @pytest.fixture
 def token(owner):
-    return issue_tokens(owner)["access"]
+    return start_session(member=owner)["access"]
 
 
 @pytest.fixture
