@@ -11,6 +11,11 @@ import { SERVER_PORT } from './serverPort';
 // The server runs on the machine that serves this bundle.
 const metroHost = new URL(`http://${Constants.expoConfig?.hostUri}`).hostname;
 const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://${metroHost}:${SERVER_PORT}`;
-const adapters = { ...deviceAdapters, apiUrl };
+const adapters = {
+  ...deviceAdapters,
+  apiUrl,
+  // The local provider cannot redeem a code from the real Apple sheet.
+  providerAuthorization: { ...deviceAdapters.providerAuthorization, authorizeWithApple: null },
+};
 
 registerRootComponent(() => <App adapters={adapters} />);

@@ -7,6 +7,7 @@ import { FakeDateTimePicker } from './DateTimePicker.fake';
 import { fakeConnectivity } from './connectivity.fake';
 import { fakeExternalApps } from './externalApps.fake';
 import { createFakeFileStorage } from './fileStorage.fake';
+import { fakeProviderAuthorization } from './providerAuthorization.fake';
 import { fakeSecureStorage } from './secureStorage.fake';
 
 declare global {
@@ -25,6 +26,7 @@ export async function createBrowserAdapters(): Promise<Adapters> {
     imageProcessor: deviceImageProcessor,
     keyValueStorage: deviceKeyValueStorage,
     secureStorage: fakeSecureStorage,
+    providerAuthorization: fakeProviderAuthorization,
     DateTimePicker: FakeDateTimePicker,
   };
 }

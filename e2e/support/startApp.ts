@@ -34,6 +34,8 @@ export async function startWithSession(page: Page, session) {
       appUrl: APP_URL,
       storedSession: {
         ...session,
+        workspaceId: session.workspace.id,
+        memberId: session.member.id,
         accessToken: session.access,
         refreshToken: session.refresh,
         status: 'active',

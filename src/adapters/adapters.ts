@@ -6,6 +6,7 @@ import type { ExternalApps } from './externalApps';
 import type { FileStorage } from './fileStorage';
 import type { ImageProcessor } from './imageProcessor';
 import type { KeyValueStorage } from './keyValueStorage';
+import type { ProviderAuthorization } from './providerAuthorization';
 import type { SecureStorage } from './secureStorage';
 
 /** The app's boundaries with the phone and the server. The entry point hands them to `App`. */
@@ -17,6 +18,7 @@ export interface Adapters {
   imageProcessor: ImageProcessor;
   keyValueStorage: KeyValueStorage;
   secureStorage: SecureStorage;
+  providerAuthorization: ProviderAuthorization;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }
 

@@ -5,6 +5,7 @@ import { deviceExternalApps } from './externalApps';
 import { deviceFileStorage } from './fileStorage';
 import { deviceImageProcessor } from './imageProcessor';
 import { deviceKeyValueStorage } from './keyValueStorage';
+import { deviceProviderAuthorization } from './providerAuthorization';
 import { deviceSecureStorage } from './secureStorage';
 
 /** The real adapters that every phone entry point shares. All of them run in Expo Go. */
@@ -15,5 +16,6 @@ export const deviceAdapters: Omit<Adapters, 'apiUrl'> = {
   imageProcessor: deviceImageProcessor,
   keyValueStorage: deviceKeyValueStorage,
   secureStorage: deviceSecureStorage,
+  providerAuthorization: deviceProviderAuthorization,
   DateTimePicker: DeviceDateTimePicker,
 };
