@@ -1,1 +1,3 @@
-export const ordersRoutes = {};
+import { OrderDetailScreen } from './screens/OrderDetailScreen';
+
+export const ordersRoutes = { OrderDetail: OrderDetailScreen };

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TabHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { NewOrderButton } from '@/features/orders/components/NewOrderButton';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 export function HomeScreen(): ReactNode {
@@ -22,6 +23,7 @@ export function HomeScreen(): ReactNode {
           />
         }
       />
+      <NewOrderButton />
     </Screen>
   );
 }
