@@ -1,6 +1,6 @@
 from dataclasses import dataclass
 
-from django.db.models import Exists, F, Max, OuterRef, QuerySet, Subquery
+from django.db.models import Exists, F, Max, OuterRef, Q, QuerySet, Subquery
 
 from accounts.models import User
 from catalog.models import CatalogItem
