@@ -1,1 +1,7 @@
-export const checklistsRoutes = {};
+import { ChecklistTemplateFormScreen } from './screens/ChecklistTemplateFormScreen';
+import { ChecklistTemplatesScreen } from './screens/ChecklistTemplatesScreen';
+
+export const checklistsRoutes = {
+  ChecklistTemplates: ChecklistTemplatesScreen,
+  ChecklistTemplateForm: ChecklistTemplateFormScreen,
+};

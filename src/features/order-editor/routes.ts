@@ -1,1 +1,3 @@
-export const orderEditorRoutes = {};
+import { OrderEditorScreen } from './screens/OrderEditorScreen';
+
+export const orderEditorRoutes = { OrderEditor: OrderEditorScreen };
