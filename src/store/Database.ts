@@ -30,7 +30,7 @@ export class Database {
   private readonly journal: Journal;
 
   constructor(
-    private readonly identity: Identity,
+    readonly identity: Identity,
     { keyValueStorage, generateId }: StoreDependencies,
   ) {
     this.storage = new NamespacedStorage(keyValueStorage, getNamespace(identity));

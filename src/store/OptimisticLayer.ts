@@ -45,7 +45,8 @@ export class OptimisticLayer {
     }
   }
 
-  private runMutation(
+  /** Applies `mutation` in memory, or throws why it is refused. */
+  runMutation(
     mutation: Mutation,
     options: Pick<MutationContext, 'orderNumber' | 'canCreate'>,
   ): Transaction {

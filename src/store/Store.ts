@@ -60,7 +60,7 @@ export class Store {
     const store = new Store({ userId, workspaceId, memberId }, dependencies);
     await store.database.loadOpenOrders();
     // After a kill during onboarding, the workspace may be in the journal only.
-    if (!store.workspace || !store.member) await store.loadHistory();
+    if (!store.hasWorkspace) await store.loadHistory();
     store.publishState();
     return store;
   }
@@ -69,7 +69,11 @@ export class Store {
     return this.identity.userId === null;
   }
 
-  /** Undefined before onboarding. */
+  /** False before onboarding or sign-in. */
+  get hasWorkspace(): boolean {
+    return Boolean(this.workspace && this.member);
+  }
+
   get workspace(): Workspace | undefined {
     return this.records.get('workspaces', this.identity.workspaceId);
   }

@@ -68,7 +68,7 @@ export function useIsHistoryLoaded(): boolean {
 
 /** False until onboarding or sign-in. `useWorkspace` then returns the default values. */
 export function useHasWorkspace(): boolean {
-  return useStoreSelector((store) => Boolean(store.workspace && store.member));
+  return useStoreSelector((store) => store.hasWorkspace);
 }
 
 export function useWorkspace(): Workspace {

@@ -3,14 +3,14 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { SecureStorage } from '@/adapters/secureStorage';
 import { ApiError } from '@/api/ApiError';
 import { type ApiClient, type ApiClientOptions, createApiClient } from '@/api/client';
-import type { Member, Workspace } from '@/domain/records';
+import type { components } from '@/api/schema';
 import { Store } from '@/store/Store';
 import type { StoreDependencies } from '@/store/dependencies';
 import { GUEST_IDENTITY, type Identity } from '@/store/identity';
 import { convertToChanges } from '@/store/records/collections';
 
 import type { LiveSocket } from './LiveConnection';
-import { type Session, SessionManager, type Tokens } from './SessionManager';
+import { type Session, SessionManager } from './SessionManager';
 import { SyncEngine } from './SyncEngine';
 import { copyGuestData } from './guestUpload';
 
@@ -22,12 +22,7 @@ export interface DataDependencies extends StoreDependencies {
 }
 
 /** What every sign-in route answers. */
-export interface SignIn extends Tokens {
-  userId: string;
-  email: string;
-  member: Member;
-  workspace: Workspace;
-}
+export type SignIn = components['schemas']['Session'];
 
 interface DeviceState {
   isOnline: boolean;
@@ -72,9 +67,11 @@ export class DataLayer {
 
     if (session && isMerging) {
       await dataLayer.activateSession(session, await Store.open(session, dependencies));
-    } else if (session && !(store.workspace && store.member)) {
-      // The iOS keychain outlives an uninstall, which the records do not.
-      await dataLayer.signOut();
+    } else if (session && !store.hasWorkspace) {
+      // The iOS keychain outlives an uninstall, which the records do not. A failed pull leads to
+      // onboarding, where the user can sign in again.
+      await dataLayer.syncNow().catch(() => undefined);
+      if (!store.hasWorkspace) await dataLayer.signOut();
     }
     return dataLayer;
   }
@@ -115,8 +112,10 @@ export class DataLayer {
       guestMergeStep: mergeGuestData ? 'copy' : null,
     };
     const store = await this.openStore(session);
-    const changes = convertToChanges({ workspaces: [workspace], members: [member] });
-    await store.write((database) => database.confirmChanges(changes));
+    if (!store.hasWorkspace) {
+      const changes = convertToChanges({ workspaces: [workspace], members: [member] });
+      await store.write((database) => database.confirmChanges(changes));
+    }
 
     await this.sessions.saveSession(session);
     await this.activateSession(session, store);

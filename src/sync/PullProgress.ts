@@ -44,15 +44,16 @@ export class PullProgress {
     if (initialCursor) await database.storage.write([[CURSOR_KEY, initialCursor]]);
     this.cursor = initialCursor;
 
-    // Workspaces and members are never deleted, and the screens cannot do without them.
-    const collections = COLLECTIONS.filter((name) => name !== 'workspaces' && name !== 'members');
     database.readConfirmed((records) => {
-      for (const collection of collections) {
+      for (const collection of COLLECTIONS) {
         for (const { id } of records.list(collection)) {
           this.staleRecords.set(id, { collection, id, record: null });
         }
       }
     });
+    // These two came with the sign-in. Without them, a first sync can resume after a kill.
+    this.staleRecords.delete(database.identity.workspaceId);
+    this.staleRecords.delete(database.identity.memberId);
   }
 
   markPulled(changes: readonly RecordChange[]): void {

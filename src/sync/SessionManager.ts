@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { SecureStorage } from '@/adapters/secureStorage';
 import { ApiError, isConnectionError } from '@/api/ApiError';
 import type { AccessTokenProvider, ApiClient } from '@/api/client';
+import type { components } from '@/api/schema';
 import { TaskQueue } from '@/store/storage/TaskQueue';
 
 const SESSION_KEY = 'session';
@@ -23,10 +24,7 @@ const sessionSchema = z.object({
 
 export type Session = z.infer<typeof sessionSchema>;
 
-export interface Tokens {
-  access: string;
-  refresh: string;
-}
+type RefreshResponse = components['schemas']['Session'];
 
 function parseSession(text: string | null): Session | null {
   try {
@@ -94,7 +92,7 @@ export class SessionManager {
     let changes: Partial<Session>;
     try {
       const body = { refresh: session.refreshToken };
-      const { data } = await this.anonymousClient.post<Tokens>('/auth/refresh', body);
+      const { data } = await this.anonymousClient.post<RefreshResponse>('/auth/refresh', body);
       changes = { accessToken: data.access, refreshToken: data.refresh };
     } catch (error) {
       if (!(error instanceof ApiError) || error.status !== 401 || isConnectionError(error))

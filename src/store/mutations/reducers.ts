@@ -55,7 +55,12 @@ const REDUCERS: { [Type in MutationType]: Reducer<Type> } = {
   deleteChecklistTemplate: (context, { id }) => deleteRecord(context, 'checklistTemplates', id),
   saveAppointment(context, { patch }) {
     const previousMemberId = context.records.get('appointments', patch.id)?.memberId;
-    const { memberId } = saveRecord(context, 'appointments', patch);
+    const isOrderDeleted = patch.orderId && !context.records.get('orders', patch.orderId);
+    const { memberId } = saveRecord(
+      context,
+      'appointments',
+      isOrderDeleted ? { ...patch, orderId: null } : patch,
+    );
     if (patch.customerId) requireRecord(context, 'customers', patch.customerId);
     if (memberId && memberId !== previousMemberId && memberId !== context.member.id) {
       requireFeature(context, 'member_schedules');

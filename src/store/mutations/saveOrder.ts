@@ -64,6 +64,9 @@ function saveContent(context: MutationContext, mutation: SaveOrder): Order {
   if (previousOrder && order.stageId && order.stageId !== previousOrder.stageId) {
     requireFeature(context, 'stages');
   }
+  if (order.discountCents !== (previousOrder?.discountCents ?? 0)) {
+    requirePermission(context, 'price_edits');
+  }
   if (mutation.customer) saveCustomer(context, mutation.customer);
   if (mutation.asset) saveAsset(context, mutation.asset);
   if (customerId) requireRecord(context, 'customers', customerId);
