@@ -2988,7 +2988,7 @@ components:
         signaturePath:
           oneOf:
           - type: string
-            pattern: ^[MmLlHhVvCcSsQqTtAaZz0-9eE ,.+-]*$
+            pattern: ^[MmLlHhVvCcSsQqTtAaZz0-9eE ,.+-]+$
             maxLength: 100000
           - type: string
             maxLength: 0
@@ -3249,7 +3249,7 @@ components:
         signaturePath:
           oneOf:
           - type: string
-            pattern: ^[MmLlHhVvCcSsQqTtAaZz0-9eE ,.+-]*$
+            pattern: ^[MmLlHhVvCcSsQqTtAaZz0-9eE ,.+-]+$
             maxLength: 100000
           - type: string
             maxLength: 0
@@ -4301,7 +4301,7 @@ components:
         signaturePath:
           oneOf:
           - type: string
-            pattern: ^[MmLlHhVvCcSsQqTtAaZz0-9eE ,.+-]*$
+            pattern: ^[MmLlHhVvCcSsQqTtAaZz0-9eE ,.+-]+$
             maxLength: 100000
           - type: string
             maxLength: 0

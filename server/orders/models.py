@@ -21,7 +21,7 @@ MAX_ORDER_NUMBER = 999_999_999
 RATING_VALIDATORS = [MinValueValidator(1), MaxValueValidator(5)]
 validate_link_token = RegexValidator(r"^[A-Za-z0-9_-]{32,}$")
 validate_path_data = RegexValidator(
-    r"^[MmLlHhVvCcSsQqTtAaZz0-9eE ,.+-]*$", "Expected SVG path data."
+    r"^[MmLlHhVvCcSsQqTtAaZz0-9eE ,.+-]+$", "Expected SVG path data."
 )
 
 
