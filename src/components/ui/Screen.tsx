@@ -1,9 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
   type KeyboardAwareScrollViewProps,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -38,6 +39,7 @@ interface ScrollScreenProps extends ScreenProps, Omit<KeyboardAwareScrollViewPro
   /** Pinned above the keyboard and the home indicator. */
   footer?: ReactNode;
   floatingButton?: ReactNode;
+  ref?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** A screen of cards or fields that scrolls, and keeps the focused input above the keyboard. */

@@ -14,6 +14,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import type { LineOfWork } from '@/domain/records';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { createGuestWorkspace } from '@/store/guestWorkspace';
 import { useStore, useWorkspace } from '@/store/hooks';
 import { useLocale } from '@/store/preferences';
@@ -23,6 +24,7 @@ import { addStarterItems } from '../starterCatalog';
 
 export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation('onboarding');
+  const navigation = useAppNavigation();
   const store = useStore();
   const locale = useLocale();
   const defaultWorkspace = useWorkspace();
@@ -47,12 +49,19 @@ export function OnboardingScreen(): ReactNode {
   return (
     <ScrollScreen
       footer={
-        <Button
-          label={t('start')}
-          size="large"
-          loading={creation.isPending}
-          onPress={() => creation.mutate()}
-        />
+        <>
+          <Button
+            label={t('start')}
+            size="large"
+            loading={creation.isPending}
+            onPress={() => creation.mutate()}
+          />
+          <Button
+            label={t('signIn')}
+            variant="ghost"
+            onPress={() => navigation.navigate('SignIn')}
+          />
+        </>
       }
     >
       <View className="gap-2 pt-5">

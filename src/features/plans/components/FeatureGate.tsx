@@ -4,26 +4,42 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Banner } from '@/components/ui/Banner';
 import { getMinimumPlan, type Feature } from '@/domain/plans';
+import type { Plan } from '@/domain/records';
 import { useFeature } from '@/store/hooks';
 
-interface FeatureGateProps {
-  feature: Feature;
+interface PlanLockedStateProps {
+  plan: Plan;
+  message: string;
   /** A banner among other content, in place of a whole screen's state. */
   compact?: boolean;
-  children?: ReactNode;
 }
 
-/** Renders its children when the plan has `feature`, and the locked state otherwise. */
-export function FeatureGate({ feature, compact = false, children }: FeatureGateProps): ReactNode {
+export function PlanLockedState({ plan, message, compact }: PlanLockedStateProps): ReactNode {
   const { t } = useTranslation('plans');
-  if (useFeature(feature)) return children;
-
-  const title = t('locked.title', { plan: t(`names.${getMinimumPlan(feature)}`) });
-  const message = t(`features.${feature}.benefit`);
+  const title = t('locked.title', { plan: t(`names.${plan}`) });
 
   return compact ? (
     <Banner tone="primary" icon="lock-closed" title={title} message={message} />
   ) : (
     <EmptyState icon="lock-closed" title={title} message={message} />
+  );
+}
+
+interface FeatureGateProps extends Pick<PlanLockedStateProps, 'compact'> {
+  feature: Feature;
+  children?: ReactNode;
+}
+
+/** Renders its children when the plan has `feature`, and the locked state otherwise. */
+export function FeatureGate({ feature, compact, children }: FeatureGateProps): ReactNode {
+  const { t } = useTranslation('plans');
+  if (useFeature(feature)) return children;
+
+  return (
+    <PlanLockedState
+      plan={getMinimumPlan(feature)}
+      message={t(`features.${feature}.benefit`)}
+      compact={compact}
+    />
   );
 }

@@ -4,26 +4,64 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Logo } from '@/components/common/Logo';
+import { Badge } from '@/components/ui/Badge';
 import { ListCard } from '@/components/ui/Card';
 import { StackHeader } from '@/components/ui/Header';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScrollScreen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { getMinimumPlan, hasFeature } from '@/domain/plans';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useCurrentMember, useWorkspace } from '@/store/hooks';
+
+import { AccountCard } from '../components/AccountCard';
+import { SETTINGS_GROUPS } from '../settingsGroups';
+
+function SettingsSection({ group }: { group: (typeof SETTINGS_GROUPS)[number] }): ReactNode {
+  const { t } = useTranslation(['settings', 'plans']);
+  const navigation = useAppNavigation();
+  const { plan } = useWorkspace();
+  const isOwner = useCurrentMember().role === 'owner';
+
+  const rows = group.rows.filter((row) => isOwner || !row.isOwnerOnly);
+  if (rows.length === 0) return null;
+
+  return (
+    <Section title={t(group.titleKey)}>
+      <ListCard>
+        {rows.map(({ route, icon, feature }) => (
+          <ListRow
+            key={route}
+            icon={icon}
+            title={t(`rows.${route}`)}
+            trailing={
+              feature &&
+              !hasFeature(plan, feature) && (
+                <Badge
+                  tone="primary"
+                  icon="lock-closed"
+                  label={t(`plans:names.${getMinimumPlan(feature)}`)}
+                />
+              )
+            }
+            onPress={() => navigation.navigate(route)}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation('settings');
-  const navigation = useAppNavigation();
 
   return (
     <ScrollScreen header={<StackHeader title={t('title')} />}>
-      <ListCard>
-        <ListRow
-          icon="contrast-outline"
-          title={t('appearance.title')}
-          onPress={() => navigation.navigate('Appearance')}
-        />
-      </ListCard>
+      <AccountCard />
+      {SETTINGS_GROUPS.map((group) => (
+        <SettingsSection key={group.titleKey} group={group} />
+      ))}
       <View className="items-center gap-2 py-4">
         <Logo size={32} />
         <Text variant="caption" color="text-muted">

@@ -1,0 +1,41 @@
+import type { ParseKeys } from 'i18next';
+
+import type { IconName } from '@/components/ui/Icon';
+import type { Feature } from '@/domain/plans';
+
+interface SettingsRow {
+  /** The screen that the row opens, which is also the key of its label. */
+  route: string;
+  icon: IconName;
+  isOwnerOnly: boolean;
+  feature: Feature | null;
+}
+
+interface SettingsGroup {
+  titleKey: ParseKeys<'settings'>;
+  rows: SettingsRow[];
+}
+
+export const SETTINGS_GROUPS = [
+  {
+    titleKey: 'groups.business',
+    rows: [
+      { route: 'BusinessProfile', icon: 'storefront-outline', isOwnerOnly: true, feature: null },
+    ],
+  },
+  {
+    titleKey: 'groups.work',
+    rows: [
+      {
+        route: 'ChecklistTemplates',
+        icon: 'checkbox-outline',
+        isOwnerOnly: false,
+        feature: 'custom_checklists',
+      },
+    ],
+  },
+  {
+    titleKey: 'groups.phone',
+    rows: [{ route: 'Appearance', icon: 'contrast-outline', isOwnerOnly: false, feature: null }],
+  },
+] as const satisfies SettingsGroup[];
