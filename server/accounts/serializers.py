@@ -3,7 +3,6 @@ from typing import Any
 
 from django.conf import settings
 from rest_framework import serializers
-from rest_framework.request import Request
 
 from accounts.email_codes import CODE_LENGTH
 from accounts.models import MAX_NAME_LENGTH, OAuthProvider
@@ -13,12 +12,6 @@ from workspaces.models import LineOfWork, Locale, Role, Workspace
 
 MAX_EMAIL_LENGTH = 254
 MAX_TOKEN_LENGTH = 4096
-
-
-def parse_body(request: Request, serializer_class: type[serializers.Serializer[Any]]) -> Any:
-    serializer = serializer_class(data=request.data)
-    serializer.is_valid(raise_exception=True)
-    return serializer.validated_data
 
 
 class LowercaseEmailField(serializers.EmailField):

@@ -7,9 +7,10 @@ from rest_framework.throttling import UserRateThrottle
 from rest_framework.views import APIView
 
 from accounts.authentication import get_user
-from accounts.serializers import SessionSerializer, parse_body
+from accounts.serializers import SessionSerializer
 from accounts.sessions import start_session
 from accounts.views.account import UserView
+from core.parsing import parse_body
 from core.serializers import ErrorSerializer
 from sync.serializers.records import MemberSerializer
 from team import services

@@ -8,9 +8,9 @@ from accounts import serializers
 from accounts.authentication import AccountTokenAuthentication, get_user
 from accounts.deletion import delete_account
 from accounts.selectors import get_account
-from accounts.serializers import parse_body
 from accounts.services import get_or_create_own_workspace, open_workspace, rename_user
 from accounts.sessions import start_session
+from core.parsing import parse_body
 from core.serializers import ErrorSerializer
 from workspaces.authentication import MemberAuthentication
 

@@ -8,10 +8,10 @@ from accounts import serializers
 from accounts.email_codes import consume_code, request_code
 from accounts.oauth import complete_attempt, start_attempt
 from accounts.providers import build_authorization_url
-from accounts.serializers import parse_body
 from accounts.services import get_or_create_user, sign_in_user
 from accounts.sessions import end_session, refresh_session
 from accounts.throttles import SignInThrottle
+from core.parsing import parse_body
 from core.serializers import ErrorSerializer
 
 BODY_ERRORS = dict.fromkeys([400, 415], ErrorSerializer)

@@ -67,7 +67,7 @@ def test_inviter_name_stays_text_in_the_mail(invite_member, owner, mailoutbox):
 
 
 def test_invitation_can_be_mailed_again(
-    mailoutbox, owner_client, invitation_id, django_capture_on_commit_callbacks
+    owner_client, invitation_id, mailoutbox, django_capture_on_commit_callbacks
 ):
     with django_capture_on_commit_callbacks(execute=True):
         owner_client.post(f"/team/invitations/{invitation_id}/resend")

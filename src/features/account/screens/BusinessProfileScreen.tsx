@@ -1,16 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { showErrorToast } from '@/components/common/showErrorToast';
-import { useDiscardConfirmation } from '@/components/common/useDiscardConfirmation';
+import { useFormExit } from '@/components/common/useFormExit';
 import { Button } from '@/components/ui/Button';
 import { StackHeader } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/Toast';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useCurrentMember, useDispatch, useWorkspace } from '@/store/hooks';
 
 import {
@@ -25,7 +24,6 @@ import { RegionSection } from '../components/RegionSection';
 
 export function BusinessProfileScreen(): ReactNode {
   const { t } = useTranslation(['account', 'common']);
-  const navigation = useAppNavigation();
   const dispatch = useDispatch();
   const isOwner = useCurrentMember().role === 'owner';
   const [original] = useState(useWorkspace());
@@ -43,10 +41,7 @@ export function BusinessProfileScreen(): ReactNode {
     onError: showErrorToast,
   });
 
-  useDiscardConfirmation(formState.isDirty && !isSuccess);
-  useEffect(() => {
-    if (isSuccess) navigation.goBack();
-  }, [isSuccess, navigation]);
+  useFormExit({ isDirty: formState.isDirty, isSaved: isSuccess });
 
   const header = <StackHeader title={t('profile.title')} />;
   if (!isOwner) {

@@ -1,0 +1,7 @@
+import { useRecords, useWorkspace } from '@/store/hooks';
+
+import { getSeatUsage, type SeatUsage } from '../teamRules';
+
+export function useSeatUsage(): SeatUsage {
+  return getSeatUsage(useWorkspace().plan, useRecords('members'));
+}
