@@ -21,7 +21,7 @@ async function computeCodeChallenge(codeVerifier: string): Promise<string> {
 }
 
 /** Returns null when the user cancelled on the provider's page. */
-export function parseReturnUrl(url: string, expectedState: string): AuthorizationGrant | null {
+function parseReturnUrl(url: string, expectedState: string): AuthorizationGrant | null {
   const { state, code, error = '' } = Object.fromEntries(new URL(url).searchParams);
   if (CANCELLATION_ERRORS.includes(error)) return null;
   if (code && state === expectedState) return { code };

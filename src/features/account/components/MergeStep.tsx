@@ -12,7 +12,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 
-import { COUNTED_COLLECTIONS, type RecordCounts } from '../signInRules';
+import { COUNTED_COLLECTIONS, type RecordCounts } from '../guestData';
 import { StepHeading } from './StepHeading';
 
 const ICONS: Record<keyof RecordCounts, IconName> = {

@@ -5,12 +5,8 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useDataLayer } from '@/sync/hooks';
 
 import type { Account, IssuedSession, SignInResult } from '../accountApi';
-import {
-  countRecords,
-  needsMergeConfirmation,
-  needsWorkspaceChoice,
-  type RecordCounts,
-} from '../signInRules';
+import { countGuestRecords, deleteUnusedStarterItems, type RecordCounts } from '../guestData';
+import { findMergeTarget, needsWorkspaceChoice } from '../signInRules';
 import { formatWorkspaceName } from '../workspaceName';
 import { settlePendingAction } from './useRequireAccount';
 
@@ -25,14 +21,7 @@ interface SignInFlow {
   setStep: (step: SignInStep) => void;
   handleResult: (result: SignInResult) => Promise<void>;
   handleSession: (session: IssuedSession, account: Account) => Promise<void>;
-  startSession: (session: IssuedSession, mergeGuestData: boolean) => Promise<void>;
-}
-
-function getWorkspaceName({ member, workspace }: IssuedSession, account: Account): string {
-  const membership = [...account.memberships, ...account.invitations].find(
-    ({ memberId }) => memberId === member.id,
-  );
-  return membership ? formatWorkspaceName(membership) : workspace.name;
+  decideMerge: (session: IssuedSession, mergeGuestData: boolean) => Promise<void>;
 }
 
 /** The steps from a proven identity to a started session. Closes the screen after the last. */
@@ -61,14 +50,21 @@ export function useSignInFlow(): SignInFlow {
     setOutcome({ hasSameRecords: mergeGuestData || isRenewal });
   }
 
+  async function decideMerge(session: IssuedSession, mergeGuestData: boolean): Promise<void> {
+    if (mergeGuestData) await deleteUnusedStarterItems(dataLayer.store);
+    await startSession(session, mergeGuestData);
+  }
+
   async function handleSession(session: IssuedSession, account: Account): Promise<void> {
     const { store } = dataLayer;
     if (!store.isGuest || !store.workspace) return startSession(session, false);
+    const target = findMergeTarget(session, account);
+    if (!target) return startSession(session, true);
 
     await store.loadHistory();
-    const counts = countRecords(store.records);
-    if (!needsMergeConfirmation(counts, session, account)) return startSession(session, true);
-    setStep({ name: 'merge', session, counts, workspaceName: getWorkspaceName(session, account) });
+    const counts = countGuestRecords(store);
+    if (Object.values(counts).every((count) => count === 0)) return decideMerge(session, true);
+    setStep({ name: 'merge', session, counts, workspaceName: formatWorkspaceName(target) });
   }
 
   async function handleResult(result: SignInResult): Promise<void> {
@@ -77,5 +73,5 @@ export function useSignInFlow(): SignInFlow {
     setStep({ name: 'workspace', result });
   }
 
-  return { step, setStep, handleResult, handleSession, startSession };
+  return { step, setStep, handleResult, handleSession, decideMerge };
 }

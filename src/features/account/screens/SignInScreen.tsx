@@ -21,7 +21,7 @@ export function SignInScreen(): ReactNode {
   const navigation = useAppNavigation();
   const previousEmail = useSession()?.email;
   const [email, setEmail] = useState(previousEmail ?? '');
-  const { step, setStep, handleResult, handleSession, startSession } = useSignInFlow();
+  const { step, setStep, handleResult, handleSession, decideMerge } = useSignInFlow();
   const isFirstStep = step.name === 'method';
 
   function showCodeStep(recipient: string, resendAt: number): void {
@@ -57,7 +57,7 @@ export function SignInScreen(): ReactNode {
           <MergeStep
             workspaceName={step.workspaceName}
             counts={step.counts}
-            onDecide={(mergeGuestData) => startSession(step.session, mergeGuestData)}
+            onDecide={(mergeGuestData) => decideMerge(step.session, mergeGuestData)}
           />
         )}
       </View>
