@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { FormTextField } from '@/components/common/FormField';
+import { FormSheet, type SheetVisibilityProps } from '@/components/common/FormSheet';
 import { requiredTextSchema } from '@/components/common/formSchemas';
 import { showErrorToast } from '@/components/common/showErrorToast';
 import { Button } from '@/components/ui/Button';
@@ -14,7 +15,6 @@ import { Row } from '@/components/ui/Row';
 import { MAX_CAPTURE_TEXT_LENGTH } from '@/features/ai-fill/capture';
 import { GuestNotice } from '@/features/ai-fill/components/GuestNotice';
 
-import { FormSheet, type SheetVisibilityProps } from './FormSheet';
 import { useJobExample } from '../hooks/useSpeechExamples';
 
 const VISIBLE_LINE_COUNT = 5;

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { z } from 'zod';
 
 import { FormMoneyField } from '@/components/common/FormField';
+import { FormSheet, type SheetVisibilityProps } from '@/components/common/FormSheet';
 import { LabeledValue } from '@/components/common/LabeledValue';
 import { Money } from '@/components/common/Money';
 import { allowBlank, moneySchema } from '@/components/common/formSchemas';
@@ -15,8 +16,6 @@ import { Divider } from '@/components/ui/Divider';
 import { parseMoney } from '@/domain/money';
 import { useFormatters } from '@/locales/FormatProvider';
 import { usePermission } from '@/store/hooks';
-
-import { FormSheet, type SheetVisibilityProps } from './FormSheet';
 
 const DISCOUNT_PERCENTAGES = [5, 10, 15, 20];
 

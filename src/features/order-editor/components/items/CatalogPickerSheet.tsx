@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { SheetVisibilityProps } from '@/components/common/FormSheet';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -19,7 +20,6 @@ import type { Editor } from '../../Editor';
 import { buildQuantityChange } from '../../draft/draftItems';
 import { useCatalogByUsage } from '../../hooks/useCatalogByUsage';
 import { useEditorView } from '../../hooks/useEditorView';
-import type { SheetVisibilityProps } from '../FormSheet';
 import { SearchResults } from '../SearchResults';
 
 interface CatalogRowProps {

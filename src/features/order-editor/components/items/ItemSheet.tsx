@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { z } from 'zod';
 
 import { FormMoneyField, FormTextField } from '@/components/common/FormField';
+import { FormSheet, type SheetVisibilityProps } from '@/components/common/FormSheet';
 import { LabeledValue } from '@/components/common/LabeledValue';
 import { Money } from '@/components/common/Money';
 import {
@@ -28,7 +29,6 @@ import { CatalogSuggestionChips } from './CatalogSuggestionChips';
 import { QuantityField } from './QuantityField';
 import { assignCatalogItem, ITEM_TYPES, setItemPrice } from '../../draft/draftItems';
 import type { DraftItem } from '../../draft/orderDraft';
-import { FormSheet, type SheetVisibilityProps } from '../FormSheet';
 
 const MAX_NAME_LENGTH = 500;
 

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { SheetVisibilityProps } from '@/components/common/FormSheet';
 import { Plate } from '@/components/common/Plate';
 import { LINE_OF_WORK_ICONS } from '@/components/common/lineOfWorkIcons';
 import { Button } from '@/components/ui/Button';
@@ -15,7 +16,6 @@ import type { RecordReader } from '@/store/records/RecordSet';
 
 import type { DraftAsset } from '../../draft/orderDraft';
 import { listCustomerAssets } from '../../draft/partyChanges';
-import type { SheetVisibilityProps } from '../FormSheet';
 import { SearchResults } from '../SearchResults';
 
 interface AssetSearchProps {

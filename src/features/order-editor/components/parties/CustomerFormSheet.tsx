@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { FormTextField } from '@/components/common/FormField';
+import { FormSheet, type SheetVisibilityProps } from '@/components/common/FormSheet';
 import { allowBlank, createPhoneSchema, requiredTextSchema } from '@/components/common/formSchemas';
 import { formatPhone, getPhoneCountry } from '@/domain/phone';
 import { useWorkspace } from '@/store/hooks';
 
 import { ProposalActions } from './ProposalActions';
 import type { DraftCustomer } from '../../draft/orderDraft';
-import { FormSheet, type SheetVisibilityProps } from '../FormSheet';
 
 const MAX_NAME_LENGTH = 200;
 

@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { SheetVisibilityProps } from '@/components/common/FormSheet';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
@@ -13,7 +14,6 @@ import type { RecordReader } from '@/store/records/RecordSet';
 
 import type { DraftCustomer } from '../../draft/orderDraft';
 import { listCustomerAssets } from '../../draft/partyChanges';
-import type { SheetVisibilityProps } from '../FormSheet';
 import { SearchResults } from '../SearchResults';
 
 const PHONE_QUERY_PATTERN = /^[\d\s()+-]+$/;

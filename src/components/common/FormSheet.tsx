@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { confirmDiscard } from '@/components/common/useDiscardConfirmation';
 import { Sheet } from '@/components/ui/Sheet';
+
+import { confirmDiscard } from './useDiscardConfirmation';
 
 export interface SheetVisibilityProps {
   visible: boolean;
