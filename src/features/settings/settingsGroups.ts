@@ -21,6 +21,7 @@ export const SETTINGS_GROUPS = [
     titleKey: 'groups.business',
     rows: [
       { route: 'BusinessProfile', icon: 'storefront-outline', isOwnerOnly: true, feature: null },
+      { route: 'Team', icon: 'people-outline', isOwnerOnly: true, feature: null },
     ],
   },
   {
