@@ -5,7 +5,8 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -61,6 +62,7 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const navigation = use(NavigationContext);
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
 
@@ -80,6 +82,11 @@ export function Sheet({
     });
     return () => subscription.remove();
   }, [visible, onClose]);
+
+  // Sheets are drawn above the whole stack, so an open one would cover the next screen.
+  useEffect(() => {
+    if (visible) return navigation?.addListener('blur', onClose);
+  }, [visible, navigation, onClose]);
 
   function handleDismiss(): void {
     if (!isPresentedRef.current) return;
