@@ -124,6 +124,15 @@ export class Store {
     });
   }
 
+  /** Deletes the stored values that cannot be read. */
+  removeUnreadable(): Promise<void> {
+    return this.write(async ({ repository, outbox }) => {
+      // A member's documents stay until a full pull, which their presence starts, replaces them.
+      if (this.isGuest) await repository.removeUnreadable();
+      await outbox.removeUnreadable();
+    });
+  }
+
   /** Deletes every key and file of the namespace. The store must not be used afterwards. */
   erase(): Promise<void> {
     return this.writeQueue.run(async () => {

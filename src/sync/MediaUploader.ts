@@ -17,8 +17,9 @@ export interface UploadState {
   errorCodes: Record<string, string>;
 }
 
-/** Lists the attachments whose content is only on this phone. */
-export function listUnsentAttachments({ records, files }: Store): Attachment[] {
+/** Lists a member's attachments whose content is only on this phone. */
+export function listUnsentAttachments({ records, files, isGuest }: Store): Attachment[] {
+  if (isGuest) return [];
   return records.listBy('attachments', 'uploaded', false).filter(({ id }) => files.get(id));
 }
 

@@ -3,7 +3,7 @@ import { useStore as useZustandStore } from 'zustand';
 
 import type { ApiClient } from '@/api/client';
 import { getOrderId, type MutationOf } from '@/domain/mutations';
-import { useStoreSelector } from '@/store/hooks';
+import { useDerivedValue, useStoreSelector } from '@/store/hooks';
 
 import type { DataLayer } from './DataLayer';
 import { listUnsentAttachments, type UploadState } from './MediaUploader';
@@ -78,18 +78,21 @@ export interface SyncStatus extends SyncState {
   unsentCount: number;
   unsentFileCount: number;
   rejectedCount: number;
+  rejectedFileCount: number;
   unreadableCount: number;
 }
 
 export function useSyncStatus(): SyncStatus {
+  const attachments = useDerivedValue(listUnsentAttachments);
+  const errorCodes = useZustandStore(useSyncEngine().uploader.state, (state) => state.errorCodes);
+  const rejectedFileCount = attachments.filter(({ id }) => errorCodes[id]).length;
   return {
     ...useZustandStore(useSyncEngine().state),
     unsentCount: useStoreSelector(
       (_, state) => state.outbox.filter((entry) => !entry.rejection).length,
     ),
-    unsentFileCount: useStoreSelector((store) =>
-      store.isGuest ? 0 : listUnsentAttachments(store).length,
-    ),
+    unsentFileCount: attachments.length - rejectedFileCount,
+    rejectedFileCount,
     rejectedCount: useRejectedMutations().length,
     unreadableCount: useStoreSelector((_, state) => state.unreadableCount),
   };

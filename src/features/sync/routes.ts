@@ -1,1 +1,3 @@
-export const syncRoutes = {};
+import { SyncStatusScreen } from './screens/SyncStatusScreen';
+
+export const syncRoutes = { SyncStatus: SyncStatusScreen };

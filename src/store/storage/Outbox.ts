@@ -94,6 +94,11 @@ export class Outbox {
     this.entries = this.entries.filter((entry) => !sequences.has(entry.sequence));
   }
 
+  async removeUnreadable(): Promise<void> {
+    await this.storage.remove([...this.unreadableKeys]);
+    this.unreadableKeys.clear();
+  }
+
   private async insertEntries(
     newEntries: readonly NewOutboxEntry[],
     firstSequence: number,
