@@ -1,0 +1,133 @@
+import assert from 'node:assert/strict';
+
+import type { Mutation } from '@/domain/mutations';
+import { listUnsentAttachments } from '@/sync/MediaUploader';
+import { listRejectedMutations } from '@/sync/rejections';
+
+import {
+  assertAppliedExactlyOnce,
+  assertNothingLost,
+  assertPhoneEqualsServer,
+  assertUniqueOrderNumbers,
+} from './invariants';
+import { Phone } from './Phone';
+import { Random } from './Random';
+import { killServerMidRequest, STEP_WEIGHTS } from './steps';
+import type { World } from './World';
+
+const STEP_COUNT = 150;
+const START_TIME = Date.UTC(2026, 0, 15);
+
+export interface EpisodeOptions extends Pick<World, 'server' | 'counters'> {
+  seed: number;
+  killsServer: boolean;
+}
+
+/** Sends what `memberId` left on `phone`, and returns the rejected mutations that it shows. */
+async function drainOutbox(phone: Phone, memberId: string): Promise<Mutation[]> {
+  const app = await phone.openApp();
+  // Signing in as a guest also merges what the guest created.
+  await app.signOut();
+  await phone.signIn(app, memberId);
+  await app.syncNow();
+  await app.engine.uploadNow();
+
+  const { outbox } = app.store.state.getState();
+  assert.deepEqual(
+    outbox.filter((entry) => !entry.rejection),
+    [],
+  );
+  assert.deepEqual(listUnsentAttachments(app.store), []);
+  return listRejectedMutations(outbox).flatMap(({ mutation, dependents }) => [
+    mutation,
+    ...dependents,
+  ]);
+}
+
+async function assertStorageEqualsServer(
+  world: World,
+  phone: Phone,
+  memberId: string,
+): Promise<void> {
+  const app = await phone.openApp();
+  await phone.signIn(app, memberId);
+  await app.syncNow();
+  phone.kill();
+
+  const { store } = await phone.openApp();
+  await store.loadHistory();
+  assertPhoneEqualsServer(phone, store, await world.server.readState(memberId));
+}
+
+/** Returns the workspace's applied mutations. */
+async function verifyWorkspace(world: World, ownerId: string): Promise<Mutation[]> {
+  const state = await world.server.readState(ownerId);
+  const mutations = state.appliedMutationIds.map(
+    (id) => world.sentMutations.get(id) ?? assert.fail(`No phone sent mutation ${id}.`),
+  );
+  assertUniqueOrderNumbers(state);
+  await assertAppliedExactlyOnce(state, mutations);
+  world.counters.increment('mutations applied by the server', mutations.length);
+  return mutations;
+}
+
+async function verifyOutcome(world: World, phones: Phone[], ownerIds: string[]): Promise<void> {
+  const rejectedMutations = new Map<Phone, Mutation[]>();
+  for (const phone of phones) {
+    const mutations = [];
+    for (const memberId of phone.memberIds) mutations.push(...(await drainOutbox(phone, memberId)));
+    rejectedMutations.set(phone, mutations);
+    world.counters.increment('rejections visible at the end', mutations.length);
+  }
+
+  const appliedMutations = (
+    await Promise.all(ownerIds.map((id) => verifyWorkspace(world, id)))
+  ).flat();
+  for (const [phone, mutations] of rejectedMutations) {
+    assertNothingLost(phone, [...appliedMutations, ...mutations]);
+    for (const memberId of phone.memberIds) await assertStorageEqualsServer(world, phone, memberId);
+  }
+}
+
+/** Three phones start as guests and work under faults. Then the faults end and all must agree. */
+export async function runEpisode({
+  seed,
+  killsServer,
+  server,
+  counters,
+}: EpisodeOptions): Promise<void> {
+  const world: World = {
+    server,
+    counters,
+    sentMutations: new Map(),
+    time: START_TIME,
+    areFaultsEnabled: true,
+  };
+  const random = new Random(String(seed));
+  const createPhone = (name: string): Phone =>
+    new Phone(name, new Random(`${seed}/${name}`), world);
+  const phones: [Phone, ...Phone[]] = [
+    createPhone('phone A'),
+    createPhone('phone B'),
+    createPhone('phone C'),
+  ];
+  const memberIds = await server.createWorkspace();
+  const [otherWorkspaceOwnerId] = await server.createWorkspace();
+
+  const serverKillIndex = random.pickInteger(STEP_COUNT / 2, STEP_COUNT - 1);
+  for (let index = 0; index < STEP_COUNT; index++) {
+    const context = {
+      world,
+      phones,
+      memberIds,
+      otherWorkspaceOwnerId,
+      phone: random.pickOne(phones),
+    };
+    await random.pickWeighted(STEP_WEIGHTS)(context);
+    if (killsServer && index === serverKillIndex) await killServerMidRequest(context);
+  }
+
+  world.areFaultsEnabled = false;
+  phones.forEach((phone) => phone.memberIds.add(memberIds[0]));
+  await verifyOutcome(world, phones, [memberIds[0], otherWorkspaceOwnerId]);
+}
