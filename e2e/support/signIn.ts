@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { API_URL } from './environment';
+import { API_URL, APP_URL } from './environment';
 import { pressButton } from './fixtures';
 
 /** Returns an address that no other test uses. */
@@ -33,12 +33,20 @@ export async function signInByEmail(page: Page, t: TFunction, email: string) {
 
 /** Starts on a guest's Home. */
 export async function openSignIn(page: Page, t: TFunction) {
-  await openSettingsRow(page, t, t('account:signIn.action'));
+  await pressButton(page, t('settings:title'));
+  await pressButton(page, t('account:signIn.action'));
 }
 
-export async function openSettingsRow(page: Page, t: TFunction, title: string) {
+/** Opens the app on a phone that has never run it. */
+export async function openSignInFromOnboarding(page: Page, t: TFunction) {
+  await page.goto(APP_URL);
+  await pressButton(page, t('onboarding:signIn'));
+}
+
+/** Starts on a member's Home. */
+export async function openAccount(page: Page, t: TFunction) {
   await pressButton(page, t('settings:title'));
-  await pressButton(page, new RegExp(title));
+  await pressButton(page, new RegExp(`^${t('account:title')} `));
 }
 
 export async function inviteMember(page: Page, ownerSession, name: string, email: string) {

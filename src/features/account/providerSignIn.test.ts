@@ -8,7 +8,8 @@ import { signInWithProvider } from './providerSignIn';
 jest.mock('expo-crypto', () => {
   const crypto = jest.requireActual('node:crypto');
   return {
-    ...jest.requireActual('expo-crypto'),
+    CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+    CryptoEncoding: { BASE64: 'base64' },
     randomUUID: crypto.randomUUID,
     digestStringAsync: async (algorithm, text, { encoding }) =>
       crypto.createHash(algorithm).update(text).digest(encoding),

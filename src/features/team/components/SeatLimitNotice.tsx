@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/common/EmptyState';
 import { Banner } from '@/components/ui/Banner';
 import { PLAN_LIMITS } from '@/domain/plans';
+import { PlanLockedState } from '@/features/plans/components/FeatureGate';
 
 import { useSeatUsage } from '../hooks/useSeatUsage';
 
 /** Says how to get one more seat. Renders nothing while a seat is free. */
 export function SeatLimitNotice({ compact }: { compact?: boolean }): ReactNode {
-  const { t } = useTranslation(['team', 'plans']);
+  const { t } = useTranslation('team');
   const { usedCount, seatCount, planWithFreeSeat: plan } = useSeatUsage();
   if (usedCount < seatCount) return null;
   if (!plan) {
@@ -19,7 +19,5 @@ export function SeatLimitNotice({ compact }: { compact?: boolean }): ReactNode {
   }
 
   const message = t('seats.benefit', { seatCount: PLAN_LIMITS[plan].seats });
-  const title = t('seats.upgrade', { plan: t(`plans:names.${plan}`) });
-  if (compact) return <Banner tone="primary" icon="lock-closed" title={title} message={message} />;
-  return <EmptyState icon="people-outline" title={title} message={message} />;
+  return <PlanLockedState plan={plan} message={message} compact={compact} />;
 }
