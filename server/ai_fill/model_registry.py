@@ -6,11 +6,13 @@ from cachetools import cached
 from django.conf import settings
 
 from ai_fill.pipeline.context import Locale
+from ai_fill.pipeline.speech.bias_phrases import load_general_phrase_sets
 from ai_fill.pipeline.speech.moonshine import MoonshineRecognizer
 from ai_fill.pipeline.speech.recognizer import SpeechRecognizer
 from ai_fill.pipeline.speech.vad import VoiceActivityDetector
 from ai_fill.pipeline.speech.whisper import WhisperRecognizer
 from ai_fill.pipeline.speech.whisper_files import WhisperFiles, find_whisper_files
+from ai_fill.pipeline.text.language.lexicon import load_lexicon
 from ai_fill.pipeline.vision.ocr import TextReader
 
 
@@ -18,7 +20,9 @@ def load_models() -> None:
     """Loads every installed model, so that no request waits for one. Call at server start-up."""
     get_voice_activity_detector()
     get_text_reader()
+    load_general_phrase_sets()
     for locale in ("en", "pt-BR"):
+        load_lexicon(locale)
         find_speech_recognizer(locale)
 
 
@@ -42,7 +46,7 @@ def get_text_reader() -> TextReader:
 
 @cached({}, condition=threading.Condition())
 def _get_moonshine_recognizer() -> MoonshineRecognizer:
-    return MoonshineRecognizer(settings.AI_FILL_THREAD_COUNT)
+    return MoonshineRecognizer()
 
 
 @cached({}, condition=threading.Condition())

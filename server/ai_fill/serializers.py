@@ -29,8 +29,7 @@ class CaptureFileField(serializers.FileField):
         file = super().run_validation(data)
         if file.size == 0:
             raise ApplicationError("empty_file", f"`{self.field_name}` is an empty file.")
-        if file.size > limits.MAX_FILE_BYTES:
-            raise limits.build_file_too_large_error()
+        limits.check_file_size(file.size)
         return bytes(file.read())
 
 

@@ -64,8 +64,6 @@ class FillView(APIView):
 
 
 def _validate_request(request: Request) -> dict[str, Any]:
-    if int(request.headers.get("Content-Length") or 0) > limits.MAX_REQUEST_BYTES:
-        raise limits.build_file_too_large_error()
     try:
         serializer = serializers.FillSerializer(data=request.data)
     except RequestDataTooBig as error:

@@ -1,11 +1,12 @@
 """A workspace's records in the two forms that a fill searches: match index and phrase sets."""
 
-from collections.abc import Callable, Iterator, Sequence
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from functools import cache
 
 from ai_fill.pipeline.context import CatalogItem, Customer, Locale
-from ai_fill.pipeline.speech.phrase_set import PhraseSet, build_phrase_set
+from ai_fill.pipeline.speech.bias_phrases import build_record_phrase_sets
+from ai_fill.pipeline.speech.phrase_set import PhraseSet
 from ai_fill.pipeline.text.index import MatchIndex, build_match_index
 
 
@@ -26,7 +27,7 @@ class Grounding:
         return Grounding(
             self.locale,
             self.index.with_overrides(catalog, customers),
-            lambda: self.get_phrase_sets() + _build_phrase_sets(catalog, customers),
+            lambda: self.get_phrase_sets() + build_record_phrase_sets(catalog, customers),
             self.record_count + len(catalog) + len(customers),
         )
 
@@ -37,22 +38,6 @@ def build_grounding(
     return Grounding(
         locale,
         build_match_index(catalog, customers, locale),
-        cache(lambda: _build_phrase_sets(catalog, customers)),
+        cache(lambda: build_record_phrase_sets(catalog, customers)),
         len(catalog) + len(customers),
     )
-
-
-def _build_phrase_sets(
-    catalog: Sequence[CatalogItem], customers: Sequence[Customer]
-) -> list[PhraseSet]:
-    return [
-        build_phrase_set(phrase for item in catalog for phrase in _list_item_phrases(item)),
-        build_phrase_set(customer.name for customer in customers),
-        build_phrase_set(asset.label for customer in customers for asset in customer.assets),
-    ]
-
-
-def _list_item_phrases(item: CatalogItem) -> Iterator[str]:
-    yield item.name
-    yield from item.aliases
-    yield from (alias.phrase for alias in item.asset_aliases)

@@ -13,9 +13,9 @@ from ai_fill.pipeline.speech.tokenizer import END_TOKEN_ID, START_TOKEN_ID
 
 MAX_BEAM_COUNT = 6
 # A beam this far below the best is dropped, so the batch is small wherever the model is sure.
-BEAM_SCORE_MARGIN = 6.0
+BEAM_SCORE_MARGIN = 5.0
 # A beam is extended by its most likely tokens, and by any token that continues a phrase.
-LIKELY_TOKEN_COUNT = 16
+LIKELY_TOKEN_COUNT = 10
 LIKELY_TOKEN_LOGIT_MARGIN = 9.0
 MIN_CONTINUATION_LOG_PROBABILITY = -14.0
 # Characters by which a beam may exceed the unbiased transcript before it loses bonus.

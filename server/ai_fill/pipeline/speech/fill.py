@@ -3,7 +3,8 @@
 from ai_fill.pipeline.context import Draft, LineOfWork
 from ai_fill.pipeline.grounding import Grounding
 from ai_fill.pipeline.operations import FillResult
-from ai_fill.pipeline.speech.phrase_set import PhraseSet, build_phrase_set
+from ai_fill.pipeline.speech.bias_phrases import build_draft_phrase_set, load_general_phrase_sets
+from ai_fill.pipeline.speech.phrase_set import PhraseSet
 from ai_fill.pipeline.speech.transcription import Transcriber
 from ai_fill.pipeline.text.parser import parse_hypotheses
 from ai_fill.pipeline.timing import measure_stage
@@ -18,7 +19,11 @@ def fill_from_audio(
     line_of_work: LineOfWork,
 ) -> FillResult:
     def get_phrase_sets() -> list[PhraseSet]:
-        return [*grounding.get_phrase_sets(), build_phrase_set(item.name for item in draft.items)]
+        return [
+            *load_general_phrase_sets(),
+            *grounding.get_phrase_sets(),
+            build_draft_phrase_set(draft),
+        ]
 
     hypotheses = transcriber.transcribe_recording(data, get_phrase_sets)
     if not hypotheses:

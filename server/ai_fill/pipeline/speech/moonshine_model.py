@@ -54,11 +54,10 @@ class MoonshineDecoder:
 
 
 class MoonshineModel:
-    def __init__(self, thread_count: int) -> None:
+    def __init__(self) -> None:
         options = onnxruntime.SessionOptions()
-        options.intra_op_num_threads = thread_count
-        # Idle threads that spin take CPU time from the other requests.
-        options.add_session_config_entry("session.intra_op.allow_spinning", "0")
+        # The decoder's operators are too small to share between threads.
+        options.intra_op_num_threads = 1
         self._encoder = onnxruntime.InferenceSession(MODEL_DIRECTORY / "encoder_model.ort", options)
         self._decoder = onnxruntime.InferenceSession(
             MODEL_DIRECTORY / "decoder_model_merged.ort", options

@@ -8,7 +8,7 @@ keeps its hypothesis in the beam and is withdrawn if the phrase is abandoned.
 from collections.abc import Sequence
 from typing import NamedTuple
 
-from ai_fill.pipeline.speech.phrase_set import PhraseSet
+from ai_fill.pipeline.speech.phrase_set import START_ANCHOR, PhraseSet
 from ai_fill.pipeline.speech.tokenizer import Token, Tokenizer
 
 
@@ -24,7 +24,7 @@ class BiasState(NamedTuple):
     bonus: float = 0.0
     best_segmentation: Segmentation = Segmentation()
     # Each phrase prefix that ends the text, with the best segmentation of the text before it.
-    partial_matches: tuple[tuple[str, Segmentation], ...] = ()
+    partial_matches: tuple[tuple[str, Segmentation], ...] = ((START_ANCHOR, Segmentation()),)
     is_at_word_boundary: bool = False
 
 
@@ -41,7 +41,7 @@ class PhraseBias:
         self.tokenizer = tokenizer
         self._phrase_sets = phrase_sets
         self._bonus_by_prefix: dict[str, PrefixBonus] = {}
-        self._token_ids_by_prefix: dict[str, list[int]] = {"": []}
+        self._token_ids_by_prefix: dict[str, list[int]] = {"": [], START_ANCHOR: []}
 
     def append_token(self, state: BiasState, token: Token) -> BiasState:
         """Extends the partial matches. Call `end_word` first if `token` is a word boundary."""

@@ -10,6 +10,7 @@ from text_to_num import alpha2digit
 
 # Bonuses are added to a hypothesis's natural-log probability.
 PHRASE_BONUS_PER_CHARACTER = 0.8
+BASE = 0
 WORD_BONUS_PER_CHARACTER = 0.25
 MAX_PHRASE_BONUS = 16.0
 # In a set with more phrases than this, each phrase is less likely and its bonus is reduced.
@@ -17,6 +18,9 @@ FULL_BONUS_PHRASE_COUNT = 200
 # Keeps numbers and single letters unbiased.
 MIN_LETTER_COUNT = 3
 MAX_COMPLETION_COUNT = 24
+
+# Precedes a key that matches only at the start of a segment.
+START_ANCHOR = "^"
 
 _WORD = re.compile(r"[a-z0-9]+")
 # The last consonant of "pads" or "sealed" is often inaudible before the next word.
@@ -39,7 +43,7 @@ class PhraseSet:
 
 def split_words(text: str) -> list[str]:
     ascii_text = unicodedata.normalize("NFKD", text).encode("ascii", "ignore").decode()
-    return _WORD.findall(ascii_text.lower())
+    return _WORD.findall(ascii_text.lower().replace("'", ""))
 
 
 def build_phrase_set(phrases: Iterable[str], *, weight: float = 1.0) -> PhraseSet:
@@ -52,8 +56,11 @@ def build_phrase_set(phrases: Iterable[str], *, weight: float = 1.0) -> PhraseSe
     rate_by_key = {word: WORD_BONUS_PER_CHARACTER for each in spellings for word in each.split()}
     rate_by_key |= {each.replace(" ", ""): PHRASE_BONUS_PER_CHARACTER for each in spellings}
     bonus_by_key = {
-        key: weight * min(rate * len(key), MAX_PHRASE_BONUS) - penalty
+        key: weight * min(rate * (BASE + len(key)), MAX_PHRASE_BONUS) - penalty
         for key, rate in rate_by_key.items()
         if sum(map(str.isalpha, key)) >= MIN_LETTER_COUNT
     }
+    bonus_by_key = {
+        f"{key}s": bonus for key, bonus in bonus_by_key.items() if key[-1] != "s"
+    } | bonus_by_key
     return PhraseSet({key: bonus for key, bonus in bonus_by_key.items() if bonus > 0})

@@ -33,9 +33,9 @@ class Transcriber:
             phrase_sets = get_phrase_sets() if self.recognizer.supports_bias else ()
 
         hypotheses = [Hypothesis("", 0.0)]
-        for start, end in build_segments(samples, spans, self.recognizer.max_segment_seconds):
+        for segment in build_segments(samples, spans, self.recognizer.max_segment_seconds):
             continuations = self.recognizer.recognize_speech(
-                samples[start:end], language=self.language, phrase_sets=phrase_sets
+                segment, language=self.language, phrase_sets=phrase_sets
             )
             hypotheses = _join_hypotheses(hypotheses, continuations) or hypotheses
         return hypotheses if hypotheses[0].text else []
