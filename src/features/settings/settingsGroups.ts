@@ -37,6 +37,9 @@ export const SETTINGS_GROUPS = [
   },
   {
     titleKey: 'groups.phone',
-    rows: [{ route: 'Appearance', icon: 'contrast-outline', isOwnerOnly: false, feature: null }],
+    rows: [
+      { route: 'Appearance', icon: 'contrast-outline', isOwnerOnly: false, feature: null },
+      { route: 'SyncStatus', icon: 'sync-outline', isOwnerOnly: false, feature: null },
+    ],
   },
 ] as const satisfies SettingsGroup[];
