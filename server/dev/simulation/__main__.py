@@ -22,7 +22,7 @@ def serve_simulation() -> None:
         listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
         environment = os.environ | {
             "DATABASE_URL": database_url,
-            "DJANGO_SETTINGS_MODULE": "dev.simulation.settings",
+            "DJANGO_SETTINGS_MODULE": "dev.settings.simulation",
             "MEDIA_DIRECTORY": media_directory,
         }
         command = [sys.executable, "-m", "uvicorn", "config.asgi:django_application"]
