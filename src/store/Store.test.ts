@@ -3,17 +3,6 @@ import { buildNewOrder } from './testing/buildMutation';
 import { buildRecord } from './testing/buildRecord';
 import { createTestStore, reopenStore } from './testing/createTestStore';
 
-function failWritesAfter(store, writeCount, message = 'Killed') {
-  let remainingCount = writeCount;
-  store.dependencies.keyValueStorage.beforeWrite = () => {
-    if (remainingCount-- <= 0) throw new Error(message);
-  };
-}
-
-function allowWrites(store) {
-  store.dependencies.keyValueStorage.beforeWrite = () => undefined;
-}
-
 function corruptValue(store, keySuffix) {
   const { values } = store.dependencies.keyValueStorage;
   values.set(
@@ -41,9 +30,9 @@ describe.each([
     'a kill after %i writes keeps all of a save or none',
     async (count) => {
       const store = await createTestStore({ isSignedIn });
-      failWritesAfter(store, count);
+      store.dependencies.keyValueStorage.failWritesAfter(count);
       const [{ status }] = await Promise.allSettled([store.dispatch(buildNewOrder())]);
-      allowWrites(store);
+      store.dependencies.keyValueStorage.failWritesAfter(Infinity);
 
       const { records } = await reopenStore(store);
 
@@ -54,7 +43,10 @@ describe.each([
 
   test('a full disk refuses the save and changes nothing', async () => {
     const store = await createTestStore({ isSignedIn });
-    failWritesAfter(store, 0, 'database or disk is full (code 13 SQLITE_FULL)');
+    store.dependencies.keyValueStorage.failWritesAfter(
+      0,
+      'database or disk is full (code 13 SQLITE_FULL)',
+    );
 
     await expect(store.dispatch(buildNewOrder())).rejects.toMatchObject({ code: 'storage_full' });
 

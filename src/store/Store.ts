@@ -1,6 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Mutation, MutationInput, MutationOf } from '@/domain/mutations';
+import {
+  type Mutation,
+  type MutationInput,
+  type MutationOf,
+  sanitizeMutation,
+} from '@/domain/mutations';
 import type { Member, Workspace } from '@/domain/records';
 
 import { Database } from './Database';
@@ -104,11 +109,10 @@ export class Store {
     return mutationId;
   };
 
-  /** The JSON round trip drops undefined fields, so the mutation equals what storage returns. */
   createMutation(input: MutationInput): Mutation {
     const { generateId, getCurrentTime } = this.dependencies;
     const header = { mutationId: generateId(), createdAt: getCurrentTime().toISOString() };
-    return JSON.parse(JSON.stringify({ ...input, ...header }));
+    return sanitizeMutation({ ...input, ...header });
   }
 
   /** Runs `task` after the history and all earlier writes, then notifies the subscribers. */

@@ -37,16 +37,24 @@ export class MediaUploader {
 
   async uploadAll(signal: AbortSignal): Promise<void> {
     let uploadCount = 0;
+    let serverError: ApiError | undefined;
     for (const { id, version } of listUnsentAttachments(this.store)) {
       if (signal.aborted) return;
       // The server takes content only for an attachment that it has stored.
       if (version === LOCAL_VERSION || version === this.uploadedVersions.get(id)) continue;
-      if (!(await this.uploadFile(id, { attachmentId: id }))) continue;
-      this.uploadedVersions.set(id, version);
-      uploadCount += 1;
+      try {
+        if (!(await this.uploadFile(id, { attachmentId: id }))) continue;
+        this.uploadedVersions.set(id, version);
+        uploadCount += 1;
+      } catch (error) {
+        // With a response, the cause may be this file alone, so the others are still sent.
+        if (!(error instanceof ApiError && error.status)) throw error;
+        serverError = error;
+      }
     }
     if (uploadCount > 0) await this.pullChanges();
     if (!signal.aborted) await this.uploadLogo();
+    if (serverError) throw serverError;
   }
 
   clearErrors(): void {

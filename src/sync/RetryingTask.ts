@@ -40,6 +40,10 @@ export class RetryingTask {
     return this.queuedRun;
   }
 
+  get isBackingOff(): boolean {
+    return this.failureCount > 0;
+  }
+
   /** Starts a run if the task is enabled. Its failure only schedules the retry. */
   requestRun(): void {
     if (this.isEnabled) this.run().catch(() => undefined);

@@ -43,6 +43,7 @@ export class SyncEngine {
     this.uploader.uploadAll(this.stopController.signal),
   );
   private readonly unsubscribe: () => void;
+  private announcedVersion = 0;
 
   constructor(
     private readonly store: Store,
@@ -53,7 +54,8 @@ export class SyncEngine {
     this.liveConnection = new LiveConnection({
       ...socketOptions,
       onVersion: (version) => {
-        if (version !== this.replicator.progress.cursor?.version) this.syncTask.requestRun();
+        this.announcedVersion = version;
+        if (!this.state.getState().isSyncing) this.pullAnnouncedVersion();
       },
     });
     this.unsubscribe = store.state.subscribe(() => this.handleStoreChange());
@@ -84,6 +86,13 @@ export class SyncEngine {
     this.unsubscribe();
   }
 
+  /** A phone is also told of its own writes, which the response of its push already brings. */
+  private pullAnnouncedVersion(): void {
+    const pulledVersion = this.replicator.progress.cursor?.version ?? 0;
+    if (this.announcedVersion > pulledVersion) this.syncTask.requestRun();
+    this.announcedVersion = 0;
+  }
+
   private handleStoreChange(): void {
     // A running sync sends new mutations before it ends.
     if (this.state.getState().isSyncing) return;
@@ -102,6 +111,7 @@ export class SyncEngine {
     }
     const lastSyncedAt = this.store.dependencies.getCurrentTime().toISOString();
     this.state.setState({ isSyncing: false, errorCode: null, lastSyncedAt });
-    this.uploadTask.requestRun();
+    this.pullAnnouncedVersion();
+    if (!this.uploadTask.isBackingOff) this.uploadTask.requestRun();
   }
 }

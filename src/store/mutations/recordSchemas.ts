@@ -8,14 +8,9 @@ const MAX_CENTS = 99_999_999_999;
 const MAX_SMALL_INTEGER = 32_767;
 const QUANTITY_PATTERN = /^\d{1,6}(\.\d{1,3})?$/;
 const SVG_PATH_PATTERN = /^[MLHVCSQTAZE\d ,.+-]*$/i;
-/** NUL and unpaired surrogates arrive in pasted or truncated text, and PostgreSQL refuses them. */
-const UNSTORABLE_CHARACTER_PATTERN = /([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g;
 
 function limitText(maxLength: number): ZodString {
-  return z
-    .string()
-    .overwrite((text) => text.replace(UNSTORABLE_CHARACTER_PATTERN, '$1').trim())
-    .max(maxLength);
+  return z.string().trim().max(maxLength);
 }
 
 const cents = z.int().min(0).max(MAX_CENTS);

@@ -11,6 +11,13 @@ export class MemoryStorage implements KeyValueStorage {
   /** Runs before each key is written, or removed with a null value. It may throw. */
   beforeWrite: (key: string, value: string | null) => void = () => undefined;
 
+  failWritesAfter(writeCount: number, message = 'Killed') {
+    let remainingCount = writeCount;
+    this.beforeWrite = () => {
+      if (remainingCount-- <= 0) throw new Error(message);
+    };
+  }
+
   getAllKeys = async () => [...this.values.keys()];
   getItem = async (key: string) => this.values.get(key) ?? null;
   setItem = (key: string, value: string) => this.multiSet([[key, value]]);
