@@ -1,1 +1,3 @@
-export const stagesRoutes = {};
+import { StagesScreen } from './screens/StagesScreen';
+
+export const stagesRoutes = { Stages: StagesScreen };
