@@ -1,1 +1,3 @@
-export const catalogRoutes = {};
+import { CatalogScreen } from './screens/CatalogScreen';
+
+export const catalogRoutes = { Catalog: CatalogScreen };

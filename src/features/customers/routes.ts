@@ -1,1 +1,9 @@
-export const customersRoutes = {};
+import { CustomerDetailScreen } from './screens/CustomerDetailScreen';
+import { CustomerFormScreen } from './screens/CustomerFormScreen';
+import { CustomersScreen } from './screens/CustomersScreen';
+
+export const customersRoutes = {
+  Customers: CustomersScreen,
+  CustomerDetail: CustomerDetailScreen,
+  CustomerForm: CustomerFormScreen,
+};

@@ -1,28 +1,55 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { StatusBadge } from '@/components/common/StatusBadge';
-import { StackHeader } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
+import { getNextStep } from '@/domain/orderStatus';
+import { OrderAttachmentsSection } from '@/features/attachments/components/OrderAttachmentsSection';
+import { OrderChecklistSection } from '@/features/checklists/components/OrderChecklistSection';
+import { SavedOrderNotices } from '@/features/order-editor/components/SavedOrderNotices';
 import { useRecord } from '@/store/hooks';
 
+import { NextStepButton } from '../components/NextStepButton';
+import { HistorySection } from '../components/detail/HistorySection';
 import { ItemsSection } from '../components/detail/ItemsSection';
-import { formatOrderNumber } from '../orderLabels';
+import { MissingOrder } from '../components/detail/MissingOrder';
+import { NotesSection } from '../components/detail/NotesSection';
+import { OrderActions } from '../components/detail/OrderActions';
+import { OrderHeader } from '../components/detail/OrderHeader';
+import {
+  RefundNotice,
+  RejectedMutationNotice,
+  RejectedQuoteNotice,
+} from '../components/detail/OrderNotices';
+import { PartiesCard } from '../components/detail/PartiesCard';
+import { RatingSection } from '../components/detail/RatingSection';
+import { SummaryCard } from '../components/detail/SummaryCard';
 
 export function OrderDetailScreen({ route }: StaticScreenProps<{ orderId: string }>): ReactNode {
-  const order = useRecord('orders', route.params.orderId);
-  if (!order) return null;
+  const { orderId } = route.params;
+  const order = useRecord('orders', orderId);
+  if (!order) return <MissingOrder orderId={orderId} />;
+
+  const step = getNextStep(order);
 
   return (
     <ScrollScreen
-      header={
-        <StackHeader
-          title={formatOrderNumber(order)}
-          actions={<StatusBadge status={order.status} />}
-        />
-      }
+      header={<OrderHeader order={order} />}
+      // The action of `collect` opens this screen.
+      footer={step && step !== 'collect' && <NextStepButton order={order} />}
     >
+      <RejectedMutationNotice orderId={orderId} />
+      <SavedOrderNotices orderId={orderId} />
+      <RejectedQuoteNotice order={order} />
+      <RefundNotice order={order} />
+      <SummaryCard order={order} />
+      <OrderActions order={order} />
+      <PartiesCard order={order} />
+      <RatingSection order={order} />
       <ItemsSection order={order} />
+      <NotesSection order={order} />
+      <OrderAttachmentsSection orderId={orderId} />
+      <OrderChecklistSection orderId={orderId} />
+      <HistorySection orderId={orderId} />
     </ScrollScreen>
   );
 }

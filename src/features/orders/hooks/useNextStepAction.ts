@@ -1,0 +1,37 @@
+import type { IconName } from '@/components/ui/Icon';
+import { getNextStep, type NextStep } from '@/domain/orderStatus';
+import type { Order } from '@/domain/records';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+import { useSendQuote } from './useSendQuote';
+import { useStatusTransition } from './useStatusTransition';
+
+interface StepAction {
+  icon: IconName;
+  onPress: () => void;
+}
+
+/** The action that takes `order` through its next step, or null when it has none. */
+export function useNextStepAction(
+  order: Order,
+): (StepAction & { step: NextStep; disabled: boolean }) | null {
+  const navigation = useAppNavigation();
+  const sendQuote = useSendQuote();
+  const { isLocked, transitionOrder } = useStatusTransition();
+
+  const actions: Record<NextStep, StepAction> = {
+    send_quote: { icon: 'paper-plane-outline', onPress: () => sendQuote(order.id) },
+    await_approval: {
+      icon: 'thumbs-up-outline',
+      onPress: () => transitionOrder(order, 'approved'),
+    },
+    start: { icon: 'play-outline', onPress: () => transitionOrder(order, 'in_progress') },
+    finish: { icon: 'checkmark', onPress: () => transitionOrder(order, 'completed') },
+    collect: {
+      icon: 'cash-outline',
+      onPress: () => navigation.navigate('OrderDetail', { orderId: order.id }),
+    },
+  };
+  const step = getNextStep(order);
+  return step && { step, disabled: isLocked, ...actions[step] };
+}
