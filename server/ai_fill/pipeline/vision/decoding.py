@@ -47,22 +47,21 @@ def _load_pixels(image: Image.Image) -> Pixels:
     factor = _get_reduction_factor(image)
     # The JPEG decoder skips the frequencies that a smaller size does not need.
     image.draft("RGB", (max(1, image.width // factor), max(1, image.height // factor)))
+    image = _normalize_mode(image).reduce(_get_reduction_factor(image))
     ImageOps.exif_transpose(image, in_place=True)
-    image = _convert_to_rgb(image)
-    return np.asarray(image.reduce(_get_reduction_factor(image)))
+    return np.asarray(_remove_transparency(image) if image.mode == "RGBA" else image)
 
 
 def _get_reduction_factor(image: Image.Image) -> int:
     return max(1, max(image.size) // MIN_DECODED_SIDE)
 
 
-def _convert_to_rgb(image: Image.Image) -> Image.Image:
+def _normalize_mode(image: Image.Image) -> Image.Image:
     if image.mode == "I;16":
         # Pillow clips 16-bit values at 255 instead of scaling them.
-        return image.point(lambda value: value / 256).convert("RGB")
-    if image.has_transparency_data:
-        return _remove_transparency(image.convert("RGBA"))
-    return image if image.mode == "RGB" else image.convert("RGB")
+        image = image.point(lambda value: value / 256)
+    mode = "RGBA" if image.has_transparency_data else "RGB"
+    return image if image.mode == mode else image.convert(mode)
 
 
 def _remove_transparency(image: Image.Image) -> Image.Image:

@@ -1,5 +1,7 @@
 """Fills a draft from a photo of a plate, a device's label or a written request."""
 
+import math
+from collections.abc import Sequence
 from dataclasses import dataclass
 
 from ai_fill.pipeline.context import Draft, LineOfWork
@@ -7,14 +9,14 @@ from ai_fill.pipeline.operations import FillResult
 from ai_fill.pipeline.text.index import MatchIndex
 from ai_fill.pipeline.text.parser import parse_text
 from ai_fill.pipeline.timing import measure_stage
-from ai_fill.pipeline.vision.amounts import format_note
 from ai_fill.pipeline.vision.assets import build_label_operations, build_plate_operations
 from ai_fill.pipeline.vision.decoding import decode_image
 from ai_fill.pipeline.vision.document import Document, read_document
+from ai_fill.pipeline.vision.geometry import TextBox
 from ai_fill.pipeline.vision.labels import is_written_request, read_label
-from ai_fill.pipeline.vision.notes import describes_job, is_photo_subject
+from ai_fill.pipeline.vision.notes import describes_job, format_note, is_photo_subject
 from ai_fill.pipeline.vision.ocr import TextReader
-from ai_fill.pipeline.vision.plates import Plate, count_neighbor_lines, find_plate
+from ai_fill.pipeline.vision.plates import Plate, find_plate
 from ai_fill.pipeline.vision.scanner import PhotoScanner
 from ai_fill.pipeline.vision.vocabulary import Vocabulary
 
@@ -35,6 +37,14 @@ def fill_from_image(
 
 
 @dataclass(frozen=True)
+class _Attempt:
+    result: FillResult
+    score: float
+    # False when another detection scale may give a better result.
+    is_final: bool
+
+
+@dataclass(frozen=True)
 class _PhotoFill:
     scanner: PhotoScanner
     index: MatchIndex
@@ -43,45 +53,47 @@ class _PhotoFill:
     line_of_work: LineOfWork
 
     def fill_draft(self) -> FillResult:
-        """Try each detection scale until one shows a vehicle's plate, a label or a request."""
-        plates: list[tuple[Plate, float]] = []
-        transcript = ""
+        """Try each detection scale until one gives a final answer."""
+        attempts = []
         for scale in self.scanner.iterate_scales():
-            boxes = self.scanner.find_boxes(scale)
-            plate = find_plate(self.scanner, boxes, self.index)
-            if plate:
-                plates.append((plate, scale))
-            is_on_vehicle = plate and (
-                plate.has_band
-                or (plate.has_frame and count_neighbor_lines(plate, boxes) < MIN_FORM_LINE_COUNT)
-            )
-            is_page = False
-            if not is_on_vehicle:
-                boxes = self.scanner.find_document_boxes(scale)
-                document = read_document(self.scanner, boxes, self.vocabulary)
-                is_subject = is_photo_subject(document, self.scanner.image)
-                if result := self._fill_from_document(document, is_subject):
-                    return result
-                transcript = max(transcript, document.text, key=len)
-                is_page = is_subject and len(document.text) >= MIN_PAGE_LENGTH
-            if is_page or (plate and plate.is_certain):
+            attempts.append(self._try_scale(scale))
+            if attempts[-1].is_final:
                 break
-        if plates:
-            return self._fill_from_plate(*max(plates, key=lambda entry: entry[0].score))
-        return FillResult(outcome="unrecognized_input", transcript=transcript)
+        return max(attempts, key=lambda each: (each.score, len(each.result.transcript))).result
 
-    def _fill_from_plate(self, plate: Plate, scale: float) -> FillResult:
+    def _try_scale(self, scale: float) -> _Attempt:
+        boxes = self.scanner.find_boxes(scale)
+        plate = find_plate(self.scanner, boxes, self.index)
+        neighbor_count = plate.count_neighbor_lines(boxes) if plate else 0
+        if plate and (plate.has_band or plate.has_frame) and neighbor_count < MIN_FORM_LINE_COUNT:
+            return self._fill_from_plate(plate, boxes)
+
+        document = read_document(
+            self.scanner, self.scanner.find_document_boxes(scale), self.vocabulary
+        )
+        is_subject = is_photo_subject(document, self.scanner.image)
+        if result := self._fill_from_document(document, is_subject):
+            return _Attempt(result, score=math.inf, is_final=True)
+        is_page = is_subject and len(document.text) >= MIN_PAGE_LENGTH
+        is_isolated = neighbor_count == 0 and not is_page
+        if plate and (plate.has_band or plate.has_frame or plate.has_separator or is_isolated):
+            return self._fill_from_plate(plate, boxes)
+        result = FillResult(outcome="unrecognized_input", transcript=document.text)
+        return _Attempt(result, score=0, is_final=is_page)
+
+    def _fill_from_plate(self, plate: Plate, boxes: Sequence[TextBox]) -> _Attempt:
         other_texts = (
             self.scanner.read_text(box)
-            for box in self.scanner.find_boxes(scale)[:MAX_PLATE_TRANSCRIPT_BOX_COUNT]
+            for box in boxes[:MAX_PLATE_TRANSCRIPT_BOX_COUNT]
             if not plate.overlaps_box(box)
             and self.scanner.count_legible_characters(box) >= MIN_LEGIBLE_CHARACTER_COUNT
         )
-        return FillResult(
+        result = FillResult(
             outcome="parsed",
             transcript="\n".join([plate.number, *other_texts]),
             operations=build_plate_operations(plate.number, self.index),
         )
+        return _Attempt(result, score=plate.score, is_final=plate.is_certain)
 
     def _fill_from_document(self, document: Document, is_subject: bool) -> FillResult | None:
         label = read_label(document, self.vocabulary)

@@ -42,10 +42,11 @@ class TextReader:
     """Holds both models. It has no mutable state, so any thread may call it."""
 
     def __init__(self, thread_count: int) -> None:
+        cv2.setNumThreads(thread_count)
         self._detector = _load_model(DETECTION_MODEL, thread_count)
         self._recognizer = _load_model(RECOGNITION_MODEL, thread_count)
         characters = self._recognizer.get_modelmeta().custom_metadata_map["character"].splitlines()
-        self._class_indices, self._projection = _build_projection(["\0", *characters, " "])
+        self._class_indices, self._group_starts = _group_classes(["\0", *characters, " "])
 
     @measure_stage("detect")
     def detect_boxes(self, image: Pixels, scale: float) -> list[TextBox]:
@@ -60,8 +61,7 @@ class TextReader:
         width = round(CROP_HEIGHT * stretch * box.aspect_ratio)
         crop = crop_box(image, box, (min(max(width, MIN_CROP_WIDTH), MAX_CROP_WIDTH), CROP_HEIGHT))
         (output,) = self._recognizer.run(None, {"x": _convert_to_tensor(crop)})
-        probabilities: Probabilities = output[0][:, self._class_indices] @ self._projection
-        return probabilities
+        return np.add.reduceat(output[0][:, self._class_indices], self._group_starts, axis=1)
 
     def _compute_heatmap(self, tensor: NDArray[np.float32]) -> NDArray[np.float32]:
         """Return the text probability of each pixel, in overlapping halves for a large `tensor`."""
@@ -84,20 +84,24 @@ def _load_model(file_name: str, thread_count: int) -> onnxruntime.InferenceSessi
     options.intra_op_num_threads = thread_count
     # An arena would keep the memory of the largest photo for the life of the process.
     options.enable_cpu_mem_arena = False
+    options.enable_mem_pattern = False
     options.add_session_config_entry("session.intra_op.allow_spinning", "0")
     path = files("rapidocr") / "models" / file_name
     return onnxruntime.InferenceSession(str(path), options, providers=["CPUExecutionProvider"])
 
 
-def _build_projection(model_characters: list[str]) -> tuple[list[int], NDArray[np.float32]]:
-    """Return the model's classes that have an equivalent in `ALPHABET`, and the mapping matrix."""
-    alphabet_indices = {
-        class_index: INDEX_BY_CHARACTER[equivalent]
+def _group_classes(model_characters: list[str]) -> tuple[NDArray[np.intp], NDArray[np.intp]]:
+    """Return the model's classes sorted by their equivalent in `ALPHABET`, and each group's start.
+
+    The classes of other scripts are left out, so that no stroke is read as an ideogram.
+    """
+    pairs = sorted(
+        (INDEX_BY_CHARACTER[equivalent], class_index)
         for class_index, character in enumerate(model_characters)
         if (equivalent := _normalize_character(character)) in INDEX_BY_CHARACTER
-    }
-    identity = np.eye(len(ALPHABET), dtype=np.float32)
-    return list(alphabet_indices), identity[list(alphabet_indices.values())]
+    )
+    alphabet_indices, class_indices = np.array(pairs).T
+    return class_indices, np.searchsorted(alphabet_indices, range(len(ALPHABET)))
 
 
 def _normalize_character(character: str) -> str:

@@ -10,7 +10,7 @@ from statistics import fmean
 
 import numpy as np
 
-from ai_fill.pipeline.text.index import normalize_identifier
+from ai_fill.pipeline.text.index import MatchIndex, normalize_identifier
 from ai_fill.pipeline.text.language.morphology import fold_text
 from ai_fill.pipeline.vision.ctc import (
     ALPHABET,
@@ -37,6 +37,8 @@ LOOK_ALIKE_WEIGHTS = {
     ("B", "8"): 0.2,
     ("G", "6"): 0.2,
     ("A", "4"): 0.1,
+    ("C", "0"): 0.05,
+    ("U", "0"): 0.05,
     ("T", "7"): 0.05,
     ("Z", "7"): 0.05,
     ("T", "1"): 0.02,
@@ -45,24 +47,26 @@ LOOK_ALIKE_WEIGHTS = {
 }
 # The weight of dropping a first or last character, which may be a screw or the frame.
 EXTRA_CHARACTER_WEIGHT = 0.1
+# How much more probable a plate of the workspace is than an unknown plate that looks the same.
+KNOWN_PLATE_WEIGHT = 100
+MIN_PLATE_SCORE = 0.025
 OLD_FORMAT_WEIGHT_WITH_BAND = 0.08
 MERCOSUL_FORMAT_WEIGHT_WITHOUT_BAND = 0.5
 
 # Upper case letters and at least two digits, in up to four groups.
 FOREIGN_PLATE = re.compile(r"(?=.*[A-Z])(?=.*\d.*\d)(?!.*[A-Z]{5})[A-Z\d]+(?:[-.: ]+[A-Z\d]+){0,3}")
 FOREIGN_PLATE_LENGTHS = range(6, 11)
-# Words that precede or follow a number on signs.
-SIGN_WORD = re.compile(
-    r"\b(?:ANO|APT|APTO|ATE|BAY|BOX|BR|CEP|EST|EXIT|FAX|FONE|GATE|HRS|HWY|ISO|KM|LOJA|LOT|LOTE|MAX"
+# A price, a percentage, or a word that precedes or follows a number on signs.
+SIGN_TEXT = re.compile(
+    r"\b(?:ANO|APT|APTO|ATE|BAY|BOX|CEP|EST|EXIT|FAX|FONE|GATE|HRS|HWY|ISO|KM|LOJA|LOT|LOTE|MAX"
     r"|MIN|MPH|OFF|OPEN|PISO|ROOM|RUA|SALA|SALE|TEL|UNIT|VAGA|ZONE)(?:[.:]? |$)"
+    r"|R\$|^\$|%|\d[.,]\d\d$"
 )
 
-# Sums the cases and accents of each letter, and counts separators as blanks.
-_FOLDING_MATRIX = np.eye(len(ALPHABET), dtype=np.float32)[
-    [
-        INDEX_BY_CHARACTER.get(normalize_identifier(fold_text(character)), BLANK_INDEX)
-        for character in ALPHABET
-    ]
+# Maps the cases and accents of a letter to its capital, and separators to the blank.
+_FOLDED_INDICES = [
+    INDEX_BY_CHARACTER.get(normalize_identifier(fold_text(character)), BLANK_INDEX)
+    for character in ALPHABET
 ]
 
 
@@ -73,7 +77,9 @@ def decode_identifiers(readings: Iterable[Probabilities]) -> dict[str, float]:
     """
     beams = []
     for reading in readings:
-        beams.append(decode_beam(reading @ _FOLDING_MATRIX))
+        folded = np.zeros_like(reading)
+        np.add.at(folded.T, _FOLDED_INDICES, reading.T)
+        beams.append(decode_beam(folded))
         if max(beams[-1].values()) >= CERTAIN_PROBABILITY:
             break
     return {text: fmean(beam.get(text, 0) for beam in beams) for text in chain(*beams)}
@@ -96,11 +102,19 @@ def score_brazilian_plates(identifiers: dict[str, float], *, has_band: bool) -> 
     return scores
 
 
+def choose_plate(scores: dict[str, float], index: MatchIndex) -> tuple[str, float]:
+    """Return the best of `scores` with its score, favoring the plates of the workspace."""
+    weighted_scores = (
+        (number, score * KNOWN_PLATE_WEIGHT if index.find_asset_by_plate(number) else score)
+        for number, score in scores.items()
+    )
+    return max(weighted_scores, key=lambda entry: entry[1], default=("", 0))
+
+
 def is_foreign_plate(text: str) -> bool:
     return (
         len(normalize_identifier(text)) in FOREIGN_PLATE_LENGTHS
         and FOREIGN_PLATE.fullmatch(text.strip(string.punctuation + " ")) is not None
-        and not SIGN_WORD.search(text)
     )
 
 

@@ -10,7 +10,9 @@ from rapidfuzz import fuzz
 from ai_fill.pipeline.text.index import MatchIndex, normalize_identifier
 from ai_fill.pipeline.vision.geometry import TextBox
 from ai_fill.pipeline.vision.plate_grammar import (
-    SIGN_WORD,
+    MIN_PLATE_SCORE,
+    SIGN_TEXT,
+    choose_plate,
     decode_identifiers,
     is_foreign_plate,
     score_brazilian_plates,
@@ -30,11 +32,8 @@ SINGLE_BOX_LENGTHS = range(5, 11)
 LETTER_GROUP_LENGTHS = range(2, 5)
 DIGIT_GROUP_LENGTHS = range(3, 7)
 
-MIN_SCORE = 0.06
 CERTAIN_SCORE = 0.3
-MIN_FOREIGN_PROBABILITY = 0.5
-# How much more probable a plate of the workspace is than an unknown plate that looks the same.
-KNOWN_PLATE_WEIGHT = 100
+FOREIGN_WEIGHT_IN_BRAZIL = 0.04
 MIN_BAND_SIMILARITY = 70
 OLD_PLATE_SEPARATOR = re.compile(r"\w{2} ?[-:.] ?\w{4}\W*$")
 
@@ -46,40 +45,41 @@ MAX_GROUP_MISALIGNMENT = 0.7
 MAX_NEIGHBOR_DISTANCE = 4
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True, slots=True, kw_only=True)
 class Plate:
     number: str
-    boxes: tuple[TextBox, ...]
-    # False when another detection scale may give a better reading.
-    is_certain: bool
     score: float
+    boxes: tuple[TextBox, ...]
     has_band: bool
     has_frame: bool
+    # True when the text has the hyphen of an old Brazilian plate.
+    has_separator: bool
+
+    @property
+    def is_certain(self) -> bool:
+        return self.score >= CERTAIN_SCORE
 
     def overlaps_box(self, box: TextBox) -> bool:
         return any(
-            own.get_gap(box) < 0 and abs(own.get_offset(box)[1]) < own.height / 2
+            own.get_gap(box) < 0 and abs(own.get_offset(box)[1]) < max(own.height, box.height) / 2
             for own in self.boxes
         )
+
+    def count_neighbor_lines(self, boxes: Sequence[TextBox]) -> int:
+        """Count the lines near the plate with text of its size, as a form or a label has."""
+        first = self.boxes[0]
+        lines = (box for box in boxes if box.aspect_ratio > MAX_SQUARE_ASPECT_RATIO)
+        distances = (
+            max(abs(first.get_offset(box)[1]), first.get_gap(box))
+            for box in lines
+            if _have_similar_height(first, box) and not self.overlaps_box(box)
+        )
+        return sum(distance <= MAX_NEIGHBOR_DISTANCE * first.height for distance in distances)
 
 
 def find_plate(scanner: PhotoScanner, boxes: Sequence[TextBox], index: MatchIndex) -> Plate | None:
     """Return the first plate in `boxes`, which are sorted by descending height."""
-    candidates = _select_candidates(boxes)
-    refinement_count = 0
-    for box in candidates:
-        groups = _list_groups(scanner, box, candidates)
-        # A square box may hold both lines of a motorcycle's plate.
-        is_fragment = box.aspect_ratio < MAX_SQUARE_ASPECT_RATIO or PLATE_FRAGMENT.fullmatch(
-            scanner.read_text(box)
-        )
-        is_refinable = groups == [(box,)] or (is_fragment and not groups)
-        if is_refinable and refinement_count < MAX_REFINEMENT_COUNT:
-            refinement_count += 1
-            parts = _select_candidates(scanner.refine_box(box))
-            groups[:0] = [
-                group for part in parts[:2] for group in _list_groups(scanner, part, parts)
-            ]
+    for groups in _iterate_candidate_groups(scanner, _select_candidates(boxes)):
         plates = []
         for plate in filter(None, (_read_plate(scanner, group, index) for group in groups)):
             if plate.is_certain:
@@ -90,17 +90,26 @@ def find_plate(scanner: PhotoScanner, boxes: Sequence[TextBox], index: MatchInde
     return None
 
 
-def count_neighbor_lines(plate: Plate, boxes: Sequence[TextBox]) -> int:
-    """Count the lines near `plate` with text of its size, as a form or a label has."""
-    first = plate.boxes[0]
-    return sum(
-        max(abs(first.get_offset(box)[1]), first.get_gap(box))
-        <= MAX_NEIGHBOR_DISTANCE * first.height
-        for box in boxes
-        if not plate.overlaps_box(box)
-        and box.aspect_ratio >= 2
-        and _have_similar_height(first, box)
-    )
+def _iterate_candidate_groups(
+    scanner: PhotoScanner, candidates: Sequence[TextBox]
+) -> Iterator[list[tuple[TextBox, ...]]]:
+    """Yield, for each of `candidates`, the groups of boxes to read it from, best first."""
+    refinement_count = 0
+    for box in candidates:
+        groups = _list_groups(scanner, box, candidates)
+        needs_refinement = groups == [(box,)] if groups else _may_be_fragment(scanner, box)
+        if needs_refinement and refinement_count < MAX_REFINEMENT_COUNT:
+            refinement_count += 1
+            parts = _select_candidates(scanner.refine_box(box))
+            lines = [part for part in parts if _have_similar_height(part, parts[0])]
+            groups[:0] = [group for line in lines for group in _list_groups(scanner, line, lines)]
+        yield groups
+
+
+def _may_be_fragment(scanner: PhotoScanner, box: TextBox) -> bool:
+    """Tell whether `box` may hold part of a plate, or both lines of a motorcycle's."""
+    is_square = box.aspect_ratio <= MAX_SQUARE_ASPECT_RATIO
+    return is_square or PLATE_FRAGMENT.fullmatch(scanner.read_text(box)) is not None
 
 
 def _select_candidates(boxes: Sequence[TextBox]) -> list[TextBox]:
@@ -145,31 +154,30 @@ def _read_plate(
     text = " ".join(map(scanner.read_text, boxes))
     has_separator = OLD_PLATE_SEPARATOR.search(text) is not None
     has_band = not has_separator and _has_mercosul_band(scanner, boxes[0])
-    if SIGN_WORD.match(text) and not text.startswith("BR") and not has_band:
+    if SIGN_TEXT.search(text) and not has_band:
         return None
     identifiers = decode_identifiers(
         np.concatenate([scanner.recognize_box(box, variant) for box in boxes])
         for variant in PLATE_CROP_VARIANTS
     )
     is_framed = any(has_frame(scanner.image, box) for box in boxes)
-    number, score = _choose_number(score_brazilian_plates(identifiers, has_band=has_band), index)
-    expects_brazilian = index.locale == "pt-BR" or has_band or has_separator
-    if score < MIN_SCORE or not expects_brazilian:
-        literal_number, probability = _choose_number(identifiers, index)
-        is_plate = is_framed or index.find_asset_by_plate(literal_number)
-        if is_plate and is_foreign_plate(text) and probability >= MIN_FOREIGN_PROBABILITY:
-            return Plate(literal_number, boxes, not expects_brazilian, 0, has_band, is_framed)
-    if score < MIN_SCORE:
+    number, score = choose_plate(score_brazilian_plates(identifiers, has_band=has_band), index)
+    if is_foreign_plate(text) and (is_framed or index.find_asset_by_plate(text)):
+        literal_number, literal_score = choose_plate(identifiers, index)
+        if index.locale == "pt-BR" or has_band or has_separator:
+            literal_score *= FOREIGN_WEIGHT_IN_BRAZIL
+        if literal_score > score:
+            number, score = literal_number, literal_score
+    if score < MIN_PLATE_SCORE:
         return None
-    return Plate(number, boxes, score >= CERTAIN_SCORE, score, has_band, is_framed)
-
-
-def _choose_number(scores: dict[str, float], index: MatchIndex) -> tuple[str, float]:
-    weighted_scores = (
-        (number, score * KNOWN_PLATE_WEIGHT if index.find_asset_by_plate(number) else score)
-        for number, score in scores.items()
+    return Plate(
+        number=number,
+        score=score,
+        boxes=boxes,
+        has_band=has_band,
+        has_frame=is_framed,
+        has_separator=has_separator,
     )
-    return max(weighted_scores, key=lambda entry: entry[1], default=("", 0))
 
 
 def _has_mercosul_band(scanner: PhotoScanner, box: TextBox) -> bool:
