@@ -19,8 +19,9 @@ ZERO_CENTS = re.compile(r"(?<=[.,])[0OoCcDQUuae]{2}$")
 AMOUNT = re.compile(r"(?P<units>0|[1-9]\d{0,2}(?:[.,]\d{3})+|[1-9]\d{0,5})(?:[.,](?P<cents>\d\d))?")
 # Splits "óleo....R$120,00." into a prefix, a currency symbol, the digits and a suffix.
 AMOUNT_PARTS = re.compile(
-    r"(?P<prefix>.*(?:\.{2,}|[=_]|[^\W\d]{3}[-:])|[-:]?)\s?"
-    r"(?P<currency>[Rr]?\$|R[Ss](?=\s?\d))?\s?(?P<digits>.+?)(?P<suffix>(?:/[a-z]+| ?reais| ?cada| ?each)?[.,;)]?)"
+    r"(?P<prefix>.*(?:\.{2,}|[=_]|[^\W\d]{2}(?<!\bR[Ss])[ :-]+)|[-:]?)\s?"
+    r"(?P<currency>[Rr]?\$|R[Ss](?=\s?\d))?\s?(?P<digits>.+?)"
+    r"(?P<suffix>(?:/[a-z]+| ?reais| ?cada| ?each)?[.,;)]?)"
 )
 CURRENCY = re.compile(r"(?:[Rr]?\$|\bR[Ss])$")
 CENTS = re.compile(r"\w[.,] ?[\dOoCcDQU]{2}$")

@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from ai_fill.pipeline.vision.geometry import TextBox
-from ai_fill.pipeline.vision.layout import group_rows
+from ai_fill.pipeline.vision.layout import group_rows, merge_overlapping_boxes
 from ai_fill.pipeline.vision.scanner import CROP_VARIANTS, PhotoScanner
 from ai_fill.pipeline.vision.vocabulary import Vocabulary
 from ai_fill.pipeline.vision.words import Word, decode_words, join_words
@@ -35,7 +35,7 @@ def read_document(
 ) -> Document:
     is_dense = sum(box.aspect_ratio for box in boxes) > MAX_LENGTH_FOR_VARIANTS
     words_by_box = {}
-    for box in boxes:
+    for box in merge_overlapping_boxes(boxes):
         confidences = [character.confidence for character in scanner.read_characters(box)]
         if not confidences or statistics.fmean(confidences) < MIN_MEAN_CONFIDENCE:
             continue

@@ -13,8 +13,9 @@ from ai_fill.pipeline.vision.assets import build_label_operations, build_plate_o
 from ai_fill.pipeline.vision.decoding import decode_image
 from ai_fill.pipeline.vision.document import Document, read_document
 from ai_fill.pipeline.vision.geometry import TextBox
+from ai_fill.pipeline.vision.job_evidence import describes_job, is_photo_subject
 from ai_fill.pipeline.vision.labels import is_written_request, read_label
-from ai_fill.pipeline.vision.notes import describes_job, format_note, is_photo_subject
+from ai_fill.pipeline.vision.notes import format_note
 from ai_fill.pipeline.vision.ocr import TextReader
 from ai_fill.pipeline.vision.plates import Plate, find_plate
 from ai_fill.pipeline.vision.scanner import PhotoScanner
@@ -63,7 +64,7 @@ class _PhotoFill:
 
     def _try_scale(self, scale: float) -> _Attempt:
         boxes = self.scanner.find_boxes(scale)
-        plate = find_plate(self.scanner, boxes, self.index)
+        plate = self._find_plate(boxes)
         neighbor_count = plate.count_neighbor_lines(boxes) if plate else 0
         if plate and (plate.has_band or plate.has_frame) and neighbor_count < MIN_FORM_LINE_COUNT:
             return self._fill_from_plate(plate, boxes)
@@ -72,14 +73,28 @@ class _PhotoFill:
             self.scanner, self.scanner.find_document_boxes(scale), self.vocabulary
         )
         is_subject = is_photo_subject(document, self.scanner.image)
-        if result := self._fill_from_document(document, is_subject):
+        may_show_vehicle = bool(
+            plate and (plate.has_band or plate.has_frame or plate.has_separator)
+        )
+        result = self._fill_from_label(document)
+        if is_subject and (result is None or is_written_request(document.text, self.vocabulary)):
+            result = self._fill_from_note(document, may_show_vehicle) or result
+        if result:
             return _Attempt(result, score=math.inf, is_final=True)
+
         is_page = is_subject and len(document.text) >= MIN_PAGE_LENGTH
-        is_isolated = neighbor_count == 0 and not is_page
-        if plate and (plate.has_band or plate.has_frame or plate.has_separator or is_isolated):
+        if plate and (may_show_vehicle or (neighbor_count == 0 and not is_page)):
             return self._fill_from_plate(plate, boxes)
         result = FillResult(outcome="unrecognized_input", transcript=document.text)
         return _Attempt(result, score=0, is_final=is_page)
+
+    def _find_plate(self, boxes: Sequence[TextBox]) -> Plate | None:
+        plate = find_plate(self.scanner, boxes, self.index)
+        if plate is None or self.line_of_work == "automotive":
+            return plate
+        # In other lines of work, a bare code is more often a part number than a plate.
+        is_known = self.index.find_asset_by_plate(plate.number)
+        return plate if plate.has_band or plate.has_separator or is_known else None
 
     def _fill_from_plate(self, plate: Plate, boxes: Sequence[TextBox]) -> _Attempt:
         other_texts = (
@@ -95,20 +110,18 @@ class _PhotoFill:
         )
         return _Attempt(result, score=plate.score, is_final=plate.is_certain)
 
-    def _fill_from_document(self, document: Document, is_subject: bool) -> FillResult | None:
+    def _fill_from_label(self, document: Document) -> FillResult | None:
         label = read_label(document, self.vocabulary)
-        may_be_note = label is None or is_written_request(document.text, self.vocabulary)
-        if is_subject and may_be_note and (result := self._fill_from_note(document)):
-            return result
         if label is None:
             return None
         operations = build_label_operations(label, self.index)
         return FillResult(outcome="parsed", transcript=document.text, operations=operations)
 
     @measure_stage("parse")
-    def _fill_from_note(self, document: Document) -> FillResult | None:
-        text = format_note(document.rows)
+    def _fill_from_note(self, document: Document, may_show_vehicle: bool) -> FillResult | None:
+        text = format_note(document, self.vocabulary)
         result = parse_text(
             text, index=self.index, draft=self.draft, line_of_work=self.line_of_work
         )
-        return result if describes_job(result, self.draft, self.vocabulary) else None
+        is_job = describes_job(result, self.vocabulary, may_show_vehicle=may_show_vehicle)
+        return result if is_job else None

@@ -50,6 +50,13 @@ class TextBox:
             height=self.height * (1 + 2 * vertical),
         )
 
+    def extend(self, other: "TextBox") -> Self:
+        """Lengthen this box along its text to cover `other`."""
+        along, _ = self.get_offset(other)
+        start = min(-self.width / 2, along - other.width / 2)
+        end = max(self.width / 2, along + other.width / 2)
+        return replace(self.translate((start + end) / 2, 0), width=end - start)
+
     def align(self, angle: float) -> Self:
         """Return the same rectangle with the one of its four directions nearest to `angle`."""
         quarter_turn_count = round((angle - self.angle) / (math.pi / 2))

@@ -11,45 +11,24 @@ from ai_fill.pipeline.text.index import MatchIndex, normalize_identifier
 from ai_fill.pipeline.text.language.tags import Tag
 from ai_fill.pipeline.vision.amounts import CERTAIN_DIGITS
 from ai_fill.pipeline.vision.document import Document
+from ai_fill.pipeline.vision.label_fields import (
+    count_specifications,
+    find_brand,
+    find_model,
+    find_serial,
+    list_titles,
+    pair_columns,
+)
 from ai_fill.pipeline.vision.vocabulary import Vocabulary
 from ai_fill.pipeline.vision.words import Word, join_words
 
-
-def _compile_field(key: str, value: str) -> re.Pattern[str]:
-    """Match `value` after `key`, on the same row or on the next one."""
-    return re.compile(rf"(?i:\b(?:{key})(?![^\W\d])[ .:#=)-]*\n?)(?P<value>{value})")
-
-
-NUMBER_WORD = r"(?:n[uú]mero|number|n[or]?[º°]?)\b[º°.]*"
-SERIAL_KEY = (
-    rf"s ?[/.] ?n|sn|n ?/ ?s|(?:serial|s[eé]rie|ser\.)(?: ?{NUMBER_WORD})?|service tag|chassi|vin"
-)
-SERIAL = _compile_field(
-    rf"(?:{SERIAL_KEY})(?: ?\(s/n\))?", r"(?=[\w/-]*\d)[A-Za-z\d][A-Za-z\d/-]{4,29}\b"
-)
 IMEI = re.compile(r"(?<![\dA-Za-z])(?=(\d\d(?:[ /-]?\d){13})(?!\d))")
 IMEI_KEY = re.compile(r"\b[I1l]ME[I1l]", re.IGNORECASE)
-NAME_VALUE = r"\w[^\n:]*(?![^\s])"
-MODEL_NAME = _compile_field(r"model name|product name|nome do (?:modelo|produto)", NAME_VALUE)
-MODEL = _compile_field(
-    rf"(?:modelo?(?: ?/ ?modelo?)?|mod|m/n)(?: ?(?:{NUMBER_WORD}|code))?", NAME_VALUE
-)
-BRAND = _compile_field("marca|brand", r"\w+")
-SPECIFICATION = re.compile(
-    r"\b\d[\d.,/-]* ?(?:V|Vac|Vdc|Hz|k?W|m?A|mAh|Wh|BTU|BTUs|[GT]B|kg|rpm|psi|MPa)\b"
-    r"|\b(?:made in|fabricado|ind[uú]stria|anatel|fcc|input|tens[aã]o|pot[eê]ncia|vers[aã]o"
-    r"|version|capacidade|capacity|voltage)\b",
-    re.IGNORECASE,
-)
-NEXT_FIELD = re.compile(
-    rf" (?:(?:{NUMBER_WORD} (?:de )?)?(?:{SERIAL_KEY}|imei|p/n)\b|{SPECIFICATION.pattern})",
-    re.IGNORECASE,
-)
+WHOLE_WORD = re.compile(r"(?<!\S)[^\W\d]{2,}\b(?!-)")
 PRICE = re.compile(r"\$ ?\d|\d[.,]00$", re.MULTILINE)
 REQUEST_TAGS = frozenset({Tag.ACTION, Tag.SERVICE, Tag.SYMPTOM, Tag.CUSTOMER_LABEL})
 
 MIN_SPECIFICATION_COUNT = 2
-MAX_MODEL_WORD_COUNT = 5
 MAX_INITIALS_LENGTH = 3
 MIN_KNOWN_SERIAL_LENGTH = 6
 MIN_ALTERNATIVE_PROBABILITY = 0.01
@@ -70,16 +49,15 @@ class DeviceLabel:
 
 def read_label(document: Document, vocabulary: Vocabulary) -> DeviceLabel | None:
     """Return the device that `document` identifies, or None when it identifies none."""
-    text = document.text
-    serial = SERIAL.search(text)
-    model = _find_model(text)
+    text = pair_columns(document.text)
+    model = find_model(text)
     label = DeviceLabel(
-        name=_build_name(document, model, vocabulary),
+        name=_build_name(text, model, vocabulary),
         imei=_find_imei(document.rows) if IMEI_KEY.search(text) else None,
-        serial=serial["value"].upper() if serial else None,
+        serial=find_serial(text),
         known_serial=_find_known_serial(document.rows, vocabulary.index),
     )
-    has_model = model and (SPECIFICATION.search(text) or label.name != model)
+    has_model = model and (count_specifications(text) or label.name != model)
     return label if label.imei or label.serial or label.known_serial or has_model else None
 
 
@@ -87,30 +65,25 @@ def is_written_request(text: str, vocabulary: Vocabulary) -> bool:
     """Tell a request that quotes a serial number from a label, whose text also names parts."""
     if PRICE.search(text):
         return True
-    has_specifications = len(SPECIFICATION.findall(text)) >= MIN_SPECIFICATION_COUNT
+    has_specifications = count_specifications(text) >= MIN_SPECIFICATION_COUNT
     return not has_specifications and not REQUEST_TAGS.isdisjoint(vocabulary.collect_tags(text))
 
 
-def _find_model(text: str) -> str | None:
-    field = MODEL_NAME.search(text) or MODEL.search(text)
-    value = NEXT_FIELD.split(f" {field['value']}")[0] if field else ""
-    return " ".join(value.split()[:MAX_MODEL_WORD_COUNT]).rstrip(".,;") or None
-
-
-def _build_name(document: Document, model: str | None, vocabulary: Vocabulary) -> str | None:
-    text = document.text
-    if model is None:
-        rows = (row for row in text.splitlines() if len(row.split()) <= MAX_MODEL_WORD_COUNT)
-        titles = (row for row in rows if not NEXT_FIELD.search(f" {row}"))
-        model = next((row for row in titles if Tag.MODEL in vocabulary.collect_tags(row)), None)
-    words = re.findall(r"(?<!\S)[^\W\d]{2,}\b(?!-)", text)
-    makes = (word for word in words if Tag.MAKE in vocabulary.collect_tags(word))
-    brand = field["value"] if (field := BRAND.search(text)) else next(makes, None)
+def _build_name(text: str, model: str | None, vocabulary: Vocabulary) -> str | None:
+    titles = (title for title in list_titles(text) if _names_model(title, vocabulary))
+    model = model or next(titles, None)
+    makes = (word for word in WHOLE_WORD.findall(text) if Tag.MAKE in vocabulary.collect_tags(word))
+    brand = find_brand(text) or next(makes, None)
     if brand is None or brand.casefold() in (model or "").casefold().split():
         return model
     # Logos are in capitals. Short names such as LG and JBL are initials.
     brand = brand.capitalize() if len(brand) > MAX_INITIALS_LENGTH else brand
     return f"{brand} {model}" if model else brand
+
+
+def _names_model(title: str, vocabulary: Vocabulary) -> bool:
+    tags = vocabulary.collect_tags(title)
+    return Tag.MODEL in tags or (Tag.MAKE in tags and any(map(str.isdigit, title)))
 
 
 def _iterate_row_texts(row: Sequence[Word]) -> Iterator[str]:

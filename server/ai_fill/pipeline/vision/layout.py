@@ -8,10 +8,23 @@ from ai_fill.pipeline.vision.geometry import TextBox, average_angles
 # Distances in line heights.
 MAX_ROW_OFFSET = 0.55
 MAX_AMOUNT_ROW_OFFSET = 1.0
+MIN_MERGE_OVERLAP = 0.1
+MAX_MERGE_OFFSET = 0.3
 MAX_HORIZONTAL_OVERLAP = 1.5
 MAX_OVERLAP_FRACTION = 0.8
 # Makes a box link to its nearest neighbor in a row of three or more.
 GAP_COST = 0.05
+
+
+def merge_overlapping_boxes(boxes: Sequence[TextBox]) -> list[TextBox]:
+    """Merge the boxes that overlap within a line, so that no character is read twice."""
+    merged_boxes: list[TextBox] = []
+    for box in boxes:
+        for other in [other for other in merged_boxes if _overlap_in_line(other, box)]:
+            merged_boxes.remove(other)
+            box = other.extend(box) if other.width >= box.width else box.extend(other)
+        merged_boxes.append(box)
+    return merged_boxes
 
 
 def group_rows(boxes: Sequence[TextBox], amount_boxes: Collection[TextBox]) -> list[list[TextBox]]:
@@ -57,6 +70,14 @@ def _estimate_local_angle(box: TextBox, boxes: Sequence[TextBox]) -> float:
     return average_angles(
         (other.width**2 / (1 + (box.get_offset(other)[1] / box.height / 2) ** 2), other.angle)
         for other in boxes
+    )
+
+
+def _overlap_in_line(first: TextBox, second: TextBox) -> bool:
+    line_height = min(first.height, second.height)
+    return (
+        -first.get_gap(second) > MIN_MERGE_OVERLAP * line_height
+        and abs(first.get_offset(second)[1]) <= MAX_MERGE_OFFSET * line_height
     )
 
 

@@ -54,14 +54,19 @@ OLD_FORMAT_WEIGHT_WITH_BAND = 0.08
 MERCOSUL_FORMAT_WEIGHT_WITHOUT_BAND = 0.5
 
 # Upper case letters and at least two digits, in up to four groups.
-FOREIGN_PLATE = re.compile(r"(?=.*[A-Z])(?=.*\d.*\d)(?!.*[A-Z]{5})[A-Z\d]+(?:[-.: ]+[A-Z\d]+){0,3}")
+FOREIGN_PLATE = re.compile(r"(?=.*[A-Z])(?=.*\d.*\d)[A-Z\d]+(?:[-.: ]+[A-Z\d]+){0,3}")
+FOREIGN_WEIGHT_IN_BRAZIL = 0.03
 FOREIGN_PLATE_LENGTHS = range(6, 11)
 # A price, a percentage, or a word that precedes or follows a number on signs.
 SIGN_TEXT = re.compile(
     r"\b(?:ANO|APT|APTO|ATE|BAY|BOX|CEP|EST|EXIT|FAX|FONE|GATE|HRS|HWY|ISO|KM|LOJA|LOT|LOTE|MAX"
-    r"|MIN|MPH|OFF|OPEN|PISO|ROOM|RUA|SALA|SALE|TEL|UNIT|VAGA|ZONE)(?:[.:]? |$)"
+    r"|MIN|MPH|OFF|OPEN|PISO|ROOM|RUA|SALA|SALE|TEL|UNIT|VAGA|ZONE)(?:[.:]? |\d*$)"
     r"|R\$|^\$|%|\d[.,]\d\d$"
 )
+
+LONG_WORD = re.compile(r"[A-Za-z]{5}")
+# A Mercosul plate whose 0 and 1 were read as letters resembles a word.
+MERCOSUL_AS_LETTERS = re.compile(r"(?:BR ?)?\w{3} ?[\dOI][A-Z01][\dOI]{2}")
 
 # Maps the cases and accents of a letter to its capital, and separators to the blank.
 _FOLDED_INDICES = [
@@ -102,6 +107,17 @@ def score_brazilian_plates(identifiers: dict[str, float], *, has_band: bool) -> 
     return scores
 
 
+def add_foreign_plates(
+    scores: dict[str, float], identifiers: dict[str, float], *, expects_brazilian: bool
+) -> dict[str, float]:
+    """Return `scores` with `identifiers` added as read."""
+    weight = FOREIGN_WEIGHT_IN_BRAZIL if expects_brazilian else 1
+    return scores | {
+        text: max(weight * probability, scores.get(text, 0))
+        for text, probability in identifiers.items()
+    }
+
+
 def choose_plate(scores: dict[str, float], index: MatchIndex) -> tuple[str, float]:
     """Return the best of `scores` with its score, favoring the plates of the workspace."""
     weighted_scores = (
@@ -109,6 +125,13 @@ def choose_plate(scores: dict[str, float], index: MatchIndex) -> tuple[str, floa
         for number, score in scores.items()
     )
     return max(weighted_scores, key=lambda entry: entry[1], default=("", 0))
+
+
+def is_sign_text(text: str) -> bool:
+    has_long_word = LONG_WORD.search(text) and not MERCOSUL_AS_LETTERS.fullmatch(
+        text.strip(string.punctuation)
+    )
+    return bool(has_long_word or SIGN_TEXT.search(text))
 
 
 def is_foreign_plate(text: str) -> bool:

@@ -11,10 +11,11 @@ from ai_fill.pipeline.text.index import MatchIndex, normalize_identifier
 from ai_fill.pipeline.vision.geometry import TextBox
 from ai_fill.pipeline.vision.plate_grammar import (
     MIN_PLATE_SCORE,
-    SIGN_TEXT,
+    add_foreign_plates,
     choose_plate,
     decode_identifiers,
     is_foreign_plate,
+    is_sign_text,
     score_brazilian_plates,
 )
 from ai_fill.pipeline.vision.scanner import CROP_VARIANTS, CropVariant, PhotoScanner
@@ -33,7 +34,6 @@ LETTER_GROUP_LENGTHS = range(2, 5)
 DIGIT_GROUP_LENGTHS = range(3, 7)
 
 CERTAIN_SCORE = 0.3
-FOREIGN_WEIGHT_IN_BRAZIL = 0.04
 MIN_BAND_SIMILARITY = 70
 OLD_PLATE_SEPARATOR = re.compile(r"\w{2} ?[-:.] ?\w{4}\W*$")
 
@@ -79,7 +79,7 @@ class Plate:
 
 def find_plate(scanner: PhotoScanner, boxes: Sequence[TextBox], index: MatchIndex) -> Plate | None:
     """Return the first plate in `boxes`, which are sorted by descending height."""
-    for groups in _iterate_candidate_groups(scanner, _select_candidates(boxes)):
+    for groups in _iterate_candidate_groups(scanner, _select_candidates(boxes), index):
         plates = []
         for plate in filter(None, (_read_plate(scanner, group, index) for group in groups)):
             if plate.is_certain:
@@ -91,11 +91,13 @@ def find_plate(scanner: PhotoScanner, boxes: Sequence[TextBox], index: MatchInde
 
 
 def _iterate_candidate_groups(
-    scanner: PhotoScanner, candidates: Sequence[TextBox]
+    scanner: PhotoScanner, candidates: Sequence[TextBox], index: MatchIndex
 ) -> Iterator[list[tuple[TextBox, ...]]]:
     """Yield, for each of `candidates`, the groups of boxes to read it from, best first."""
     refinement_count = 0
     for box in candidates:
+        if _is_sign(scanner.read_text(box), index):
+            continue
         groups = _list_groups(scanner, box, candidates)
         needs_refinement = groups == [(box,)] if groups else _may_be_fragment(scanner, box)
         if needs_refinement and refinement_count < MAX_REFINEMENT_COUNT:
@@ -152,22 +154,20 @@ def _read_plate(
     scanner: PhotoScanner, boxes: tuple[TextBox, ...], index: MatchIndex
 ) -> Plate | None:
     text = " ".join(map(scanner.read_text, boxes))
+    if _is_sign(text, index):
+        return None
     has_separator = OLD_PLATE_SEPARATOR.search(text) is not None
     has_band = not has_separator and _has_mercosul_band(scanner, boxes[0])
-    if SIGN_TEXT.search(text) and not has_band:
-        return None
+    is_framed = any(has_frame(scanner.image, box) for box in boxes)
     identifiers = decode_identifiers(
         np.concatenate([scanner.recognize_box(box, variant) for box in boxes])
         for variant in PLATE_CROP_VARIANTS
     )
-    is_framed = any(has_frame(scanner.image, box) for box in boxes)
-    number, score = choose_plate(score_brazilian_plates(identifiers, has_band=has_band), index)
+    scores = score_brazilian_plates(identifiers, has_band=has_band)
     if is_foreign_plate(text) and (is_framed or index.find_asset_by_plate(text)):
-        literal_number, literal_score = choose_plate(identifiers, index)
-        if index.locale == "pt-BR" or has_band or has_separator:
-            literal_score *= FOREIGN_WEIGHT_IN_BRAZIL
-        if literal_score > score:
-            number, score = literal_number, literal_score
+        expects_brazilian = index.locale == "pt-BR" or has_band or has_separator
+        scores = add_foreign_plates(scores, identifiers, expects_brazilian=expects_brazilian)
+    number, score = choose_plate(scores, index)
     if score < MIN_PLATE_SCORE:
         return None
     return Plate(
@@ -178,6 +178,10 @@ def _read_plate(
         has_frame=is_framed,
         has_separator=has_separator,
     )
+
+
+def _is_sign(text: str, index: MatchIndex) -> bool:
+    return is_sign_text(text) and not index.find_asset_by_plate(text)
 
 
 def _has_mercosul_band(scanner: PhotoScanner, box: TextBox) -> bool:

@@ -1,7 +1,8 @@
 """Examines the surface around text, to tell a plate from a sheet of paper from a distant sign."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import replace
+from itertools import product
 
 import cv2
 import numpy as np
@@ -23,17 +24,18 @@ FRAME_INSET = 0.1
 MIN_BAND_BLUENESS = 0.14
 # Keeps a gray strip from counting as blue beside a yellowed plate.
 MIN_BACKGROUND_BLUENESS = -0.03
-MIN_BAND_COVERAGE = 0.5
-MIN_BAND_ROW_COUNT = 6
+STRIPE_PERCENTILE = 85
 DARK_NOISE_LEVEL = 10
 
 FRAME_LINE_HEIGHT = 32
-MIN_EDGE_CONTRAST = 0.3
+MIN_EDGE_CONTRAST = 0.2
 MIN_EDGE_COVERAGE = 0.9
 MIN_EDGE_COUNT = 3
 
 THUMBNAIL_SIDE = 128
 INK_FILTER_SIZE = 7
+SEED_OFFSETS = (-0.45, 0, 0.45)
+MAX_SEED_COLOR_DIFFERENCE = 20
 MAX_SURFACE_GRADIENT = (4, 4, 4)
 
 
@@ -43,25 +45,17 @@ def get_band_box(box: TextBox) -> TextBox:
 
 
 def has_blue_band(image: Pixels, box: TextBox) -> bool:
-    """Tell whether the strip above `box` is bluer than the background of its characters."""
+    """Tell whether a stripe above `box` is bluer than the plate and than the paint under it."""
     characters = crop_box(image, box, SAMPLE_SIZE)
     brightness = characters.sum(axis=2)
-    background = float(
-        np.median(_measure_blueness(characters)[brightness >= np.median(brightness)])
-    )
-    threshold = max(background, MIN_BACKGROUND_BLUENESS) + MIN_BAND_BLUENESS
+    background = np.median(_measure_blueness(characters)[brightness >= np.median(brightness)])
 
-    def has_blue_stripe(strip: TextBox) -> bool:
-        is_blue = _measure_blueness(crop_box(image, strip, SAMPLE_SIZE)) >= threshold
-        return bool((is_blue.mean(axis=1) >= MIN_BAND_COVERAGE).sum() >= MIN_BAND_ROW_COUNT)
+    def measure_stripe(offset: float) -> float:
+        strip = crop_box(image, box.translate(0, offset * box.height), SAMPLE_SIZE)
+        return float(np.percentile(np.median(_measure_blueness(strip), axis=1), STRIPE_PERCENTILE))
 
-    band_box = get_band_box(box)
-    if has_blue_stripe(band_box):
-        return True
-    # Further up, blue is the vehicle's paint when the area under the plate is blue too.
-    return has_blue_stripe(band_box.translate(0, -band_box.height / 2)) and not has_blue_stripe(
-        replace(box.translate(0, box.height), height=band_box.height)
-    )
+    reference = max(float(background), measure_stripe(1), MIN_BACKGROUND_BLUENESS)
+    return measure_stripe(-BAND_OFFSET) - reference >= MIN_BAND_BLUENESS
 
 
 def has_frame(image: Pixels, box: TextBox) -> bool:
@@ -87,20 +81,30 @@ def has_frame(image: Pixels, box: TextBox) -> bool:
 def measure_surface_fraction(image: Pixels, boxes: Sequence[TextBox]) -> float:
     """Return the fraction of `image` that the smooth surfaces under `boxes` cover."""
     thumbnail = resize_image(image, (THUMBNAIL_SIDE, THUMBNAIL_SIDE))
-    surfaces = cv2.medianBlur(thumbnail, INK_FILTER_SIZE)
+    surfaces = np.asarray(cv2.medianBlur(thumbnail, INK_FILTER_SIZE), np.uint8)
     mask = np.zeros((THUMBNAIL_SIDE + 2, THUMBNAIL_SIDE + 2), np.uint8)
-    for box in boxes:
-        center = np.array([box.x / image.shape[1], box.y / image.shape[0]]) * THUMBNAIL_SIDE
+    for seed in (seed for box in boxes for seed in _iterate_seeds(image, box, surfaces)):
         cv2.floodFill(
             surfaces,
             mask,
-            seedPoint=center.clip(0, THUMBNAIL_SIDE - 1).astype(int).tolist(),
+            seedPoint=seed,
             newVal=(0, 0, 0),
             loDiff=MAX_SURFACE_GRADIENT,
             upDiff=MAX_SURFACE_GRADIENT,
             flags=cv2.FLOODFILL_MASK_ONLY,
         )
     return float(mask[1:-1, 1:-1].mean())
+
+
+def _iterate_seeds(image: Pixels, box: TextBox, surfaces: Pixels) -> Iterator[tuple[int, int]]:
+    """Yield points of the thumbnail `surfaces` that lie in `box` and have its background color."""
+    background = np.median(crop_box(image, box, SAMPLE_SIZE)[[0, -1]], axis=(0, 1))
+    for along, below in product(SEED_OFFSETS, repeat=2):
+        point = box.translate(along * box.width, below * box.height)
+        position = np.array([point.x / image.shape[1], point.y / image.shape[0]]) * THUMBNAIL_SIDE
+        x, y = position.clip(0, THUMBNAIL_SIDE - 1).astype(int).tolist()
+        if np.abs(surfaces[y, x] - background).max() <= MAX_SEED_COLOR_DIFFERENCE:
+            yield x, y
 
 
 def _measure_blueness(image: Pixels) -> NDArray[np.float64]:

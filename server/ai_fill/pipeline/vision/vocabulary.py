@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 from ai_fill.pipeline.text.index import MatchIndex
 from ai_fill.pipeline.text.language.morphology import fold_text
-from ai_fill.pipeline.text.language.numbers import read_tokens
+from ai_fill.pipeline.text.language.reader import read_tokens
 from ai_fill.pipeline.text.language.tags import Tag
 
 QUANTITY = re.compile(r"\d{1,2}x|x\d{1,2}")
