@@ -11,7 +11,7 @@ def build_code_mail(code: str, locale: str) -> MailContent:
             introduction="Digite este código no Ditofeito para entrar:",
             highlight=code,
             instructions="Ele vale por 10 minutos e funciona uma vez só. Não passe para ninguém.",
-            footer="Não pediu este código? Pode ignorar este e-mail: sem ele, ninguém entra.",
+            footer="Não pediu este código? Pode ignorar este e-mail. Sem o código, ninguém entra.",
         )
     return MailContent(
         locale=locale,
@@ -20,5 +20,5 @@ def build_code_mail(code: str, locale: str) -> MailContent:
         introduction="Enter this code in Ditofeito to sign in:",
         highlight=code,
         instructions="It is valid for 10 minutes and works once. Don't share it with anyone.",
-        footer="Didn't ask for this code? You can ignore this email: no one gets in without it.",
+        footer="Didn't ask for this code? Ignore this email. No one signs in without the code.",
     )

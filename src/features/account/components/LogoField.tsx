@@ -9,6 +9,7 @@ import { showErrorToast } from '@/components/common/showErrorToast';
 import { Button } from '@/components/ui/Button';
 import { confirmAction } from '@/components/ui/ConfirmDialog';
 import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useStore } from '@/store/hooks';
@@ -53,7 +54,7 @@ export function LogoField(): ReactNode {
         <Text variant="secondary" color="text-muted">
           {t('logo.hint')}
         </Text>
-        <View className="flex-row flex-wrap gap-2">
+        <View className="flex-row items-center gap-1">
           <Button
             label={t(source ? 'logo.change' : 'logo.choose')}
             variant="outline"
@@ -62,12 +63,7 @@ export function LogoField(): ReactNode {
             onPress={() => choosing.mutate()}
           />
           {source && (
-            <Button
-              label={t('common:actions.remove')}
-              variant="dangerOutline"
-              size="small"
-              onPress={removeLogo}
-            />
+            <IconButton icon="trash-outline" label={t('logo.remove')} onPress={removeLogo} />
           )}
         </View>
       </View>

@@ -68,6 +68,7 @@ export function MethodStep({ initialEmail, onCodeSent, onSignedIn }: MethodStepP
           {t('signIn.tagline')}
         </StepHeading>
       </View>
+      {error && variables.type !== 'email' && <ErrorBanner error={error} />}
       {PROVIDERS.map((provider) => (
         <ProviderButton
           key={provider}
@@ -94,7 +95,7 @@ export function MethodStep({ initialEmail, onCodeSent, onSignedIn }: MethodStepP
         returnKeyType="send"
         onSubmitEditing={submitEmail}
       />
-      {error && <ErrorBanner error={error} />}
+      {error && variables.type === 'email' && <ErrorBanner error={error} />}
       <Button
         label={t('signIn.sendCode')}
         size="large"

@@ -6,9 +6,9 @@ import { z } from 'zod';
 
 import { ErrorBanner } from '@/components/common/ErrorBanner';
 import { FormTextField } from '@/components/common/FormField';
+import { FormSheet, type SheetVisibilityProps } from '@/components/common/FormSheet';
 import { requiredTextSchema } from '@/components/common/formSchemas';
 import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
 import { useCurrentMember } from '@/store/hooks';
 
 import { MAX_PERSON_NAME_LENGTH } from '../accountApi';
@@ -16,17 +16,28 @@ import { useServerChange } from '../hooks/useServerChange';
 
 const formSchema = z.object({ name: requiredTextSchema });
 
-function NameForm({ onSaved }: { onSaved: () => void }): ReactNode {
+export function NameSheet({ visible, onClose }: SheetVisibilityProps): ReactNode {
   const { t } = useTranslation(['account', 'common']);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState, reset } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { name: useCurrentMember().name },
+    values: { name: useCurrentMember().name },
   });
   const renaming = useServerChange((client, name: string) => client.put('/account', { name }));
-  const submitName = handleSubmit(({ name }) => renaming.mutate(name, { onSuccess: onSaved }));
+  const submitName = handleSubmit(({ name }) => renaming.mutate(name, { onSuccess: onClose }));
+
+  function discardName(): void {
+    reset();
+    renaming.reset();
+    onClose();
+  }
 
   return (
-    <>
+    <FormSheet
+      visible={visible}
+      title={t('name.edit')}
+      isDirty={formState.isDirty}
+      onClose={discardName}
+    >
       <FormTextField
         control={control}
         name="name"
@@ -40,16 +51,6 @@ function NameForm({ onSaved }: { onSaved: () => void }): ReactNode {
       />
       {renaming.error && <ErrorBanner error={renaming.error} />}
       <Button label={t('common:actions.save')} loading={renaming.isPending} onPress={submitName} />
-    </>
-  );
-}
-
-export function NameSheet(props: { visible: boolean; onClose: () => void }): ReactNode {
-  const { t } = useTranslation('account');
-
-  return (
-    <Sheet title={t('name.edit')} {...props}>
-      <NameForm onSaved={props.onClose} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorBanner } from '@/components/common/ErrorBanner';
@@ -30,6 +30,7 @@ interface WorkspaceChooserProps {
   /** Runs before a choice is sent, and cancels it by resolving to false. */
   confirmChoice?: () => Promise<boolean>;
   onSession: (session: IssuedSession) => Promise<void>;
+  onDeclined: (memberId: string) => unknown;
 }
 
 /** The user's invitations and workspaces. Choosing one gets a session in it. */
@@ -39,11 +40,11 @@ export function WorkspaceChooser({
   currentWorkspaceId,
   confirmChoice,
   onSession,
+  onDeclined,
 }: WorkspaceChooserProps): ReactNode {
   const { t } = useTranslation('account');
   const client = useApiClient();
   const profile = useNewWorkspace();
-  const [declinedIds, setDeclinedIds] = useState<string[]>([]);
 
   const { mutate, isPending, variables, error } = useMutation({
     async mutationFn(choice: WorkspaceChoice) {
@@ -53,12 +54,11 @@ export function WorkspaceChooser({
   });
   const declining = useMutation({
     mutationFn: (memberId: string) => declineInvitation(client, memberId, accountToken),
-    onSuccess: (_, memberId) => setDeclinedIds((ids) => [...ids, memberId]),
+    onSuccess: (_, memberId) => onDeclined(memberId),
     onError: showErrorToast,
   });
   const isBusy = isPending || declining.isPending;
   const acceptingId = isPending && variables.type === 'invitation' ? variables.memberId : null;
-  const invitations = account.invitations.filter(({ memberId }) => !declinedIds.includes(memberId));
 
   async function createOwnWorkspace(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -72,7 +72,7 @@ export function WorkspaceChooser({
   return (
     <>
       {error && <ErrorBanner error={error} />}
-      {invitations.map((invitation) => (
+      {account.invitations.map((invitation) => (
         <InvitationCard
           key={invitation.memberId}
           invitation={invitation}

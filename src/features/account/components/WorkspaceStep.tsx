@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Illustration } from '@/components/common/Illustration';
@@ -14,8 +14,13 @@ interface WorkspaceStepProps {
 
 export function WorkspaceStep({ result, onSession }: WorkspaceStepProps): ReactNode {
   const { t } = useTranslation('account');
-  const { account, accountToken } = result;
+  const [account, setAccount] = useState(result.account);
   const isInvited = account.invitations.length > 0;
+
+  function removeInvitation(declinedId: string): void {
+    const invitations = account.invitations.filter(({ memberId }) => memberId !== declinedId);
+    setAccount({ ...account, invitations });
+  }
 
   return (
     <>
@@ -27,7 +32,8 @@ export function WorkspaceStep({ result, onSession }: WorkspaceStepProps): ReactN
       </StepHeading>
       <WorkspaceChooser
         account={account}
-        accountToken={accountToken}
+        accountToken={result.accountToken}
+        onDeclined={removeInvitation}
         onSession={(session) => onSession(session, account)}
       />
     </>

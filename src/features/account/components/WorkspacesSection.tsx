@@ -26,6 +26,7 @@ export function WorkspacesSection(): ReactNode {
           currentWorkspaceId={workspace.id}
           confirmChoice={confirmSwitch}
           onSession={switchSession}
+          onDeclined={() => query.refetch()}
         />
       )}
     </Section>

@@ -12,10 +12,23 @@ import { SkeletonList } from '@/components/ui/SkeletonList';
 import { TextField } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/Toast';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { Store } from '@/store/Store';
+import type { DataLayer } from '@/sync/DataLayer';
 import { useDataLayer } from '@/sync/hooks';
 
+import type { Membership } from '../accountApi';
 import { DeletionEffects } from '../components/DeletionEffects';
 import { useAccount } from '../hooks/useAccount';
+
+/** Signs out, and erases this phone's copy of each of the user's workspaces. */
+async function eraseLocalData(dataLayer: DataLayer, memberships: Membership[]): Promise<void> {
+  const { userId } = dataLayer.store.identity;
+  await dataLayer.signOut({ eraseData: true });
+  for (const { workspaceId, memberId } of memberships) {
+    const store = await Store.open({ userId, workspaceId, memberId }, dataLayer.dependencies);
+    await store.erase();
+  }
+}
 
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation('account');
@@ -29,7 +42,7 @@ export function DeleteAccountScreen(): ReactNode {
     async mutationFn() {
       await dataLayer.apiClient.delete('/account');
       navigation.popToTop();
-      await dataLayer.signOut({ eraseData: true });
+      await eraseLocalData(dataLayer, query.data?.memberships ?? []);
       showToast({ message: t('deletion.done') });
     },
     onError: showErrorToast,
