@@ -24,9 +24,8 @@ MIN_SURFACE_FRACTION = 0.08
 MIN_LINE_FRACTION = 0.12
 
 MIN_EVIDENCE_COUNT = 2
-CONCLUSIVE_EVIDENCE_COUNT = 6
-# A long text has a name or a trade word by chance.
-MAX_WORDS_PER_EVIDENCE = 15
+# A longer text needs more evidence, because it has a name or a trade word by chance.
+MAX_SHORT_TEXT_WORD_COUNT = 15
 MIN_ITEM_TEXT_FRACTION = 0.5
 MIN_KNOWN_WORD_FRACTION = 0.5
 ASSET_TAGS = frozenset({Tag.MAKE, Tag.MODEL, Tag.AMBIGUOUS_MODEL, Tag.DEVICE, Tag.GENERIC_DEVICE})
@@ -65,10 +64,8 @@ def describes_job(result: FillResult, vocabulary: Vocabulary, *, may_show_vehicl
         + len(FIELD_TAGS & key_tags)
         + (item_text_length >= MIN_ITEM_TEXT_FRACTION * len(text))
     )
-    required_count = max(MIN_EVIDENCE_COUNT, len(text.split()) / MAX_WORDS_PER_EVIDENCE)
-    return bool(result.operations) and evidence_count >= min(
-        required_count, CONCLUSIVE_EVIDENCE_COUNT
-    )
+    required_count = MIN_EVIDENCE_COUNT + (len(text.split()) > MAX_SHORT_TEXT_WORD_COUNT)
+    return bool(result.operations) and evidence_count >= required_count
 
 
 def _comes_from_vehicle(operation: Operation) -> bool:
@@ -83,9 +80,11 @@ def _comes_from_vehicle(operation: Operation) -> bool:
 def _count_evidence(operation: Operation, vocabulary: Vocabulary) -> int:
     tags = vocabulary.collect_tags(operation.source_text)
     match operation:
+        case AddItem() if _is_trade_item(operation, vocabulary):
+            names_work_on_part = {Tag.ACTION, Tag.PART} <= tags
+            return 1 + (operation.price_source == "user_input" or names_work_on_part)
         case AddItem():
-            has_written_price = operation.price_source == "user_input"
-            return (1 if _is_trade_item(operation, vocabulary) else -1) + has_written_price
+            return 0 if operation.price_source == "user_input" else -1
         case SetCustomer(customer_id=None, candidate_ids=()):
             return int(not NAME_TAGS.isdisjoint(tags))
         case SetCustomer():

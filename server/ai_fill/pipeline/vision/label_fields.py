@@ -18,7 +18,9 @@ MAX_NAME_WORD_COUNT = 5
 
 def _compile_field(key: str, value: str) -> re.Pattern[str]:
     """Match `value` after `key`, on the same row or on the next one."""
-    return re.compile(rf"\b(?:{key})(?![^\W\d])[ .:#=)-]*\n?(?P<value>{value})", re.IGNORECASE)
+    # OCR often drops the space after a key. "série" starts no other word, so it needs none.
+    key_end = r"(?:(?<=série)|(?![^\W\d]))"
+    return re.compile(rf"\b(?:{key}){key_end}[ .:#=)-]*\n?(?P<value>{value})", re.IGNORECASE)
 
 
 SERIAL = _compile_field(SERIAL_KEY, r"(?=[\w/-]*\d)[a-z\d][a-z\d/-]{4,29}\b")
@@ -33,7 +35,9 @@ SPECIFICATION = re.compile(
     r"|version|capacidade|capacity|voltage)\b",
     re.IGNORECASE,
 )
-OTHER_FIELD = re.compile(rf"\b(?:{SERIAL_KEY}|imei|p/n)\b|{SPECIFICATION.pattern}", re.IGNORECASE)
+OTHER_FIELD = re.compile(
+    rf"\b(?:{SERIAL_KEY}|imei|p/n|emc)\b|{SPECIFICATION.pattern}", re.IGNORECASE
+)
 COLUMN_HEADING = re.compile(
     rf"(?P<key>{SERIAL_KEY}|{MODEL_KEY}|{BRAND_KEY})[.:]*(?!\S)|\S+", re.IGNORECASE
 )

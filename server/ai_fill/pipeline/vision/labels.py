@@ -26,6 +26,7 @@ IMEI = re.compile(r"(?<![\dA-Za-z])(?=(\d\d(?:[ /-]?\d){13})(?!\d))")
 IMEI_KEY = re.compile(r"\b[I1l]ME[I1l]", re.IGNORECASE)
 WHOLE_WORD = re.compile(r"(?<!\S)[^\W\d]{2,}\b(?!-)")
 PRICE = re.compile(r"\$ ?\d|\d[.,]00$", re.MULTILINE)
+CUSTOMER_TAGS = frozenset({Tag.CUSTOMER_LABEL, Tag.TITLE, Tag.FIRST_NAME})
 REQUEST_TAGS = frozenset({Tag.ACTION, Tag.SERVICE, Tag.SYMPTOM, Tag.CUSTOMER_LABEL})
 
 MIN_SPECIFICATION_COUNT = 2
@@ -65,8 +66,11 @@ def is_written_request(text: str, vocabulary: Vocabulary) -> bool:
     """Tell a request that quotes a serial number from a label, whose text also names parts."""
     if PRICE.search(text):
         return True
-    has_specifications = count_specifications(text) >= MIN_SPECIFICATION_COUNT
-    return not has_specifications and not REQUEST_TAGS.isdisjoint(vocabulary.collect_tags(text))
+    if REQUEST_TAGS.isdisjoint(vocabulary.collect_tags(text)):
+        return False
+    first_words = "\n".join(title.split()[0] for title in list_titles(text))
+    names_customer = not CUSTOMER_TAGS.isdisjoint(vocabulary.collect_tags(first_words))
+    return names_customer or count_specifications(text) < MIN_SPECIFICATION_COUNT
 
 
 def _build_name(text: str, model: str | None, vocabulary: Vocabulary) -> str | None:

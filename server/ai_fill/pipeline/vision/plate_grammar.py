@@ -64,6 +64,7 @@ SIGN_TEXT = re.compile(
     r"|R\$|^\$|%|\d[.,]\d\d$"
 )
 
+ZERO_IN_WORD = re.compile(r"(?<=[A-Z])0(?=[A-Z0]* )")
 LONG_WORD = re.compile(r"[A-Za-z]{5}")
 # A Mercosul plate whose 0 and 1 were read as letters resembles a word.
 MERCOSUL_AS_LETTERS = re.compile(r"(?:BR ?)?\w{3} ?[\dOI][A-Z01][\dOI]{2}")
@@ -131,7 +132,7 @@ def is_sign_text(text: str) -> bool:
     has_long_word = LONG_WORD.search(text) and not MERCOSUL_AS_LETTERS.fullmatch(
         text.strip(string.punctuation)
     )
-    return bool(has_long_word or SIGN_TEXT.search(text))
+    return bool(has_long_word or SIGN_TEXT.search(ZERO_IN_WORD.sub("O", text)))
 
 
 def is_foreign_plate(text: str) -> bool:

@@ -28,7 +28,7 @@ MAX_SQUARE_ASPECT_RATIO = 1.6
 MAX_ASPECT_RATIO = 8
 PLATE_FRAGMENT = re.compile(r"(?=.*\d)[A-Z\d -]{3,6}")
 # The wide margin recovers a first or last character that the detector left out.
-PLATE_CROP_VARIANTS = (CROP_VARIANTS[0], CropVariant(0, -0.08, 1.1), CropVariant(0.45, 0, 1.0))
+PLATE_CROP_VARIANTS = (CropVariant(0.45, 0, 1.0), CROP_VARIANTS[0], CropVariant(0, -0.08, 1.1))
 SINGLE_BOX_LENGTHS = range(5, 11)
 LETTER_GROUP_LENGTHS = range(2, 5)
 DIGIT_GROUP_LENGTHS = range(3, 7)
