@@ -1,4 +1,5 @@
-import { getOrderId } from '@/domain/mutations';
+import { getOrderId, type Mutation } from '@/domain/mutations';
+import type { Collection, Order } from '@/domain/records';
 
 import { OptimisticLayer } from './OptimisticLayer';
 import type { StoreDependencies } from './dependencies';
@@ -11,12 +12,28 @@ import { Outbox } from './storage/Outbox';
 import { DOCUMENT_KEY_PREFIX, getDocumentKey, RecordRepository } from './storage/RecordRepository';
 import { migrateStorage } from './storage/migrations';
 
-type OrderReferences = { customerId?: string | null; assetId?: string | null };
+function listKeys(collection: Collection, ids: (string | null | undefined)[]): string[] {
+  return ids.flatMap((id) => (id ? getDocumentKey(collection, id) : []));
+}
 
-function listReferencedKeys({ customerId, assetId }: OrderReferences): string[] {
+function listReferencedKeys({ customerId, assetId }: Order): string[] {
+  return [...listKeys('customers', [customerId]), ...listKeys('assets', [assetId])];
+}
+
+/** The documents without which the reducer of an order's mutation would refuse it. */
+function listRequiredKeys(mutation: Mutation): string[] {
+  const orderKeys = listKeys('orders', [getOrderId(mutation)]);
+  if (mutation.type !== 'saveOrder') return orderKeys;
+
+  const { order, customer, asset, items = [] } = mutation;
   return [
-    ...(customerId ? [getDocumentKey('customers', customerId)] : []),
-    ...(assetId ? [getDocumentKey('assets', assetId)] : []),
+    ...orderKeys,
+    ...listKeys('customers', [order.customerId, customer?.id, asset?.customerId]),
+    ...listKeys('assets', [order.assetId, asset?.id]),
+    ...listKeys(
+      'catalogItems',
+      items.map((item) => item.catalogItemId),
+    ),
   ];
 }
 
@@ -49,12 +66,9 @@ export class Database {
       getDocumentKey('workspaces', this.identity.workspaceId),
       getDocumentKey('members', this.identity.memberId),
       ...(await this.repository.readStartupKeys()),
-      ...mutations.flatMap((mutation) => {
-        const orderId = getOrderId(mutation);
-        const keys = mutation.type === 'saveOrder' ? listReferencedKeys(mutation.order) : [];
-        return orderId ? [getDocumentKey('orders', orderId), ...keys] : [];
-      }),
+      ...mutations.flatMap(listRequiredKeys),
     ]);
+    this.replayOutbox();
     await this.loadDocuments(this.records.listOpenOrders().flatMap(listReferencedKeys));
   }
 
@@ -101,6 +115,9 @@ export class Database {
 
   private async loadDocuments(keys: readonly string[]): Promise<void> {
     const changes = await this.repository.readDocuments(keys);
-    this.readConfirmed(() => this.records.applyChanges(changes));
+    // Replaying a long outbox after each batch would take longer than the loading itself.
+    if (this.optimisticLayer.overlaps(changes))
+      this.readConfirmed(() => this.records.applyChanges(changes));
+    else this.records.applyChanges(changes);
   }
 }

@@ -4,6 +4,7 @@ import { StoreError } from './StoreError';
 import type { Identity } from './identity';
 import { type MutationContext, requireRecord } from './mutations/context';
 import { applyMutation } from './mutations/reducers';
+import type { RecordChange } from './records/collections';
 import type { RecordSet, Transaction } from './records/RecordSet';
 import type { NewOutboxEntry } from './storage/Outbox';
 
@@ -32,6 +33,13 @@ export class OptimisticLayer {
     } catch (error) {
       if (!(error instanceof StoreError)) console.error(error);
     }
+  }
+
+  /** Whether a pending mutation changed a record that `changes` also changes. */
+  overlaps(changes: readonly RecordChange[]): boolean {
+    if (this.transactions.length === 0) return false;
+    const ids = new Set(changes.map(({ id }) => id));
+    return this.transactions.some(({ undoLog }) => undoLog.some(({ id }) => ids.has(id)));
   }
 
   /** Runs `task` on the confirmed records, then applies `entries` over them. */

@@ -94,6 +94,15 @@ describe("a guest's data", () => {
     expect(dataLayer.store.hasWorkspace).toBe(false);
   });
 
+  test('sends each payment by itself too, in case the server already has its order', async () => {
+    const dataLayer = await createGuest();
+
+    await dataLayer.startSession(buildSignIn(), { mergeGuestData: true });
+
+    const { mutation } = dataLayer.store.state.getState().outbox.at(-1);
+    expect(mutation).toMatchObject({ type: 'recordPayment', amountCents: 10000 });
+  });
+
   test('returns at sign-out when it was not merged', async () => {
     const dataLayer = await createGuest();
     await dataLayer.startSession(buildSignIn(), { mergeGuestData: false });

@@ -146,10 +146,10 @@ export class DataLayer {
         await this.sessions.saveSession(null);
         throw error;
       }
-      await this.sessions.saveSession({ ...session, guestMergeStep: 'erase' });
     }
     try {
       if (!session.guestMergeStep) return;
+      await this.sessions.saveSession({ ...session, guestMergeStep: 'erase' });
       await guestStore.erase();
       await this.sessions.saveSession({ ...session, guestMergeStep: null });
     } finally {

@@ -26,9 +26,10 @@ export type Session = z.infer<typeof sessionSchema>;
 
 type RefreshResponse = components['schemas']['Session'];
 
-function parseSession(text: string | null): Session | null {
+/** A session that cannot be read counts as signed out: its data returns at the next sign-in. */
+async function readSession(secureStorage: SecureStorage): Promise<Session | null> {
   try {
-    return sessionSchema.parse(JSON.parse(text ?? ''));
+    return sessionSchema.parse(JSON.parse((await secureStorage.getItem(SESSION_KEY)) ?? ''));
   } catch {
     return null;
   }
@@ -49,7 +50,7 @@ export class SessionManager {
   }
 
   async loadSession(): Promise<void> {
-    this.state.setState({ session: parseSession(await this.secureStorage.getItem(SESSION_KEY)) });
+    this.state.setState({ session: await readSession(this.secureStorage) });
   }
 
   /** Null signs out. */

@@ -64,6 +64,23 @@ function buildOrderEntry(store: Store, records: RecordReader, order: Order): New
   return buildEntry(store, input, [order, ...rows]);
 }
 
+/**
+ * The server reads `history` only for a new order. A phone restored to its guest days uploads an
+ * order again, so each payment follows by itself too, which changes nothing when its id is known.
+ */
+function buildPaymentEntries(store: Store, records: RecordReader): NewOutboxEntry[] {
+  return records
+    .list('payments')
+    .filter((payment) => !payment.voidedAt)
+    .map(({ id: paymentId, orderId, amountCents, method, paidAt }) =>
+      buildEntry(
+        store,
+        { type: 'recordPayment', paymentId, orderId, amountCents, method, paidAt },
+        [],
+      ),
+    );
+}
+
 function buildEntries(store: Store, records: RecordReader): NewOutboxEntry[] {
   const customers = records.list('customers');
   const assets = records.list('assets');
@@ -77,6 +94,7 @@ function buildEntries(store: Store, records: RecordReader): NewOutboxEntry[] {
       .list('catalogItems')
       .map((patch) => buildEntry(store, { type: 'saveCatalogItem', patch }, [patch])),
     ...orders.map((order) => buildOrderEntry(store, records, order)),
+    ...buildPaymentEntries(store, records),
     ...records.list('appointments').map((appointment) => {
       const patch = { ...appointment, memberId: appointment.memberId && store.identity.memberId };
       return buildEntry(store, { type: 'saveAppointment', patch }, [patch]);
