@@ -33,6 +33,7 @@ export const SETTINGS_GROUPS = [
         isOwnerOnly: false,
         feature: 'custom_checklists',
       },
+      { route: 'Stages', icon: 'layers-outline', isOwnerOnly: false, feature: 'stages' },
     ],
   },
   {
