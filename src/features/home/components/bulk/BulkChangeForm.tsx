@@ -47,14 +47,12 @@ export function BulkChangeForm({
 }: BulkChangeFormProps): ReactNode {
   const { t } = useTranslation('home');
   const changes = useChangeOptions(field);
-  const eligibleCounts = changes.map(
-    (option) => orders.filter((order) => canApplyChange(order, option)).length,
-  );
-  const [selectedIndex, setSelectedIndex] = useState(
-    eligibleCounts.indexOf(Math.max(...eligibleCounts)),
-  );
+  const countEligibleOrders = (option: BulkChange): number =>
+    orders.filter((order) => canApplyChange(order, option)).length;
+  const firstEligibleIndex = changes.findIndex((option) => countEligibleOrders(option) > 0);
+  const [selectedIndex, setSelectedIndex] = useState(Math.max(firstEligibleIndex, 0));
   const change = changes[selectedIndex];
-  const count = eligibleCounts[selectedIndex] ?? 0;
+  const count = change ? countEligibleOrders(change) : 0;
 
   return (
     <>

@@ -1,0 +1,43 @@
+import { expect, type Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import { randomUUID } from 'node:crypto';
+
+import { API_URL } from './environment';
+
+/** Text on the top screen. The screens below it in the stack stay in the document, hidden. */
+export function getVisibleText(page: Page, text: string | RegExp) {
+  return page.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+/** Opens the first order of `customerName` that Home lists. */
+export async function openOrder(page: Page, t: TFunction, customerName: string) {
+  await page.getByRole('button', { name: customerName }).first().click();
+  await expect(page.getByRole('button', { name: t('orders:menu') })).toBeVisible();
+}
+
+/** Pushes a mutation of the order numbered `orderNumber`, as another phone with `session` would. */
+export async function pushOrderMutation(page: Page, session, orderNumber: number, mutation: object) {
+  async function postSync(mutations: object[]) {
+    const response = await page.request.post(`${API_URL}/sync`, {
+      headers: { Authorization: `Bearer ${session.access}` },
+      data: { cursor: null, mutations },
+    });
+    return response.json();
+  }
+
+  const { changes } = await postSync([]);
+  const orderId = changes.orders.find(({ number }) => number === orderNumber).id;
+  const header = { mutationId: randomUUID(), createdAt: new Date().toISOString() };
+  const { results } = await postSync([{ ...header, ...mutation, orderId }]);
+  expect(results).toMatchObject([{ status: 'applied' }]);
+}
+
+/** For screenshots of states that the demo shop lacks: `override` edits the pulled records. */
+export async function overrideFirstPull(page: Page, override: (changes) => void) {
+  await page.route(`${API_URL}/sync`, async (route) => {
+    const response = await route.fetch();
+    const json = await response.json();
+    override(json.changes);
+    await route.fulfill({ response, json });
+  }, { times: 1 });
+}
