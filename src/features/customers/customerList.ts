@@ -21,6 +21,15 @@ export function listCustomerBalances(
   }));
 }
 
+/** Keeps the balances of `customers`, so that a search does not sort its matches again. */
+export function filterBalances(
+  balances: readonly CustomerBalance[],
+  customers: readonly Customer[],
+): CustomerBalance[] {
+  const keptCustomers = new Set(customers);
+  return balances.filter(({ customer }) => keptCustomers.has(customer));
+}
+
 /** Keeps the customers who owe, largest amount first. */
 export function listDebtors(balances: readonly CustomerBalance[]): CustomerBalance[] {
   return balances

@@ -2,6 +2,7 @@ import type { MutationInput } from '@/domain/mutations';
 import { canTransition } from '@/domain/orderStatus';
 import type { Order, OrderStatus } from '@/domain/records';
 import type { Store } from '@/store/Store';
+import { StoreError } from '@/store/StoreError';
 
 export type BulkChange =
   | { field: 'status'; value: OrderStatus }
@@ -25,22 +26,22 @@ function buildMutation(orderId: string, { field, value }: BulkChange): MutationI
     : { type: 'saveOrder', order: { id: orderId, [field]: value } };
 }
 
+async function applyChange(store: Store, orderId: string, change: BulkChange): Promise<BulkResult> {
+  // Read again, since a sync may have changed or deleted the order after it was selected.
+  const order = store.records.get('orders', orderId);
+  if (!order) throw new StoreError('not_found', `Order ${orderId} was deleted.`);
+  if (order[change.field] === change.value) return { order, outcome: 'unchanged' };
+  if (!canApplyChange(order, change)) return { order, outcome: 'not_allowed' };
+
+  await store.dispatch(buildMutation(orderId, change));
+  return { order, outcome: 'changed' };
+}
+
 /** Applies `change` to each order separately, so that one failure does not stop the others. */
-export function applyBulkChange(
-  dispatch: Store['dispatch'],
-  orders: readonly Order[],
-  change: BulkChange,
-): Promise<BulkResult[]> {
+export function applyBulkChange(store: Store, orders: readonly Order[], change: BulkChange): Promise<BulkResult[]> {
   return Promise.all(
-    orders.map(async (order): Promise<BulkResult> => {
-      if (order[change.field] === change.value) return { order, outcome: 'unchanged' };
-      if (!canApplyChange(order, change)) return { order, outcome: 'not_allowed' };
-      try {
-        await dispatch(buildMutation(order.id, change));
-        return { order, outcome: 'changed' };
-      } catch (error) {
-        return { order, outcome: 'failed', error };
-      }
-    }),
+    orders.map((order) =>
+      applyChange(store, order.id, change).catch((error): BulkResult => ({ order, outcome: 'failed', error })),
+    ),
   );
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,10 +13,10 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { CardSegment, VirtualList } from '@/components/ui/VirtualList';
 import { NewOrderButton } from '@/features/orders/components/NewOrderButton';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useCustomerSearch, useIsHistoryLoaded, useOpenOrders, usePermission } from '@/store/hooks';
+import { useIsHistoryLoaded, usePermission } from '@/store/hooks';
 
 import { CustomerRow } from '../components/CustomerRow';
-import { listCustomerBalances, listDebtors } from '../customerList';
+import { useCustomerBalances } from '../hooks/useCustomerBalances';
 
 export function CustomersScreen(): ReactNode {
   const { t } = useTranslation('customers');
@@ -27,13 +27,7 @@ export function CustomersScreen(): ReactNode {
   const [query, setQuery] = useState('');
   const [showsOnlyDebtors, setShowsOnlyDebtors] = useState(false);
   const listQuery = useDeferredValue(query);
-  const customers = useCustomerSearch(listQuery);
-  const openOrders = useOpenOrders();
-  const balances = useMemo(
-    () => listCustomerBalances(customers, openOrders),
-    [customers, openOrders],
-  );
-  const debtors = useMemo(() => listDebtors(balances), [balances]);
+  const { balances, debtors } = useCustomerBalances(listQuery);
   const rows = canSeeBalances && showsOnlyDebtors ? debtors : balances;
 
   const filters = (
@@ -73,9 +67,9 @@ export function CustomersScreen(): ReactNode {
             <CustomerRow {...item} />
           </CardSegment>
         )}
-        ListHeaderComponent={customers.length > 0 || listQuery ? filters : null}
+        ListHeaderComponent={balances.length > 0 || listQuery ? filters : null}
         ListEmptyComponent={
-          customers.length > 0 ? (
+          balances.length > 0 ? (
             <EmptyState
               icon="checkmark-done"
               tone="success"

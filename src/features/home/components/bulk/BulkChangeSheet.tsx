@@ -7,7 +7,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import type { Order } from '@/domain/records';
 import { confirmCancellation } from '@/features/orders/hooks/useStatusTransition';
 import { useFormatters } from '@/locales/FormatProvider';
-import { useDispatch } from '@/store/hooks';
+import { useStore } from '@/store/hooks';
 
 import { BulkChangeForm } from './BulkChangeForm';
 import { BulkResults } from './BulkResults';
@@ -32,14 +32,14 @@ export function BulkChangeSheet({
   ...sheetProps
 }: BulkChangeSheetProps): ReactNode {
   const { t } = useTranslation(['home', 'common']);
-  const dispatch = useDispatch();
+  const store = useStore();
   const formatters = useFormatters();
   const {
     mutate,
     data: results,
     isPending,
   } = useMutation({
-    mutationFn: (change: BulkChange) => applyBulkChange(dispatch, orders, change),
+    mutationFn: (change: BulkChange) => applyBulkChange(store, orders, change),
     onSuccess: onApplied,
   });
 
