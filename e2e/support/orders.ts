@@ -16,7 +16,12 @@ export async function openOrder(page: Page, t: TFunction, customerName: string) 
 }
 
 /** Pushes a mutation of the order numbered `orderNumber`, as another phone with `session` would. */
-export async function pushOrderMutation(page: Page, session, orderNumber: number, mutation: object) {
+export async function pushOrderMutation(
+  page: Page,
+  session,
+  orderNumber: number,
+  mutation: object,
+) {
   async function postSync(mutations: object[]) {
     const response = await page.request.post(`${API_URL}/sync`, {
       headers: { Authorization: `Bearer ${session.access}` },
@@ -34,10 +39,14 @@ export async function pushOrderMutation(page: Page, session, orderNumber: number
 
 /** For screenshots of states that the demo shop lacks: `override` edits the pulled records. */
 export async function overrideFirstPull(page: Page, override: (changes) => void) {
-  await page.route(`${API_URL}/sync`, async (route) => {
-    const response = await route.fetch();
-    const json = await response.json();
-    override(json.changes);
-    await route.fulfill({ response, json });
-  }, { times: 1 });
+  await page.route(
+    `${API_URL}/sync`,
+    async (route) => {
+      const response = await route.fetch();
+      const json = await response.json();
+      override(json.changes);
+      await route.fulfill({ response, json });
+    },
+    { times: 1 },
+  );
 }

@@ -9,7 +9,11 @@ import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 // By default FlashList scrolls after the first visible row when a filter or a sort moves it.
 const FIXED_SCROLL_OFFSET = { disabled: true };
 
-/** The virtualized list of a `Screen`. Its last row stays clear of the floating button. */
+/**
+ * The virtualized list of a `Screen`. Its last row stays clear of the floating button.
+ * `data` must not come from `useDeferredValue` or a transition: FlashList updates its layouts
+ * during render, and throws after React discards one.
+ */
 export function VirtualList<Item>(props: FlashListProps<Item>): ReactNode {
   const insets = useSafeAreaInsets();
 

@@ -17,7 +17,15 @@ function listRows(filter) {
 }
 
 test('services precede parts, each sorted without regard to case or accents', () => {
-  expect(listRows()).toEqual(['service', 'Alinhamento', 'Troca de óleo', 'part', 'bateria', 'Óleo 5W30', 'Vela']);
+  expect(listRows()).toEqual([
+    'service',
+    'Alinhamento',
+    'Troca de óleo',
+    'part',
+    'bateria',
+    'Óleo 5W30',
+    'Vela',
+  ]);
 });
 
 test('a search finds an item by its alias', () => {
@@ -37,5 +45,8 @@ test("removing one model's alias keeps the same phrase elsewhere", () => {
   const golAlias = { phrase: 'filtro', assetLabel: 'Gol' };
   const item = { aliases: ['filtro'], assetAliases: [civicAlias, golAlias] };
 
-  expect(removeAliases(item, [civicAlias])).toEqual({ aliases: ['filtro'], assetAliases: [golAlias] });
+  expect(removeAliases(item, [civicAlias])).toEqual({
+    aliases: ['filtro'],
+    assetAliases: [golAlias],
+  });
 });

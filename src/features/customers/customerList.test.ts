@@ -30,7 +30,10 @@ test('debtors come by amount, and a quote is no debt', () => {
     { customerId: bruno.id, status: 'quote', totalCents: 900 },
   ].map((fields) => buildRecord('orders', fields));
 
-  expect(listNames(listDebtors(listCustomerBalances(customers, orders)))).toEqual(['Zeca', 'Ângela']);
+  expect(listNames(listDebtors(listCustomerBalances(customers, orders)))).toEqual([
+    'Zeca',
+    'Ângela',
+  ]);
 });
 
 test("the customers' balances add up to the total owed", () => {
@@ -45,7 +48,9 @@ test("the customers' balances add up to the total owed", () => {
     property(array(order), (orders) => {
       const balances = listCustomerBalances(customers, orders);
 
-      expect(balances.reduce((sum, { owedCents }) => sum + owedCents, 0)).toBe(calculateTotalOwed(orders));
+      expect(balances.reduce((sum, { owedCents }) => sum + owedCents, 0)).toBe(
+        calculateTotalOwed(orders),
+      );
     }),
   );
 });

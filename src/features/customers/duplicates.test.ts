@@ -17,7 +17,10 @@ describe('findDuplicateCustomer', () => {
     ['email', 'Joao@Example.com '],
     ['taxId', '529.982.247-25'],
   ])('matches a %s typed as "%s"', (field, text) => {
-    expect(findDuplicateCustomer([customer], { [field]: text }, 'BRL')).toEqual({ customer, field });
+    expect(findDuplicateCustomer([customer], { [field]: text }, 'BRL')).toEqual({
+      customer,
+      field,
+    });
   });
 
   test('a shared phone outranks a shared name', () => {
@@ -32,7 +35,9 @@ describe('findDuplicateCustomer', () => {
   });
 
   test('blank fields do not match each other', () => {
-    expect(findDuplicateCustomer([buildRecord('customers')], { name: 'Bia', phone: '' }, 'BRL')).toBeNull();
+    expect(
+      findDuplicateCustomer([buildRecord('customers')], { name: 'Bia', phone: '' }, 'BRL'),
+    ).toBeNull();
   });
 
   test('a deleted customer is ignored', () => {

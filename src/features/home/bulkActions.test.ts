@@ -50,6 +50,9 @@ test.each([
 
   const results = await applyBulkChange(store, orders, change);
 
-  expect(results).toMatchObject([{ outcome: 'failed', error: { code: 'not_found' } }, { outcome: 'changed' }]);
+  expect(results).toMatchObject([
+    { outcome: 'failed', error: { code: 'not_found' } },
+    { outcome: 'changed' },
+  ]);
   expect(readOrders()[0]).toBeUndefined();
 });

@@ -38,10 +38,18 @@ async function applyChange(store: Store, orderId: string, change: BulkChange): P
 }
 
 /** Applies `change` to each order separately, so that one failure does not stop the others. */
-export function applyBulkChange(store: Store, orders: readonly Order[], change: BulkChange): Promise<BulkResult[]> {
+export function applyBulkChange(
+  store: Store,
+  orders: readonly Order[],
+  change: BulkChange,
+): Promise<BulkResult[]> {
   return Promise.all(
     orders.map((order) =>
-      applyChange(store, order.id, change).catch((error): BulkResult => ({ order, outcome: 'failed', error })),
+      applyChange(store, order.id, change).catch((error): BulkResult => ({
+        order,
+        outcome: 'failed',
+        error,
+      })),
     ),
   );
 }

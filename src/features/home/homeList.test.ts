@@ -10,7 +10,9 @@ const PAID_ORDER = { status: 'completed', totalCents: 500, paidCents: 500 };
 
 async function listEntries(orderFields, filter = {}) {
   const customer = buildRecord('customers', { name: 'João Souza' });
-  const orders = orderFields.map((fields) => buildRecord('orders', { customerId: customer.id, ...fields }));
+  const orders = orderFields.map((fields) =>
+    buildRecord('orders', { customerId: customer.id, ...fields }),
+  );
   const store = await createTestStore({ records: { customers: [customer], orders } });
   const entries = listHomeEntries(store, { query: '', status: null, ...filter });
   return {
@@ -28,7 +30,13 @@ test('groups follow the order of the work', async () => {
     { status: 'quote' },
   ]);
 
-  expect(groups.map(({ name }) => name)).toEqual(['send_quote', 'await_approval', 'start', 'finish', 'collect']);
+  expect(groups.map(({ name }) => name)).toEqual([
+    'send_quote',
+    'await_approval',
+    'start',
+    'finish',
+    'collect',
+  ]);
 });
 
 test('a group has the count and the total of its orders', async () => {
@@ -38,7 +46,9 @@ test('a group has the count and the total of its orders', async () => {
 });
 
 test('the collect group sums what is still owed', async () => {
-  const { groups } = await listEntries([{ status: 'completed', totalCents: 30000, paidCents: 10000 }]);
+  const { groups } = await listEntries([
+    { status: 'completed', totalCents: 30000, paidCents: 10000 },
+  ]);
 
   expect(groups).toMatchObject([{ name: 'collect', sumCents: 20000 }]);
 });
@@ -50,7 +60,9 @@ test('there is no collect group without the finance permission', async () => {
 });
 
 test('the completed filter lists owed orders before paid ones', async () => {
-  const { groups } = await listEntries([PAID_ORDER, { ...PAID_ORDER, paidCents: 0 }, {}], { status: 'completed' });
+  const { groups } = await listEntries([PAID_ORDER, { ...PAID_ORDER, paidCents: 0 }, {}], {
+    status: 'completed',
+  });
 
   expect(groups.map(({ name }) => name)).toEqual(['collect', 'closed']);
 });
@@ -62,7 +74,10 @@ test('a search also finds paid and cancelled orders', async () => {
 });
 
 test('the status filter narrows a search', async () => {
-  const { orders } = await listEntries([PAID_ORDER, { status: 'cancelled' }], { query: 'joao', status: 'cancelled' });
+  const { orders } = await listEntries([PAID_ORDER, { status: 'cancelled' }], {
+    query: 'joao',
+    status: 'cancelled',
+  });
 
   expect(orders).toMatchObject([{ status: 'cancelled' }]);
 });
@@ -74,7 +89,11 @@ test('a query of punctuation is not a search', async () => {
 });
 
 test('each order with a next step is listed exactly once, and no other', async () => {
-  const orderFields = record({ status: constantFrom(...ORDER_STATUSES), totalCents: nat(3), paidCents: nat(3) });
+  const orderFields = record({
+    status: constantFrom(...ORDER_STATUSES),
+    totalCents: nat(3),
+    paidCents: nat(3),
+  });
 
   await assert(
     asyncProperty(array(orderFields), async (allFields) => {

@@ -5,7 +5,11 @@ import { buildRecord } from '@/store/testing/buildRecord';
 
 import { formatAge, formatOrderNumber, summarizeItems } from './orderLabels';
 
-const { formatDate } = createFormatters({ locale: 'en', currency: 'BRL', timeZone: 'America/Sao_Paulo' });
+const { formatDate } = createFormatters({
+  locale: 'en',
+  currency: 'BRL',
+  timeZone: 'America/Sao_Paulo',
+});
 
 test('an order that the server has not numbered says so', () => {
   expect(formatOrderNumber({ number: null })).toBe('Number pending');

@@ -7,11 +7,15 @@ function buildStages(positionsById) {
 }
 
 test('moving a stage changes only it and its neighbour', () => {
-  expect(buildReorderPatches(buildStages({ a: 0, b: 1, c: 2 }), 'c', -1)).toEqual(buildStages({ c: 1, b: 2 }));
+  expect(buildReorderPatches(buildStages({ a: 0, b: 1, c: 2 }), 'c', -1)).toEqual(
+    buildStages({ c: 1, b: 2 }),
+  );
 });
 
 test('stages that share a position can be reordered', () => {
-  expect(buildReorderPatches(buildStages({ a: 0, b: 0, c: 0 }), 'a', 1)).toEqual(buildStages({ a: 1, c: 2 }));
+  expect(buildReorderPatches(buildStages({ a: 0, b: 0, c: 0 }), 'a', 1)).toEqual(
+    buildStages({ a: 1, c: 2 }),
+  );
 });
 
 test('the first stage cannot move up', () => {

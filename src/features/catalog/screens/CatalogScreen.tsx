@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { DirectoryEmptyState } from '@/components/common/DirectoryEmptyState';
 import { useCollapseOnScroll } from '@/components/ui/FloatingButton';
 import { StackHeader } from '@/components/ui/Header';
-import { HeaderAddButton } from '@/components/ui/HeaderAddButton';
+import { HeaderButton } from '@/components/ui/HeaderButton';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/Section';
 import { CardSegment, VirtualList } from '@/components/ui/VirtualList';
@@ -38,7 +38,7 @@ export function CatalogScreen(): ReactNode {
     <Screen>
       <StackHeader
         title={t('title')}
-        actions={<HeaderAddButton label={t('form.newTitle')} onPress={() => addItem()} />}
+        actions={<HeaderButton icon="add" label={t('form.newTitle')} onPress={() => addItem()} />}
       />
       <VirtualList
         data={entries}

@@ -36,7 +36,7 @@ export function BalanceCard({ orders }: { orders: readonly Order[] }): ReactNode
       <Text variant="secondary" color="text-muted">
         {t('balance.owedSince', { date: formatDate(receivable.owedSince) })}
       </Text>
-      <Money cents={receivable.owedCents} variant="amount" weight="bold" color="primary-text" />
+      <Money cents={receivable.owedCents} variant="amount" weight="bold" />
       {paidText ? (
         <Text variant="secondary" color="text-muted">
           {paidText}

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,7 +6,7 @@ import { DirectoryEmptyState } from '@/components/common/DirectoryEmptyState';
 import { EmptyState } from '@/components/common/EmptyState';
 import { useCollapseOnScroll } from '@/components/ui/FloatingButton';
 import { StackHeader } from '@/components/ui/Header';
-import { HeaderAddButton } from '@/components/ui/HeaderAddButton';
+import { HeaderButton } from '@/components/ui/HeaderButton';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -26,8 +26,7 @@ export function CustomersScreen(): ReactNode {
   const { isCollapsed, onScroll } = useCollapseOnScroll();
   const [query, setQuery] = useState('');
   const [showsOnlyDebtors, setShowsOnlyDebtors] = useState(false);
-  const listQuery = useDeferredValue(query);
-  const { balances, debtors } = useCustomerBalances(listQuery);
+  const { balances, debtors } = useCustomerBalances(query);
   const rows = canSeeBalances && showsOnlyDebtors ? debtors : balances;
 
   const filters = (
@@ -52,7 +51,8 @@ export function CustomersScreen(): ReactNode {
       <StackHeader
         title={t('title')}
         actions={
-          <HeaderAddButton
+          <HeaderButton
+            icon="add"
             label={t('form.newTitle')}
             onPress={() => navigation.navigate('CustomerForm')}
           />
@@ -67,7 +67,7 @@ export function CustomersScreen(): ReactNode {
             <CustomerRow {...item} />
           </CardSegment>
         )}
-        ListHeaderComponent={balances.length > 0 || listQuery ? filters : null}
+        ListHeaderComponent={balances.length > 0 || query ? filters : null}
         ListEmptyComponent={
           balances.length > 0 ? (
             <EmptyState
@@ -81,7 +81,7 @@ export function CustomersScreen(): ReactNode {
               namespace="customers"
               icon="people"
               isLoading={!isHistoryLoaded}
-              query={listQuery}
+              query={query}
               onAdd={() => navigation.navigate('CustomerForm', { query })}
             />
           )

@@ -7,6 +7,7 @@ import { NoResults } from '@/components/common/NoResults';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { useStartOrder } from '@/features/orders/hooks/useStartOrder';
 import { useIsHistoryLoaded } from '@/store/hooks';
+import { useSyncStatus } from '@/sync/hooks';
 
 import { isSearchQuery, type HomeFilter } from '../homeList';
 
@@ -24,8 +25,11 @@ export function HomeEmptyState({
 }: HomeEmptyStateProps): ReactNode {
   const { t } = useTranslation('home');
   const startOrder = useStartOrder();
+  const isHistoryLoaded = useIsHistoryLoaded();
+  const { isSyncing, lastSyncedAt, errorCode } = useSyncStatus();
+  const isFirstPull = isSyncing && !hasOrders && !lastSyncedAt && !errorCode;
 
-  if (!useIsHistoryLoaded()) {
+  if (!isHistoryLoaded || isFirstPull) {
     return (
       <View className="p-4">
         <SkeletonList />

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -31,11 +31,7 @@ export function HomeScreen(): ReactNode {
   const { selectedIds, selectOrders, toggleOrder } = selection;
   const [isPlanSheetOpen, setIsPlanSheetOpen] = useState(false);
   const [filter, setFilter] = useState<HomeFilter>({ query: '', status: null });
-  // Deferred, so that a keystroke is painted before the rows that it matches.
-  const listFilter = useDeferredValue(filter);
-  const entries = useDerivedValue(
-    useCallback((store) => listHomeEntries(store, listFilter), [listFilter]),
-  );
+  const entries = useDerivedValue(useCallback((store) => listHomeEntries(store, filter), [filter]));
 
   const openPlanSheet = useCallback(() => setIsPlanSheetOpen(true), []);
   const openOrder = useCallback(
@@ -80,7 +76,7 @@ export function HomeScreen(): ReactNode {
           </View>
         }
         ListEmptyComponent={
-          <HomeEmptyState hasOrders={hasOrders} filter={listFilter} onChangeFilter={setFilter} />
+          <HomeEmptyState hasOrders={hasOrders} filter={filter} onChangeFilter={setFilter} />
         }
       />
       {!selectedIds && <NewOrderButton collapsed={isCollapsed} />}

@@ -1,5 +1,6 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { t } from 'i18next';
+import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
 import { showErrorToast } from '@/components/common/showErrorToast';
@@ -49,10 +50,18 @@ function confirmApproval(order: Order, { formatMoney }: Formatters): Promise<boo
   });
 }
 
+function announceTransition(status: TargetStatus): void {
+  const message = t(`orders:transitioned.${status}`);
+  // A toast would cover the refund notice of a cancelled order.
+  if (status === 'cancelled') return AccessibilityInfo.announceForAccessibility(message);
+  showToast({ message });
+  void notificationAsync(NotificationFeedbackType.Success);
+}
+
 interface StatusTransition {
   /** True during any order's transition and just after it. Buttons are then disabled. */
   isLocked: boolean;
-  /** Asks first for an approval or a cancellation. The result is shown as a toast. */
+  /** Asks first for an approval or a cancellation. It shows the result and never rejects. */
   transitionOrder: (order: Order, status: TargetStatus) => Promise<void>;
 }
 
@@ -67,8 +76,7 @@ export function useStatusTransition(): StatusTransition {
     useIsLocked.setState(true);
     try {
       await dispatch({ type: 'transitionOrder', orderId: order.id, status });
-      showToast({ message: t(`orders:transitioned.${status}`) });
-      void notificationAsync(NotificationFeedbackType.Success);
+      announceTransition(status);
     } catch (error) {
       showErrorToast(error);
     }

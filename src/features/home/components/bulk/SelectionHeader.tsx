@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TabHeader } from '@/components/ui/Header';
+import { HeaderButton } from '@/components/ui/HeaderButton';
 import { IconButton } from '@/components/ui/IconButton';
 
 interface SelectionHeaderProps {
@@ -22,7 +23,12 @@ export function SelectionHeader({
       title={selectedCount > 0 ? t('bulk.orderCount', { count: selectedCount }) : t('bulk.title')}
       actions={
         <>
-          <IconButton icon="checkmark-done" label={t('bulk.selectAll')} onPress={onSelectAll} />
+          <HeaderButton
+            icon="checkmark-done"
+            variant="outline"
+            label={t('bulk.selectAll')}
+            onPress={onSelectAll}
+          />
           <IconButton icon="close" label={t('bulk.end')} onPress={onClose} />
         </>
       }

@@ -26,7 +26,7 @@ function ItemRow({ item }: { item: OrderItem }): ReactNode {
   return (
     <ListRow
       title={item.name}
-      subtitle={`${t(`items.types.${item.type}`)} · ${pricing}`}
+      subtitle={pricing}
       trailing={
         item.priceMissing ? (
           <Badge tone="warning" icon="alert-circle" label={t('items.priceMissing')} />
@@ -35,6 +35,35 @@ function ItemRow({ item }: { item: OrderItem }): ReactNode {
         )
       }
     />
+  );
+}
+
+interface TotalsProps {
+  order: Order;
+  services: readonly OrderItem[];
+  parts: readonly OrderItem[];
+}
+
+function Totals({ order, services, parts }: TotalsProps): ReactNode {
+  const { t } = useTranslation('orders');
+  const amounts = [
+    { label: t('items.services'), cents: calculateSubtotal(services) },
+    { label: t('items.parts'), cents: calculateSubtotal(parts) },
+    { label: t('items.discount'), cents: -order.discountCents },
+  ].filter(({ cents }) => cents !== 0);
+
+  return (
+    <View className="gap-1 px-4 py-3">
+      {amounts.length > 1 &&
+        amounts.map(({ label, cents }) => (
+          <LabeledValue key={label} label={label}>
+            <Money cents={cents} weight="regular" color="text-muted" />
+          </LabeledValue>
+        ))}
+      <LabeledValue label={t('total')}>
+        <Money cents={order.totalCents} variant="heading" weight="bold" />
+      </LabeledValue>
+    </View>
   );
 }
 
@@ -50,26 +79,12 @@ export function ItemsSection({ order }: { order: Order }): ReactNode {
         {[...services, ...parts].map((item) => (
           <ItemRow key={item.id} item={item} />
         ))}
-        {items.length === 0 ? (
+        {items.length > 0 ? (
+          <Totals order={order} services={services} parts={parts} />
+        ) : (
           <Text color="text-muted" className="p-4">
             {t('items.empty')}
           </Text>
-        ) : (
-          <View className="gap-1 px-4 py-3">
-            {order.discountCents > 0 && (
-              <>
-                <LabeledValue label={t('items.subtotal')}>
-                  <Money cents={calculateSubtotal(items)} weight="regular" />
-                </LabeledValue>
-                <LabeledValue label={t('items.discount')}>
-                  <Money cents={-order.discountCents} weight="regular" />
-                </LabeledValue>
-              </>
-            )}
-            <LabeledValue label={t('total')}>
-              <Money cents={order.totalCents} variant="heading" weight="bold" />
-            </LabeledValue>
-          </View>
         )}
       </ListCard>
     </Section>

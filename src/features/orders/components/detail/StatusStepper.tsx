@@ -15,7 +15,7 @@ function StepMarker({ isDone, isCurrent }: { isDone: boolean; isCurrent: boolean
   return (
     <View
       className={twMerge(
-        'h-6 w-6 items-center justify-center rounded-full border-2 border-border',
+        'h-6 w-6 items-center justify-center rounded-full border-2 border-neutral-fill bg-background',
         isCurrent && 'border-inverse',
         isDone && 'border-inverse bg-inverse',
       )}
