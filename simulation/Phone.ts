@@ -9,7 +9,7 @@ import {
 import { type DataDependencies, DataLayer } from '@/sync/DataLayer';
 
 import { createFaultyAdapter } from './network';
-import type { Random } from './Random';
+import { Random } from './Random';
 import type { World } from './World';
 
 const MILLISECONDS_PER_DAY = 86_400_000;
@@ -73,6 +73,7 @@ export class Phone {
       // A guest's records are uploaded in new mutations, which keep the records' ids.
       if (input.type === 'saveOrder') this.disk.expectedMarkers.add(input.order.id);
       if (input.type === 'recordPayment') this.disk.expectedMarkers.add(input.paymentId);
+      if (input.type === 'voidPayment') this.disk.expectedMarkers.delete(input.paymentId);
       return;
     }
     // `createdAt` is unique here and, unlike `mutationId`, survives a resubmission.
@@ -161,4 +162,10 @@ export class Phone {
       },
     };
   }
+}
+
+export function createPhones(world: World, seed: number): [Phone, Phone, Phone] {
+  const createPhone = (name: string): Phone =>
+    new Phone(name, new Random(`${seed}/${name}`), world);
+  return [createPhone('phone A'), createPhone('phone B'), createPhone('phone C')];
 }

@@ -41,9 +41,9 @@ export class Server {
     await this.client.get('/health', { timeout: START_TIMEOUT_MS });
   }
 
-  /** Sends SIGKILL, and resolves once a new process answers. */
-  async killAndRestart(): Promise<void> {
-    this.process.stdin.write('\n');
+  /** Sends SIGKILL, runs `databaseCommand`, and resolves once a new process answers. */
+  async killAndRestart(databaseCommand: 'none' | 'backup' | 'restore' = 'none'): Promise<void> {
+    this.process.stdin.write(`${databaseCommand}\n`);
     await this.waitUntilReady();
   }
 

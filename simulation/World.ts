@@ -2,6 +2,8 @@ import type { Mutation } from '@/domain/mutations';
 
 import type { Server } from './Server';
 
+const START_TIME = Date.UTC(2026, 0, 15);
+
 /** Counts what happened, by name, so that the report shows that each fault was exercised. */
 export class Counters {
   readonly counts: Record<string, number> = {};
@@ -24,4 +26,12 @@ export interface World {
   /** Milliseconds since 1970. Each reading advances it, so each `createdAt` is unique. */
   time: number;
   areFaultsEnabled: boolean;
+}
+
+export interface EpisodeOptions extends Pick<World, 'server' | 'counters'> {
+  seed: number;
+}
+
+export function createWorld({ server, counters }: EpisodeOptions): World {
+  return { server, counters, sentMutations: new Map(), time: START_TIME, areFaultsEnabled: true };
 }

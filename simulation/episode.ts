@@ -9,19 +9,14 @@ import {
   assertNothingLost,
   assertPhoneEqualsServer,
   assertUniqueOrderNumbers,
+  listArrivals,
 } from './invariants';
-import { Phone } from './Phone';
+import { createPhones, type Phone } from './Phone';
 import { Random } from './Random';
 import { killServerMidRequest, STEP_WEIGHTS } from './steps';
-import type { World } from './World';
+import { createWorld, type EpisodeOptions, type World } from './World';
 
 const STEP_COUNT = 150;
-const START_TIME = Date.UTC(2026, 0, 15);
-
-export interface EpisodeOptions extends Pick<World, 'server' | 'counters'> {
-  seed: number;
-  killsServer: boolean;
-}
 
 /** Sends what `memberId` left on `phone`, and returns the rejected mutations that it shows. */
 async function drainOutbox(phone: Phone, memberId: string): Promise<Mutation[]> {
@@ -59,8 +54,8 @@ async function assertStorageEqualsServer(
   assertPhoneEqualsServer(phone, store, await world.server.readState(memberId));
 }
 
-/** Returns the workspace's applied mutations. */
-async function verifyWorkspace(world: World, ownerId: string): Promise<Mutation[]> {
+/** Returns the evidence that changes arrived: see `listArrivals`. */
+async function verifyWorkspace(world: World, ownerId: string): Promise<unknown[]> {
   const state = await world.server.readState(ownerId);
   const mutations = state.appliedMutationIds.map(
     (id) => world.sentMutations.get(id) ?? assert.fail(`No phone sent mutation ${id}.`),
@@ -68,7 +63,7 @@ async function verifyWorkspace(world: World, ownerId: string): Promise<Mutation[
   assertUniqueOrderNumbers(state);
   await assertAppliedExactlyOnce(state, mutations);
   world.counters.increment('mutations applied by the server', mutations.length);
-  return mutations;
+  return listArrivals(state, mutations);
 }
 
 async function verifyOutcome(world: World, phones: Phone[], ownerIds: string[]): Promise<void> {
@@ -80,37 +75,21 @@ async function verifyOutcome(world: World, phones: Phone[], ownerIds: string[]):
     world.counters.increment('rejections visible at the end', mutations.length);
   }
 
-  const appliedMutations = (
-    await Promise.all(ownerIds.map((id) => verifyWorkspace(world, id)))
-  ).flat();
+  const arrivals = (await Promise.all(ownerIds.map((id) => verifyWorkspace(world, id)))).flat();
   for (const [phone, mutations] of rejectedMutations) {
-    assertNothingLost(phone, [...appliedMutations, ...mutations]);
+    assertNothingLost(phone, [...arrivals, ...mutations]);
     for (const memberId of phone.memberIds) await assertStorageEqualsServer(world, phone, memberId);
   }
 }
 
 /** Three phones start as guests and work under faults. Then the faults end and all must agree. */
-export async function runEpisode({
-  seed,
-  killsServer,
-  server,
-  counters,
-}: EpisodeOptions): Promise<void> {
-  const world: World = {
-    server,
-    counters,
-    sentMutations: new Map(),
-    time: START_TIME,
-    areFaultsEnabled: true,
-  };
+export async function runEpisode(
+  options: EpisodeOptions & { killsServer: boolean },
+): Promise<void> {
+  const { seed, server, killsServer } = options;
+  const world = createWorld(options);
   const random = new Random(String(seed));
-  const createPhone = (name: string): Phone =>
-    new Phone(name, new Random(`${seed}/${name}`), world);
-  const phones: [Phone, ...Phone[]] = [
-    createPhone('phone A'),
-    createPhone('phone B'),
-    createPhone('phone C'),
-  ];
+  const phones = createPhones(world, seed);
   const memberIds = await server.createWorkspace();
   const [otherWorkspaceOwnerId] = await server.createWorkspace();
 

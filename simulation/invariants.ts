@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import type { Mutation } from '@/domain/mutations';
+import { getOrderId, type Mutation } from '@/domain/mutations';
 import type { AnyRecord, Collection, RecordOf } from '@/domain/records';
 import { COLLECTIONS } from '@/store/records/collections';
 import type { Store } from '@/store/Store';
@@ -57,14 +57,44 @@ export function assertPhoneEqualsServer(phone: Phone, store: Store, state: Serve
   }
 }
 
-/** `mutations` is every applied mutation, and every rejected one that the phone shows. */
-export function assertNothingLost(phone: Phone, mutations: readonly Mutation[]): void {
-  const text = JSON.stringify(mutations);
+/**
+ * Returns the markers that reached the server: each applied mutation's `createdAt`, and the id of
+ * each stored order and payment. For a deleted order, its mutations stand in for its records.
+ */
+export function listArrivals({ records }: ServerState, mutations: readonly Mutation[]): unknown[] {
+  const deletedOrderIds = mutations.filter(({ type }) => type === 'deleteOrder').map(getOrderId);
+  return [
+    mutations.map((mutation) => mutation.createdAt),
+    records.orders?.map(({ id }) => id),
+    records.payments?.map(({ id }) => id),
+    mutations.filter((mutation) => deletedOrderIds.includes(getOrderId(mutation))),
+  ];
+}
+
+/** `evidence` is the arrivals on the server, and the rejected mutations that the phone shows. */
+export function assertNothingLost(phone: Phone, evidence: readonly unknown[]): void {
+  const text = JSON.stringify(evidence);
   const lostMarkers = [...phone.disk.expectedMarkers].filter((marker) => !text.includes(marker));
   assert.ok(
     lostMarkers.length === 0,
     `Loss: ${phone.name} accepted changes that are neither applied nor shown as rejected: ${lostMarkers}.`,
   );
+}
+
+/** `after` may have more: a record that was deleted after the backup comes back. */
+export function assertRecordsRecovered(before: ServerState, after: ServerState): void {
+  for (const collection of COLLECTIONS) {
+    const [expectedRows = [], rows = []] = [before, after].map(({ records }) =>
+      records[collection]?.map((record) =>
+        serializeRecord(record, REPLAYED_FIELDS[collection] ?? ['id']),
+      ),
+    );
+    assertSameRows(
+      rows.filter((row) => expectedRows.includes(row)),
+      expectedRows,
+      `Loss: the restored server did not get back all of its ${collection}.`,
+    );
+  }
 }
 
 export function assertUniqueOrderNumbers({ records }: ServerState): void {

@@ -6,6 +6,7 @@ import { parseArgs } from 'node:util';
 import { z } from 'zod';
 
 import { runEpisode } from './episode';
+import { runRestoreEpisode } from './restoreEpisode';
 import { Server } from './Server';
 import { Counters } from './World';
 
@@ -14,12 +15,14 @@ const SOAK_MUTATION_COUNT = 100_000;
 const MAX_SOAK_SERVER_COUNT = 3;
 /** A restart takes seconds, so the soak kills the server in one episode of this many. */
 const SERVER_KILL_PERIOD = 3;
+const SERVER_RESTORE_PERIOD = 20;
 
 const { values: options } = parseArgs({
   options: {
     soak: { type: 'boolean', default: false },
     seed: { type: 'string', default: '1' },
     mutations: { type: 'string' },
+    servers: { type: 'string' },
   },
 });
 const positiveInteger = z.coerce.number().int().positive();
@@ -38,7 +41,13 @@ async function runEpisodes(): Promise<void> {
     while (counters.get('mutations') < mutationCount && !process.exitCode) {
       seed = nextSeed++;
       const killsServer = options.soak && seed % SERVER_KILL_PERIOD === 0;
-      await runEpisode({ seed, killsServer, server, counters });
+      const restoresServer = options.soak && seed % SERVER_RESTORE_PERIOD === 0;
+      await (restoresServer ? runRestoreEpisode : runEpisode)({
+        seed,
+        killsServer,
+        server,
+        counters,
+      });
       const elapsedSeconds = Math.round(process.uptime());
       console.log(
         `Seed ${seed} passed: ${counters.get('mutations')} mutations, ${elapsedSeconds} s`,
@@ -53,7 +62,10 @@ async function runEpisodes(): Promise<void> {
 }
 
 async function runSimulation(): Promise<void> {
-  const serverCount = options.soak ? Math.min(availableParallelism(), MAX_SOAK_SERVER_COUNT) : 1;
+  const defaultServerCount = options.soak
+    ? Math.min(availableParallelism(), MAX_SOAK_SERVER_COUNT)
+    : 1;
+  const serverCount = positiveInteger.parse(options.servers ?? defaultServerCount);
   await Promise.all(Array.from({ length: serverCount }, runEpisodes));
   console.table(Object.fromEntries(Object.entries(counters.counts).sort()));
 }

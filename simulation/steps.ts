@@ -26,7 +26,7 @@ export interface StepContext {
 
 type Step = (context: StepContext) => Promise<unknown> | void;
 
-async function editRecords(phone: Phone): Promise<void> {
+export async function editRecords(phone: Phone): Promise<void> {
   const { random } = phone;
   for (let editCount = random.pickInteger(1, MAX_EDITS_PER_STEP); editCount > 0; editCount--) {
     await phone.tryAction(async (app) => {
@@ -47,7 +47,7 @@ async function editRecords(phone: Phone): Promise<void> {
   }
 }
 
-function synchronize(phone: Phone): Promise<void> {
+export function synchronize(phone: Phone): Promise<void> {
   return phone.tryAction((app) => app.syncNow());
 }
 
