@@ -25,11 +25,15 @@ class Snapshot(NamedTuple):
     grounding: Grounding
     sync_version: int = 0
 
+    def count_records(self) -> int:
+        grounding = self.grounding
+        return grounding.catalog_count + grounding.customer_count + ENTRY_OVERHEAD_RECORD_COUNT
+
 
 _cache: TTLCache[Hashable, Snapshot] = TTLCache(
     MAX_CACHED_RECORD_COUNT,
     TIME_TO_LIVE_SECONDS,
-    getsizeof=lambda snapshot: snapshot.grounding.record_count + ENTRY_OVERHEAD_RECORD_COUNT,
+    getsizeof=Snapshot.count_records,
 )
 _condition = threading.Condition()
 

@@ -1,5 +1,6 @@
 """The process's inference models. Each is loaded once and shared by all threads."""
 
+import logging
 import threading
 
 from cachetools import cached
@@ -15,12 +16,14 @@ from ai_fill.pipeline.speech.whisper_files import WhisperFiles, find_whisper_fil
 from ai_fill.pipeline.text.language.lexicon import load_lexicon
 from ai_fill.pipeline.vision.ocr import TextReader
 
+logger = logging.getLogger(__name__)
+
 
 def load_models() -> None:
     """Loads every installed model, so that no request waits for one. Call at server start-up."""
     get_voice_activity_detector()
     get_text_reader()
-    load_general_phrase_sets()
+    load_general_phrase_sets(customer_count=0)
     for locale in ("en", "pt-BR"):
         load_lexicon(locale)
         find_speech_recognizer(locale)
@@ -31,7 +34,11 @@ def find_speech_recognizer(locale: Locale) -> SpeechRecognizer | None:
     if settings.SPEECH_MODELS[locale] == "moonshine" and locale == "en":
         return _get_moonshine_recognizer()
     files = find_whisper_files(settings.SPEECH_MODEL_DIRECTORY)
-    return _get_whisper_recognizer(files) if files else None
+    try:
+        return _get_whisper_recognizer(files) if files else None
+    except RuntimeError:
+        logger.exception("Cannot load the Whisper model in %s.", settings.SPEECH_MODEL_DIRECTORY)
+        return None
 
 
 @cached({}, condition=threading.Condition())

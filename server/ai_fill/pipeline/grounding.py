@@ -16,7 +16,8 @@ class Grounding:
     index: MatchIndex
     # Lazy, because only recordings for a recognizer that can be biased need them.
     get_phrase_sets: Callable[[], list[PhraseSet]]
-    record_count: int
+    catalog_count: int
+    customer_count: int
 
     def with_overrides(
         self, catalog: Sequence[CatalogItem], customers: Sequence[Customer]
@@ -28,7 +29,8 @@ class Grounding:
             self.locale,
             self.index.with_overrides(catalog, customers),
             lambda: self.get_phrase_sets() + build_record_phrase_sets(catalog, customers),
-            self.record_count + len(catalog) + len(customers),
+            self.catalog_count + len(catalog),
+            self.customer_count + len(customers),
         )
 
 
@@ -39,5 +41,6 @@ def build_grounding(
         locale,
         build_match_index(catalog, customers, locale),
         cache(lambda: build_record_phrase_sets(catalog, customers)),
-        len(catalog) + len(customers),
+        len(catalog),
+        len(customers),
     )

@@ -16,6 +16,7 @@ SAMPLE_RATE = 16_000
 MAX_DURATION_SECONDS = 180
 # A recorder that stops at the limit writes slightly more: encoder padding and timer delay.
 DURATION_TOLERANCE_SECONDS = 0.75
+MIN_PEAK_AMPLITUDE = 0.1
 # FFmpeg's other demuxers include playlists, which open the files and URLs that they list.
 DEMUXER_NAMES = "mov,ogg,matroska,mp3,wav,amr,aac,flac,caf"
 
@@ -37,6 +38,14 @@ def decode_audio(data: bytes) -> Samples:
     return np.clip(np.nan_to_num(np.concatenate(chunks)), -1, 1)
 
 
+def amplify_quiet_audio(samples: Samples) -> Samples:
+    """Raises a faint recording to a level at which the voice activity detector responds."""
+    peak_amplitude = float(np.abs(samples).max())
+    if 0 < peak_amplitude < MIN_PEAK_AMPLITUDE:
+        return samples / np.float32(peak_amplitude / MIN_PEAK_AMPLITUDE)
+    return samples
+
+
 def _open_container(data: bytes) -> InputContainer:
     try:
         container = av.open(
@@ -45,7 +54,9 @@ def _open_container(data: bytes) -> InputContainer:
             options={"format_whitelist": DEMUXER_NAMES},
         )
     except av.FFmpegError as error:
-        raise _build_unsupported_error() from error
+        # An m4a file has its index at the end, so a truncated one cannot be opened.
+        is_m4a = data[4:8] == b"ftyp"
+        raise (_build_unreadable_error() if is_m4a else _build_unsupported_error()) from error
     if not container.streams.audio:
         container.close()
         raise _build_unsupported_error()
@@ -73,7 +84,7 @@ def _check_duration(duration_seconds: float) -> None:
 
 def _build_unsupported_error() -> CaptureError:
     return CaptureError(
-        "unsupported_audio", "`audio` is not a complete m4a, Ogg, WebM, mp3, wav or AMR recording."
+        "unsupported_audio", "`audio` is not an m4a, Ogg, WebM, mp3, wav or AMR recording."
     )
 
 

@@ -8,16 +8,17 @@ import numpy as np
 from numpy.typing import NDArray
 
 from ai_fill.pipeline.speech.phrase_bias import BiasState, PhraseBias
-from ai_fill.pipeline.speech.phrase_set import PHRASE_BONUS_PER_CHARACTER
 from ai_fill.pipeline.speech.tokenizer import END_TOKEN_ID, START_TOKEN_ID
 
 MAX_BEAM_COUNT = 6
-# A beam this far below the best is dropped, so the batch is small wherever the model is sure.
+# A beam this far below the best is dropped, so the batch is small where the model is sure.
 BEAM_SCORE_MARGIN = 5.0
-# A beam is extended by its most likely tokens, and by any token that continues a phrase.
-LIKELY_TOKEN_COUNT = 10
-LIKELY_TOKEN_LOGIT_MARGIN = 9.0
-MIN_CONTINUATION_LOG_PROBABILITY = -14.0
+# The likely tokens tried in one step, over all beams, besides those that continue a phrase.
+LIKELY_TOKEN_COUNT = 60
+# Tokens further than this below the best one add nothing to the softmax's denominator.
+LIKELY_TOKEN_LOGIT_MARGIN = 12.0
+# The most that one token is expected to add to a beam's bonus.
+MAX_TOKEN_BONUS = 6.0
 # Characters by which a beam may exceed the unbiased transcript before it loses bonus.
 LENGTH_TOLERANCE = 3
 INSERTION_PENALTY_PER_CHARACTER = 1.0
@@ -47,47 +48,51 @@ def search_beams(
     """Returns the finished beams with distinct keys, best first."""
     active = [Beam()]
     finished: list[Beam] = []
-    for _ in range(max_token_count):
+    for step in range(max_token_count):
         logits = compute_logits(
             [beam.token_ids[-1] for beam in active], [beam.parent_row for beam in active]
         )
-        active, finished = _select_beams([*finished, *_extend_beams(active, logits, bias)])
+        if step == 0:
+            # The model sometimes prefers an empty transcript for clear speech.
+            logits[:, END_TOKEN_ID] = -np.inf
+        candidates = [*finished, *_extend_beams(active, logits, bias)]
+        active, finished = _select_beams(candidates)
         if not active:
             break
     return finished or active
 
 
 def _extend_beams(beams: list[Beam], logits: Logits, bias: PhraseBias) -> Iterator[Beam]:
-    min_score = -np.inf
     for row, beam in enumerate(beams):
         boundary_state = bias.end_word(beam.bias_state)
-        continuation_ids = bias.list_continuation_token_ids(beam.bias_state)
-        for token_id, token_log_probability in _select_tokens(logits[row], continuation_ids):
+        remaining_margin = max(0, BEAM_SCORE_MARGIN - (beams[0].score - beam.score))
+        tokens = _select_tokens(
+            logits[row],
+            likely_count=LIKELY_TOKEN_COUNT // len(beams),
+            continuation_ids=bias.list_continuation_token_ids(beam.bias_state),
+            logit_margin=remaining_margin + MAX_TOKEN_BONUS,
+        )
+        for token_id, token_log_probability in tokens:
             token = bias.tokenizer.tokens[token_id]
-            max_bonus = beam.bias_state.bonus + PHRASE_BONUS_PER_CHARACTER * len(token.key)
+            state = boundary_state if token.is_word_boundary else beam.bias_state
+            is_end = token_id == END_TOKEN_ID
+            state = bias.end_text(state) if is_end else bias.append_token(state, token)
             log_probability = beam.log_probability + token_log_probability
-            if log_probability + max_bonus < min_score and token_log_probability < -2:
-                continue
-            if token_id == END_TOKEN_ID:
-                state = bias.end_text(boundary_state)
-            else:
-                state = boundary_state if token.is_word_boundary else beam.bias_state
-                state = bias.append_token(state, token)
-            score = log_probability + state.bonus
-            min_score = max(min_score, score - BEAM_SCORE_MARGIN)
-            token_ids = (*beam.token_ids, token_id)
+            score, token_ids = log_probability + state.bonus, (*beam.token_ids, token_id)
             yield Beam(score, log_probability, token_ids, beam.key + token.key, state, row)
 
 
-def _select_tokens(logits: Logits, continuation_ids: list[int]) -> Iterator[tuple[int, float]]:
+def _select_tokens(
+    logits: Logits, *, likely_count: int, continuation_ids: list[int], logit_margin: float
+) -> Iterator[tuple[int, float]]:
     """Yields the ids and log probabilities of the tokens that may extend a beam."""
-    likely_ids = np.flatnonzero(logits >= logits.max() - LIKELY_TOKEN_LOGIT_MARGIN)
-    log_normalizer = np.logaddexp.reduce(logits[likely_ids])
-    likely_ids = likely_ids[np.argsort(-logits[likely_ids])[:LIKELY_TOKEN_COUNT]]
-    token_ids = np.array(list(dict.fromkeys(likely_ids.tolist() + continuation_ids)))
-    log_probabilities = logits[token_ids] - log_normalizer
-    is_kept = log_probabilities > MIN_CONTINUATION_LOG_PROBABILITY
-    return zip(token_ids[is_kept].tolist(), log_probabilities[is_kept].tolist(), strict=True)
+    max_logit = logits.max()
+    likely_ids = np.flatnonzero(logits >= max_logit - LIKELY_TOKEN_LOGIT_MARGIN)
+    log_denominator = max_logit + np.log(np.exp(logits[likely_ids] - max_logit).sum())
+    likely_ids = likely_ids[np.argsort(-logits[likely_ids])[:likely_count]]
+    token_ids = np.array(sorted({*likely_ids.tolist(), *continuation_ids}))
+    token_ids = token_ids[logits[token_ids] > max_logit - logit_margin]
+    return zip(token_ids.tolist(), (logits[token_ids] - log_denominator).tolist(), strict=True)
 
 
 def _select_beams(candidates: list[Beam]) -> tuple[list[Beam], list[Beam]]:

@@ -20,7 +20,7 @@ def fill_from_audio(
 ) -> FillResult:
     def get_phrase_sets() -> list[PhraseSet]:
         return [
-            *load_general_phrase_sets(),
+            *load_general_phrase_sets(grounding.customer_count),
             *grounding.get_phrase_sets(),
             build_draft_phrase_set(draft),
         ]

@@ -15,14 +15,17 @@ from ai_fill.pipeline.timing import measure_stage
 
 # Each digit is a token, so a dictated number needs more than the usual 4 tokens a second.
 MAX_TOKENS_PER_SECOND = 10
+# A transcript less likely than the sum of these two, without any bonus, is taken for noise.
 MIN_LOG_PROBABILITY = -2.0
-MIN_LOG_PROBABILITY_PER_CHARACTER = -0.35
+MIN_LOG_PROBABILITY_PER_CHARACTER = -0.45
+# A spelled letter or a short word counts as this many characters.
+MIN_SPOKEN_LENGTH = 3
 
-_REPETITION_LOOP = re.compile(r"(.{3,}?)\1{2,}.*")
+_REPETITION_LOOP = re.compile(r"(.{3,}?)\1{2,}")
 
 
 class MoonshineRecognizer:
-    max_segment_seconds = 15.0
+    max_segment_seconds = 10.0
     supports_bias = True
 
     def __init__(self) -> None:
@@ -53,7 +56,8 @@ class MoonshineRecognizer:
 
 def _is_hallucination(text: str, log_probability: float) -> bool:
     """The model invents words for noise, but with much less certainty than it hears speech."""
-    character_count = sum(map(len, set(split_words(text))))
+    words = split_words(_REPETITION_LOOP.sub(r"\1", text))
+    character_count = sum(max(len(word), MIN_SPOKEN_LENGTH) for word in words)
     return (
         log_probability < MIN_LOG_PROBABILITY + MIN_LOG_PROBABILITY_PER_CHARACTER * character_count
     )

@@ -19,13 +19,16 @@ class Segmentation(NamedTuple):
     keys: tuple[str, ...] = ()
 
 
+# Each phrase prefix that ends the text, with the best segmentation of the text before it.
+PartialMatches = tuple[tuple[str, Segmentation], ...]
+
+
 class BiasState(NamedTuple):
     # Includes the provisional bonus of the best partial match.
     bonus: float = 0.0
     best_segmentation: Segmentation = Segmentation()
-    # Each phrase prefix that ends the text, with the best segmentation of the text before it.
-    partial_matches: tuple[tuple[str, Segmentation], ...] = ((START_ANCHOR, Segmentation()),)
-    is_at_word_boundary: bool = False
+    partial_matches: PartialMatches = ((START_ANCHOR, Segmentation()), ("", Segmentation()))
+    is_at_word_boundary: bool = True
 
 
 class PrefixBonus(NamedTuple):
@@ -47,13 +50,7 @@ class PhraseBias:
         """Extends the partial matches. Call `end_word` first if `token` is a word boundary."""
         if not token.key:
             return state
-        bonus = state.best_segmentation.bonus
-        partial_matches = []
-        for prefix, preceding in state.partial_matches:
-            if provisional_bonus := self._get_bonus(prefix + token.key).provisional:
-                partial_matches.append((prefix + token.key, preceding))
-                bonus = max(bonus, preceding.bonus + provisional_bonus)
-        return BiasState(bonus, state.best_segmentation, tuple(partial_matches))
+        return self._extend_matches(state.partial_matches, token.key, state.best_segmentation)
 
     def end_word(self, state: BiasState) -> BiasState:
         if state.is_at_word_boundary:
@@ -64,7 +61,8 @@ class PhraseBias:
             # A phrase is rewarded once, so the bonus cannot sustain a repetition loop.
             if bonus > best.bonus and key not in preceding.keys:
                 best = Segmentation(bonus, (*preceding.keys, key))
-        return BiasState(state.bonus, best, (*state.partial_matches, ("", best)), True)
+        continued = self._extend_matches(state.partial_matches, " ", best)
+        return BiasState(continued.bonus, best, (*continued.partial_matches, ("", best)), True)
 
     def end_text(self, state: BiasState) -> BiasState:
         best = self.end_word(state).best_segmentation
@@ -73,12 +71,21 @@ class PhraseBias:
     def list_continuation_token_ids(self, state: BiasState) -> list[int]:
         """Returns the tokens that continue a partial match, which the model may rank very low."""
         token_ids: list[int] = []
-        for prefix, _ in state.partial_matches:
+        for prefix, _ in (*state.partial_matches, *self.end_word(state).partial_matches):
             if prefix not in self._token_ids_by_prefix:
                 remainders = [key[len(prefix) :] for key, _ in self._find_completions(prefix)]
                 self._token_ids_by_prefix[prefix] = self.tokenizer.find_leading_tokens(remainders)
             token_ids += self._token_ids_by_prefix[prefix]
         return token_ids
+
+    def _extend_matches(self, matches: PartialMatches, text: str, best: Segmentation) -> BiasState:
+        bonus = best.bonus
+        extended_matches = []
+        for prefix, preceding in matches:
+            if provisional_bonus := self._get_bonus(prefix + text).provisional:
+                extended_matches.append((prefix + text, preceding))
+                bonus = max(bonus, preceding.bonus + provisional_bonus)
+        return BiasState(bonus, best, tuple(extended_matches), False)
 
     def _get_bonus(self, prefix: str) -> PrefixBonus:
         if prefix not in self._bonus_by_prefix:

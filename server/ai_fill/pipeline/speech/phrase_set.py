@@ -10,12 +10,10 @@ from text_to_num import alpha2digit
 
 # Bonuses are added to a hypothesis's natural-log probability.
 PHRASE_BONUS_PER_CHARACTER = 0.8
-BASE = 0
 WORD_BONUS_PER_CHARACTER = 0.25
 MAX_PHRASE_BONUS = 16.0
 # In a set with more phrases than this, each phrase is less likely and its bonus is reduced.
 FULL_BONUS_PHRASE_COUNT = 200
-# Keeps numbers and single letters unbiased.
 MIN_LETTER_COUNT = 3
 MAX_COMPLETION_COUNT = 24
 
@@ -28,7 +26,7 @@ _WEAK_ENDING = re.compile(r"(?<=[a-z]{2}e)d\b|(?<=[a-z]{3})(?<!s)s\b")
 
 
 class PhraseSet:
-    """Bonuses by key. A key is a phrase in lower case, with only its letters and digits."""
+    """Bonuses by key. A key is the `split_words` of a phrase, joined by spaces."""
 
     def __init__(self, bonus_by_key: Mapping[str, float]) -> None:
         self._bonus_by_key = bonus_by_key
@@ -46,21 +44,32 @@ def split_words(text: str) -> list[str]:
     return _WORD.findall(ascii_text.lower().replace("'", ""))
 
 
-def build_phrase_set(phrases: Iterable[str], *, weight: float = 1.0) -> PhraseSet:
+def build_phrase_set(
+    phrases: Iterable[str], *, extra_bonus: float = 0.0, anchor: str = ""
+) -> PhraseSet:
     """Rewards each phrase, and its words at a lower rate, since users shorten and reorder names."""
-    spellings = {" ".join(split_words(phrase)) for phrase in phrases}
-    penalty = math.log(max(1, len(spellings) / FULL_BONUS_PHRASE_COUNT))
-    spellings |= {_WEAK_ENDING.sub("", spelling) for spelling in spellings}
-    spellings |= {alpha2digit(spelling, "en", threshold=0) for spelling in spellings}
+    texts = {" ".join(split_words(phrase)) for phrase in set(phrases)}
+    penalty = math.log(max(1, len(texts) / FULL_BONUS_PHRASE_COUNT))
+    words = {word for text in texts for word in text.split()}
 
-    rate_by_key = {word: WORD_BONUS_PER_CHARACTER for each in spellings for word in each.split()}
-    rate_by_key |= {each.replace(" ", ""): PHRASE_BONUS_PER_CHARACTER for each in spellings}
-    bonus_by_key = {
-        key: weight * min(rate * (BASE + len(key)), MAX_PHRASE_BONUS) - penalty
-        for key, rate in rate_by_key.items()
-        if sum(map(str.isalpha, key)) >= MIN_LETTER_COUNT
-    }
-    bonus_by_key = {
-        f"{key}s": bonus for key, bonus in bonus_by_key.items() if key[-1] != "s"
-    } | bonus_by_key
-    return PhraseSet({key: bonus for key, bonus in bonus_by_key.items() if bonus > 0})
+    bonus_by_key: dict[str, float] = {}
+    for text in texts | words:
+        length = len(text.replace(" ", ""))
+        if text in texts:
+            bonus = min(PHRASE_BONUS_PER_CHARACTER * length + extra_bonus, MAX_PHRASE_BONUS)
+        else:
+            bonus = WORD_BONUS_PER_CHARACTER * length
+        if bonus > penalty:
+            for key in _list_keys(text):
+                bonus_by_key[key] = max(bonus - penalty, bonus_by_key.get(key, 0))
+    return PhraseSet({anchor + key: bonus for key, bonus in bonus_by_key.items()})
+
+
+def _list_keys(text: str) -> set[str]:
+    """Returns the forms in which the model may write `text`; none for a number or a letter."""
+    with_digits = alpha2digit(text, "en", threshold=0)
+    if sum(map(str.isalpha, with_digits)) < MIN_LETTER_COUNT:
+        return set()
+    forms = {text, with_digits}
+    forms |= {_WEAK_ENDING.sub("", form) for form in forms}
+    return forms | {f"{form}s" for form in forms if not form.endswith("s")}

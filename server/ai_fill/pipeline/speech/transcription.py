@@ -5,7 +5,7 @@ from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from operator import attrgetter
 
-from ai_fill.pipeline.speech.audio import decode_audio
+from ai_fill.pipeline.speech.audio import amplify_quiet_audio, decode_audio
 from ai_fill.pipeline.speech.phrase_set import PhraseSet
 from ai_fill.pipeline.speech.recognizer import Hypothesis, SpeechRecognizer
 from ai_fill.pipeline.speech.segments import build_segments
@@ -26,7 +26,7 @@ class Transcriber:
     ) -> list[Hypothesis]:
         """Returns the hypotheses for the whole recording, best first; none if it has no speech."""
         with measure_stage("decode"):
-            samples = decode_audio(data)
+            samples = amplify_quiet_audio(decode_audio(data))
         with measure_stage("vad"):
             spans = self.detector.detect_speech(samples)
         with measure_stage("phrases"):

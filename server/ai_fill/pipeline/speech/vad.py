@@ -15,7 +15,9 @@ from ai_fill.pipeline.speech.moonshine_model import MODEL_DIRECTORY
 FRAME_LENGTH = 512
 # The library's run time is quadratic in the length of one call.
 BLOCK_FRAME_COUNT = 64
-RESET_FRAME_COUNT = 8
+# The library never resets the model's recurrent state, and a noisy recording leaves it insensitive
+# to the next one. Faint white noise clears it in fewer frames than digital silence does.
+RESET_SAMPLES = np.random.default_rng(0).normal(scale=0.001, size=12 * FRAME_LENGTH).tolist()
 
 # The model runs only near frames whose energy in the speech band stands out from the noise floor:
 # by a fixed margin, or by a share of the dynamic range when steady noise makes that range small.
@@ -77,8 +79,7 @@ class VoiceActivityDetector:
         is_voiced = np.zeros(len(frames), np.bool_)
         frames_per_second = SAMPLE_RATE / FRAME_LENGTH
         with self._lock:
-            # Silence clears the state that the previous recording left.
-            self._transcriber.transcribe_without_streaming([0.0] * RESET_FRAME_COUNT * FRAME_LENGTH)
+            self._transcriber.transcribe_without_streaming(RESET_SAMPLES)
             for offset in range(0, len(frames), BLOCK_FRAME_COUNT):
                 block = frames[offset : offset + BLOCK_FRAME_COUNT].ravel().tolist()
                 for line in self._transcriber.transcribe_without_streaming(block).lines:

@@ -11,6 +11,7 @@ import pooch
 ENCODER_SUFFIX = "-encoder.int8.onnx"
 DECODER_SUFFIX = "-decoder.int8.onnx"
 TOKENS_SUFFIX = "-tokens.txt"
+STAGING_PREFIX = ".download-"
 
 
 class WhisperFiles(NamedTuple):
@@ -36,7 +37,9 @@ def install_whisper_files(*, url: str, sha256: str, directory: Path) -> None:
     Each file arrives by an atomic rename, so `find_whisper_files` never finds a partial model.
     """
     directory.mkdir(parents=True, exist_ok=True)
-    with tempfile.TemporaryDirectory(dir=directory, prefix=".download-") as staging_name:
+    for killed_download in directory.glob(f"{STAGING_PREFIX}*"):
+        shutil.rmtree(killed_download)
+    with tempfile.TemporaryDirectory(dir=directory, prefix=STAGING_PREFIX) as staging_name:
         staging_directory = Path(staging_name)
         archive_path = pooch.retrieve(
             url, known_hash=f"sha256:{sha256}", path=staging_directory, progressbar=True
