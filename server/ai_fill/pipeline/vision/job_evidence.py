@@ -23,7 +23,9 @@ MIN_SURFACE_FRACTION = 0.08
 # The width of the longest line, as a fraction of the photo's short side.
 MIN_LINE_FRACTION = 0.12
 
-MIN_EVIDENCE_COUNT = 2
+MIN_EVIDENCE_SCORE = 2
+# Less than other evidence, because every vehicle and device shows its make.
+MODEL_NAME_EVIDENCE = 0.5
 # A longer text needs more evidence, because it has a name or a trade word by chance.
 MAX_SHORT_TEXT_WORD_COUNT = 15
 MIN_ITEM_TEXT_FRACTION = 0.5
@@ -59,13 +61,13 @@ def describes_job(result: FillResult, vocabulary: Vocabulary, *, may_show_vehicl
         for operation in result.operations
         if isinstance(operation, AddItem) and _is_trade_item(operation, vocabulary)
     )
-    evidence_count = (
-        sum(_count_evidence(operation, vocabulary) for operation in operations)
+    score = (
+        sum(_score_evidence(operation, vocabulary) for operation in operations)
         + len(FIELD_TAGS & key_tags)
         + (item_text_length >= MIN_ITEM_TEXT_FRACTION * len(text))
     )
-    required_count = MIN_EVIDENCE_COUNT + (len(text.split()) > MAX_SHORT_TEXT_WORD_COUNT)
-    return bool(result.operations) and evidence_count >= required_count
+    required_score = MIN_EVIDENCE_SCORE + (len(text.split()) > MAX_SHORT_TEXT_WORD_COUNT)
+    return bool(result.operations) and score >= required_score
 
 
 def _comes_from_vehicle(operation: Operation) -> bool:
@@ -77,7 +79,7 @@ def _comes_from_vehicle(operation: Operation) -> bool:
     return isinstance(operation, SetAsset)
 
 
-def _count_evidence(operation: Operation, vocabulary: Vocabulary) -> int:
+def _score_evidence(operation: Operation, vocabulary: Vocabulary) -> float:
     tags = vocabulary.collect_tags(operation.source_text)
     match operation:
         case AddItem() if _is_trade_item(operation, vocabulary):
@@ -89,10 +91,12 @@ def _count_evidence(operation: Operation, vocabulary: Vocabulary) -> int:
             return int(not NAME_TAGS.isdisjoint(tags))
         case SetCustomer():
             return 1 + (operation.customer_id is not None and not operation.is_partial_match)
+        case SetAsset(asset_id=None, plate=None, serial=None):
+            return MODEL_NAME_EVIDENCE if ASSET_TAGS & tags else 0
         case SetAsset(asset_id=None):
-            return int(bool(operation.plate or operation.serial or ASSET_TAGS & tags))
+            return 1
         case SetAsset() | RemoveItem() | UpdateItem():
-            return MIN_EVIDENCE_COUNT
+            return MIN_EVIDENCE_SCORE
         case _:
             return int(Tag.SYMPTOM in tags)
 

@@ -5,7 +5,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 
 from ai_fill.pipeline.text.index import normalize_identifier
-from ai_fill.pipeline.text.language.tags import Tag
+from ai_fill.pipeline.text.language.tags import PREPOSITION_TAGS, Tag
 from ai_fill.pipeline.vision.amounts import repair_amounts
 from ai_fill.pipeline.vision.document import Document
 from ai_fill.pipeline.vision.plate_grammar import (
@@ -16,22 +16,35 @@ from ai_fill.pipeline.vision.plate_grammar import (
 from ai_fill.pipeline.vision.vocabulary import Vocabulary
 from ai_fill.pipeline.vision.words import Word
 
+LINE_BREAK = re.compile(r"\b(?P<before>[^\W\dA-Z]|[^\W\d]{2,})\n(?=(?P<after>[^\W\d]+)(?![\w:]))")
+INCOMPLETE_PHRASE_TAGS = PREPOSITION_TAGS | {Tag.ARTICLE}
 PLATE_WORD = re.compile(r"(?=.*\d)\S{7,9}")
-# Only with a lower case x, because LX and SX are trims of cars.
-MISREAD_QUANTITY = re.compile(r"[lIZzUHY]x")
-QUANTITY_DIGITS = str.maketrans("lIZzUHY", "1122444")
+MISREAD_QUANTITIES = {"Zx": "2x", "zx": "2x", "lx": "1x", "Ix": "1x"}
 
 
 def format_note(document: Document, vocabulary: Vocabulary) -> str:
     """Return the text of `document` with its quantities, plates and amounts repaired."""
     rows = ([_repair_word(word, vocabulary) for word in row] for row in document.rows)
-    return repair_amounts([_repair_plates(row, vocabulary) for row in rows])
+    text = repair_amounts([_repair_plates(row, vocabulary) for row in rows])
+    return _join_wrapped_rows(text, vocabulary)
+
+
+def _join_wrapped_rows(text: str, vocabulary: Vocabulary) -> str:
+    """Remove each line break inside a phrase, since the parser ends an item at a line break."""
+
+    def choose_separator(line_break: re.Match[str]) -> str:
+        is_inside_phrase = not INCOMPLETE_PHRASE_TAGS.isdisjoint(
+            vocabulary.collect_tags(line_break["before"])
+        ) or Tag.OF in vocabulary.collect_tags(line_break["after"])
+        return line_break["before"] + (" " if is_inside_phrase else "\n")
+
+    return LINE_BREAK.sub(choose_separator, text)
 
 
 def _repair_word(word: Word, vocabulary: Vocabulary) -> Word:
     """Repair the digit of a quantity such as "2x", and an accent that was read as an apostrophe."""
-    if MISREAD_QUANTITY.fullmatch(word.text):
-        return Word({word.text.translate(QUANTITY_DIGITS): 1.0})
+    if word.text in MISREAD_QUANTITIES:
+        return Word({MISREAD_QUANTITIES[word.text]: 1.0})
     if vocabulary.index.locale == "pt-BR" and "'" in word.text:
         text = word.text.replace("'", "")
         return Word({text: 1.0}) if vocabulary.has_words(text) else word

@@ -4,7 +4,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from ai_fill.pipeline.vision.geometry import TextBox
-from ai_fill.pipeline.vision.layout import group_rows
+from ai_fill.pipeline.vision.layout import group_rows, merge_overlapping_boxes
 
 
 def build_table(angle=0.0, price_offset=0):
@@ -30,6 +30,11 @@ def test_keeps_a_drifting_price_column_with_its_rows():
     table = build_table(price_offset=30)
     boxes = [box for row in table for box in row]
     assert group_rows(boxes, {row[-1] for row in table}) == table
+
+
+def test_merges_boxes_that_share_characters():
+    boxes = [TextBox(50, 0, 100, 40), TextBox(110, 0, 60, 40)]
+    assert merge_overlapping_boxes(boxes) == [TextBox(70, 0, 140, 40)]
 
 
 def test_keeps_crowded_lines_apart():

@@ -52,6 +52,20 @@ def test_repairs_only_a_labeled_or_known_plate(build_document, vocabulary, text,
     assert format_note(build_document(text), vocabulary) == expected
 
 
+@pytest.mark.parametrize("text", ["Troca de\nóleo", "Pastilha\nde freio"])
+def test_joins_a_phrase_that_wraps(build_document, vocabulary, text):
+    assert format_note(build_document(text), vocabulary) == text.replace("\n", " ")
+
+
+def test_repairs_the_digit_of_a_quantity(build_document, vocabulary):
+    assert format_note(build_document("Zx Vela"), vocabulary) == "2x Vela"
+
+
+def test_ratings_do_not_make_a_request_a_label(fill_photo):
+    rows = ["Dona Lúcia", "Split 12000 BTU 220V", "Série 4455AB78", "Limpeza"]
+    assert list_items(fill_photo(draw_page(rows))) == [(None, 1, 0)]
+
+
 @pytest.mark.parametrize("size", [(640, 480), (1, 1), (4000, 1), (2, 3000)])
 def test_a_photo_without_text_is_unrecognized(fill_photo, size):
     result = fill_photo(Image.linear_gradient("L").resize(size))

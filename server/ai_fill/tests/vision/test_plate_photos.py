@@ -63,6 +63,11 @@ def test_ignores_a_price_list_behind_the_vehicle(fill_photo):
     assert get_plate(fill_photo(photo)) == "PWR7036"
 
 
+def test_badges_and_a_dealer_sticker_create_no_customer(fill_photo):
+    photo = draw_page(["RENAULT SANDERO", "Bruno", "PWR-7036"])
+    assert get_plate(fill_photo(photo)) == "PWR7036"
+
+
 def test_a_converted_plate_brings_its_vehicle_and_customer(fill_photo):
     result = fill_photo(draw_vehicle(draw_plate("KLM8E52", band_text="BRASIL")))
     customer, asset = result.operations
