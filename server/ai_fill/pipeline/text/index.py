@@ -5,6 +5,7 @@ from collections import ChainMap
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from functools import cache
+from itertools import pairwise
 
 from ai_fill.pipeline.context import CatalogItem, Customer, Locale
 from ai_fill.pipeline.text.language.lexicon import Lexicon, load_lexicon
@@ -114,7 +115,12 @@ def convert_plate_to_mercosul(plate: str) -> str:
 def _list_assets(customers: Sequence[Customer], lexicon: Lexicon) -> list[OwnedAsset]:
     @cache
     def read_terms(label: str) -> tuple[str, ...]:
-        return tuple(token.name_term for token in read_tokens(label, lexicon))
+        tokens = read_tokens(label, lexicon)
+        # "CR-V" is also found as "CRV".
+        joined = (
+            first.text + second.text for first, second in pairwise(tokens) if second.is_attached
+        )
+        return (*(token.name_term for token in tokens), *filter(str.isalpha, joined))
 
     return [
         OwnedAsset(asset, customer, read_terms(asset.label))

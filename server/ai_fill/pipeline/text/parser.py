@@ -16,14 +16,23 @@ from ai_fill.pipeline.text.resolution.result import build_result
 from ai_fill.pipeline.text.sentence.attachment import attach_amounts
 from ai_fill.pipeline.text.sentence.discounts import find_discount
 from ai_fill.pipeline.text.sentence.ellipsis import complete_ellipses
+from ai_fill.pipeline.text.sentence.equipment import recognize_equipment
 from ai_fill.pipeline.text.sentence.mentions import build_mentions
 from ai_fill.pipeline.text.sentence.phrases import group_phrases
+from ai_fill.pipeline.text.sentence.positions import infer_parties_by_position
 from ai_fill.pipeline.text.sentence.self_corrections import apply_self_corrections
 from ai_fill.pipeline.text.sentence.symptoms import demote_non_items
 from ai_fill.pipeline.text.spans.segmentation import segment_utterance
 from ai_fill.pipeline.text.utterance import read_utterance
 
-REWRITE_STAGES = (complete_ellipses, group_phrases, demote_non_items, apply_self_corrections)
+REWRITE_STAGES = (
+    recognize_equipment,
+    infer_parties_by_position,
+    complete_ellipses,
+    group_phrases,
+    demote_non_items,
+    apply_self_corrections,
+)
 
 # In the recognizer's unit, the natural logarithm of a probability.
 PARSED_BONUS = 1.0

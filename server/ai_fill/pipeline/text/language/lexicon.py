@@ -10,7 +10,7 @@ from pathlib import Path
 
 from ai_fill.pipeline.context import Locale
 from ai_fill.pipeline.text.language.morphology import conjugate_verb, fold_text, stem_noun
-from ai_fill.pipeline.text.language.tags import Tag
+from ai_fill.pipeline.text.language.tags import FUNCTION_TAGS, Tag
 
 WORDS_DIRECTORY = Path(__file__).parent / "words"
 
@@ -26,6 +26,10 @@ class Lexicon:
         self.is_head_final = locale == "en"
         self._files = _read_files(locale)
         self.numbers = {word: Decimal(value) for word, value in self._read_pairs("numbers")}
+        self.number_homophones = {
+            word: Decimal(value) for word, value in self._read_pairs("number_homophones")
+        }
+        self.unit_homophones = dict(self._read_pairs("unit_homophones"))
         self.denominators = {word: int(value) for word, value in self._read_pairs("denominators")}
         self.repeats = {word: int(value) for word, value in self._read_pairs("repeats")}
         self.spelled_characters = dict(self._read_pairs("spelled_characters"))
@@ -40,6 +44,9 @@ class Lexicon:
         self.synonyms = self._build_groups("synonyms")
         self.opposites = self._build_groups("opposites")
         self.listed_words = frozenset(word for phrase in self._literal_tags for word in phrase)
+        self.function_words = frozenset(
+            phrase[0] for phrase in self.list_phrases(FUNCTION_TAGS | {Tag.COMMON})
+        )
         self.phrase_prefixes = frozenset(
             phrase[:length]
             for phrase in (*self._literal_tags, *self._stem_tags, *self.synonyms)

@@ -12,7 +12,9 @@ from ai_fill.pipeline.text.language.tags import NOUN_TAGS, TRADE_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import (
     FRACTION_PRECISION,
     Token,
-    Tokens, format_number, tokenize_text,
+    Tokens,
+    format_number,
+    tokenize_text,
 )
 
 THOUSAND = 1000
@@ -49,7 +51,7 @@ def _join_cardinals(tokens: Tokens, lexicon: Lexicon) -> Tokens:
         if len(readings) > 1 and _ends_with_count(tokens, index, readings):
             readings.pop()
         end, value = _apply_denominator(tokens, readings[-1], lexicon)
-        joined.append(_merge_tokens(tokens[index:end], value))
+        joined.append(merge_number_tokens(tokens[index:end], value))
         index = end
     return joined
 
@@ -64,10 +66,12 @@ def _join_decimals(tokens: Tokens) -> Tokens:
             decimals = tokens.get_continuation(index + 2)
             if tokens.get_continuation(end).text in DECIMAL_POINTS and decimals.term.isdigit():
                 end = index + 3
-                token = _merge_tokens(tokens[index:end], Decimal(f"{token.term}.{decimals.term}"))
+                token = merge_number_tokens(
+                    tokens[index:end], Decimal(f"{token.term}.{decimals.term}")
+                )
             elif half_end := find_half_end(tokens, end):
                 end = half_end
-                token = _merge_tokens(tokens[index:end], whole + HALF)
+                token = merge_number_tokens(tokens[index:end], whole + HALF)
         joined.append(token)
         index = end
     return joined
@@ -112,13 +116,33 @@ def _read_cardinal(tokens: Tokens, start: int, lexicon: Lexicon) -> list[Reading
         index, value = readings[-1]
         has_conjunction = tokens.get_continuation(index).text in NUMBER_CONJUNCTIONS
         index += has_conjunction
-        addend = lexicon.numbers.get(tokens.get_continuation(index).text)
-        if not addend or (first.is_number and len(readings) == 1 and addend != THOUSAND):
+        word = tokens.get_continuation(index)
+        addend = word.value if word.is_number else lexicon.numbers.get(word.text)
+        has_digits = word.is_number or (first.is_number and len(readings) == 1)
+        if not addend or (has_digits and not _continues_mixed_number(tokens, start, index, addend)):
+            return readings
+        # "Revisão dos dez mil quinhentos reais" is a mileage and a price.
+        if (
+            value % THOUSAND == 0
+            and value > THOUSAND
+            and not has_conjunction
+            and Tag.OF in tokens.get(start - 1).tags
+        ):
             return readings
         total = _combine_values(value, addend, has_conjunction, lexicon)
         if total is None:
             return readings
         readings.append((index + 1, total))
+
+
+def _continues_mixed_number(tokens: Tokens, start: int, index: int, addend: Decimal) -> bool:
+    """A recognizer can write half of a number in digits: "12 mil", "trezentos e 50"."""
+    if tokens[start].is_number == tokens[index].is_number:
+        return False
+    if tokens[index - 1].text not in NUMBER_CONJUNCTIONS and addend >= TEN:
+        return tokens[start].is_number and (addend == THOUSAND or tokens[index].text == "hundred")
+    following = tokens.get_continuation(index + 1)
+    return addend >= TEN or not (following.is_unknown or following.has_any(TRADE_TAGS))
 
 
 def _combine_values(
@@ -167,7 +191,7 @@ def _apply_denominator(tokens: Tokens, reading: Reading, lexicon: Lexicon) -> Re
     return reading
 
 
-def _merge_tokens(words: list[Token], value: Decimal) -> Token:
+def merge_number_tokens(words: list[Token], value: Decimal) -> Token:
     return replace(
         words[0],
         text=" ".join(word.text for word in words),

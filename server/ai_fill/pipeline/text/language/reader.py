@@ -10,8 +10,12 @@ from ai_fill.pipeline.text.language.tokens import Tokens, tokenize_text
 
 
 def read_tokens(text: str, lexicon: Lexicon) -> Tokens:
-    """Tokenize `text`, join spoken numbers and tag each word of a make or model ("HB 20")."""
-    tokens = join_number_words(tokenize_text(text, lexicon), lexicon)
+    return tag_brand_phrases(join_number_words(tokenize_text(text, lexicon), lexicon), lexicon)
+
+
+def tag_brand_phrases(tokens: Tokens, lexicon: Lexicon) -> Tokens:
+    """Tag each word of a make or model that has several: "HB 20", "Land Rover"."""
+    tokens = Tokens(tokens)
     for start in range(len(tokens)):
         for end, tags in find_phrases(tokens, start, lexicon):
             if brand_tags := tags & BRAND_TAGS:

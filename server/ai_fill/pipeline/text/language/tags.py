@@ -8,6 +8,7 @@ class Tag(StrEnum):
     ARTICLE = auto()
     INDEFINITE = auto()
     OF = auto()
+    OF_THE = auto()
     LOCATIVE = auto()
     RECIPIENT = auto()
     WITH = auto()
@@ -31,8 +32,13 @@ class Tag(StrEnum):
     MORE = auto()
     ANOTHER = auto()
     FEWER = auto()
+    STAY = auto()
     KEEP = auto()
     CHANGE = auto()
+    RAISE = auto()
+    LOWER = auto()
+    GRANT = auto()
+    KEEP_ONLY = auto()
     REMOVE = auto()
     NO = auto()
     EXCLUDE = auto()
@@ -59,9 +65,11 @@ class Tag(StrEnum):
     WHOLE = auto()
     DISCOUNT = auto()
     QUANTITY_LABEL = auto()
+    COUNTING_VERB = auto()
     UNIT = auto()
     HOUR = auto()
     MINUTE = auto()
+    GRAM = auto()
     PAIR = auto()
     DOZEN = auto()
     SIZE_UNIT = auto()
@@ -84,6 +92,7 @@ class Tag(StrEnum):
     SERIAL_LABEL = auto()
     PASSCODE_LABEL = auto()
     ASSET_LABEL = auto()
+    BRING = auto()
     MAKE = auto()
     MODEL = auto()
     AMBIGUOUS_MODEL = auto()
@@ -113,4 +122,14 @@ NOUN_TAGS = frozenset({Tag.PART, Tag.SERVICE, Tag.ACTION})
 TRADE_TAGS = NOUN_TAGS | {Tag.CONTAINER, Tag.MODIFIER}
 BRAND_TAGS = frozenset({Tag.MAKE, Tag.MODEL})
 WORK_TAGS = frozenset({Tag.SERVICE, Tag.ACTION})
+SIZE_TAGS = frozenset({Tag.SIZE_LABEL, Tag.SIZE_LINK, Tag.SIZE_UNIT})
+# The tags that an item inherits from its words.
+ITEM_TAGS = TRADE_TAGS | {
+    Tag.VERB,
+    Tag.LABOR,
+    Tag.GENERIC_ACTION,
+    Tag.INSTALLATION,
+    Tag.MODEL_SPECIFIC_PART,
+    Tag.DEVICE,
+}
 NAME_TAGS = frozenset({Tag.FIRST_NAME, Tag.SURNAME})

@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Collection
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from decimal import Decimal
 from enum import IntEnum
 
@@ -128,6 +128,11 @@ def tokenize_text(text: str, lexicon: Lexicon) -> Tokens:
     return tokens
 
 
+def rewrite_token(token: Token, word: str, lexicon: Lexicon) -> Token:
+    term = lexicon.stem_word(word)
+    return replace(token, text=word, term=term, tags=lexicon.get_tags((word,), (term,)))
+
+
 def format_number(value: Decimal) -> str:
     return f"{value.normalize():f}"
 
@@ -159,6 +164,8 @@ def _parse_digits(digits: str) -> Decimal | None:
 def _classify_gap(gap: str, previous: Token) -> Boundary:
     if "\n" in gap:
         return Boundary.LINE
+    if Tag.OF in previous.tags:
+        return Boundary.NONE
     if previous.is_letter or previous.has_any((Tag.ABBREVIATION, Tag.TITLE)):
         gap = gap if previous.is_attached else gap.removeprefix(".")
     if gap in ("-", "/") or not gap.strip(" \t\xa0'’\"“”/#*_ºª°"):

@@ -63,7 +63,7 @@ def build_catalog_entries(item: CatalogItem, lexicon: Lexicon) -> Iterator[ItemE
         yield _build_item_entry(item, alias, lexicon, entry.model)
     for asset_alias in item.asset_aliases:
         label = read_tokens(asset_alias.asset_label, lexicon)
-        model = build_model(label)
+        model = build_model(label, lexicon)
         model = model if model.terms else Model(frozenset(token.term for token in label))
         yield replace(
             _build_item_entry(item, asset_alias.phrase, lexicon, model), is_asset_alias=True
@@ -92,9 +92,9 @@ def _build_item_entry(
     source: CatalogItem | DraftItem, name: str, lexicon: Lexicon, model: Model | None = None
 ) -> ItemEntry:
     tokens = read_tokens(name, lexicon)
-    model_tokens = _find_model_tokens(tokens)
+    model_tokens = _find_model_tokens(tokens, lexicon)
     if model is None and model_tokens:
-        model = build_model(model_tokens)
+        model = build_model(model_tokens, lexicon)
     remarks = [range(*match.span()) for match in re.finditer(r"(?<=.)\(.*?\)", name)]
     terms: dict[str, float] = {}
     main_tokens = []
@@ -113,18 +113,28 @@ def _build_item_entry(
     return ItemEntry(source.id, source, terms, head, complement, list_content_words(tokens), model)
 
 
-def _find_model_tokens(tokens: Tokens) -> list[Token]:
+def _find_model_tokens(tokens: Tokens, lexicon: Lexicon) -> list[Token]:
     """Return the tokens that name a model. A make alone is the brand of the part itself."""
     found: list[Token] = []
     for start, token in enumerate(tokens):
-        if token.has_any(BRAND_TAGS) and token not in found:
+        is_ambiguous_model = (
+            Tag.AMBIGUOUS_MODEL in token.tags
+            and token.is_capitalized
+            and not token.has_any(NOUN_TAGS)
+            and (
+                start > 0
+                or tokens.get(start + 1).is_number
+                or Tag.MODEL_SPECIFIC_PART in tokens[-1].tags
+            )
+        )
+        if (token.has_any(BRAND_TAGS) or is_ambiguous_model) and token not in found:
             found.extend(tokens[start : find_label_end(tokens, start + 1)])
     is_size = not any(Tag.MODEL in token.tags for token in found) and any(
         Tag.SIZE_UNIT in token.tags and previous.is_number
         for previous, token in zip(found, found[1:], strict=False)
     )
     found = [token for token in found if Tag.DESCRIPTOR not in token.tags]
-    return found if build_model(found).terms and not is_size and found != tokens else []
+    return found if build_model(found, lexicon).terms and not is_size and found != tokens else []
 
 
 def _weigh_token(token: Token) -> float:
@@ -151,7 +161,9 @@ def _find_complement(
     nouns = [
         (index, token)
         for index, token in enumerate(tokens)
-        if token is not head and token in main_tokens and _weigh_token(token) == NOUN_WEIGHT
+        if token is not head
+        and token in main_tokens
+        and (_weigh_token(token) == NOUN_WEIGHT or _names_kind(token, lexicon))
     ]
     if lexicon.is_head_final:
         return next((token.term for _, token in reversed(nouns) if token.start < head.start), None)
@@ -160,3 +172,8 @@ def _find_complement(
         if token.tags or Tag.OF in tokens.get(index - 1).tags or Tag.ACTION in head.tags:
             return token.term
     return None
+
+
+def _names_kind(token: Token, lexicon: Lexicon) -> bool:
+    """Tell a modifier that makes another thing ("fuel pump") from a variant ("rear pump")."""
+    return Tag.MODIFIER in token.tags and (token.term,) not in lexicon.opposites

@@ -1,12 +1,13 @@
 """Lists the indexed terms that each stretch of tokens may stand for."""
 
 from collections.abc import Iterator
-from dataclasses import dataclass
 
 from ai_fill.pipeline.text.language.lexicon import Lexicon
-from ai_fill.pipeline.text.language.numbers import is_integer_between, read_digit_groups
+from ai_fill.pipeline.text.language.numbers import is_integer_between
 from ai_fill.pipeline.text.language.tags import FUNCTION_TAGS, NAME_TAGS, Tag
-from ai_fill.pipeline.text.language.tokens import Token, Tokens, format_number
+from ai_fill.pipeline.text.language.tokens import Token, Tokens
+from ai_fill.pipeline.text.matching.edge import MAX_ALTERNATIVES, Edge, Lattice
+from ai_fill.pipeline.text.matching.phonetic_edges import PHONETIC_FACTOR, list_phonetic_edges
 from ai_fill.pipeline.text.matching.term_index import ABBREVIATION_LENGTHS, RecordT, TermIndex
 
 WORD_GAIN = 1.0
@@ -15,29 +16,8 @@ LETTER_GAIN = 0.4
 FUNCTION_WORD_GAIN = 0.05
 SYNONYM_PENALTY = 0.1
 ABBREVIATION_GAIN = 0.8
-PHONETIC_FACTOR = 0.9
-JOINED_WORD_GAIN = 0.5
-MIN_SIMILARITY = 0.82
-MIN_JOINED_SIMILARITY = 0.86
-MIN_LISTED_JOINED_SIMILARITY = 0.94
-MIN_SUPPORTED_SIMILARITY = 0.72
-MIN_JOINED_LENGTH = 5
-MIN_INEXACT_JOINED_LENGTH = 7
-MAX_JOINED_WORDS = 3
-MAX_ALTERNATIVES = 3
+MAX_DIGIT_GROUPS = 5
 MAX_COUNT = 12
-
-
-@dataclass(frozen=True, slots=True)
-class Edge:
-    end: int
-    terms: tuple[str, ...]
-    gain: float
-    # True for a reading that counts only beside a certain word of the same name.
-    needs_support: bool = False
-
-
-Lattice = list[list[Edge]]
 
 
 def build_item_lattice(tokens: Tokens, index: TermIndex[RecordT], lexicon: Lexicon) -> Lattice:
@@ -45,11 +25,14 @@ def build_item_lattice(tokens: Tokens, index: TermIndex[RecordT], lexicon: Lexic
     for start, token in enumerate(tokens):
         edges = list(_list_synonym_edges(tokens, start, lexicon))
         if token.is_number:
-            edges.extend(_list_number_edges(tokens, start))
+            edges.extend(_list_number_edges(tokens, start, lexicon))
         else:
             edges.append(Edge(start + 1, (token.term,), _get_gain(token)))
             edges.extend(_list_abbreviation_edges(tokens, start, index, lexicon))
-        edges.extend(_list_phonetic_edges(tokens, start, index))
+            if suffix := tokens.get_continuation(start + 1).text:
+                joined_term = lexicon.stem_word(token.text + suffix)
+                edges.append(Edge(start + 2, (joined_term,), PHONETIC_FACTOR, needs_support=True))
+        edges.extend(list_phonetic_edges(tokens, start, index))
         lattice.append([edge for edge in edges if all(map(index.has_term, edge.terms))])
     return lattice
 
@@ -60,15 +43,30 @@ def build_name_lattice(tokens: Tokens, index: TermIndex[RecordT], lexicon: Lexic
         edges = [Edge(start + 1, (token.name_term,), _get_gain(token))]
         if lexicon.locale == "en" and token.text.endswith("s"):
             edges.append(Edge(start + 1, (token.text[:-1],), _get_gain(token) * PHONETIC_FACTOR))
-        edges.extend(_list_synonym_edges(tokens, start, lexicon))
+        if tokens.get(start + 1).is_attached:
+            edges.append(Edge(start + 2, (token.text + tokens[start + 1].text,), WORD_GAIN))
+        edges.extend(_list_digit_group_edges(tokens, start, lexicon))
+        for edge in _list_synonym_edges(tokens, start, lexicon):
+            plural_terms = (*edge.terms[:-1], edge.terms[-1] + "s")
+            edges.extend((edge, Edge(edge.end, plural_terms, edge.gain)))
         edges.extend(
             edge
-            for edge in _list_phonetic_edges(tokens, start, index, is_stemmed=False)
-            # Two listed names that only sound similar are two people.
-            if not (edge.needs_support and token.has_any(NAME_TAGS) and edge.gain < PHONETIC_FACTOR)
+            for edge in list_phonetic_edges(tokens, start, index, is_stemmed=False)
+            if edge.gain >= PHONETIC_FACTOR or not is_other_name(token, edge.terms[0])
         )
         lattice.append([edge for edge in edges if all(map(index.has_term, edge.terms))])
     return lattice
+
+
+def is_other_name(token: Token, term: str) -> bool:
+    """Tell two people from two spellings: Lira is not Lima, and Márcio is not Márcia."""
+    if not token.has_any(NAME_TAGS):
+        return False
+    is_other_gender = token.text.endswith("o") != term.endswith("o") or "a" in (
+        token.text.removeprefix(term),
+        term.removeprefix(token.text),
+    )
+    return is_other_gender or (Tag.FIRST_NAME not in token.tags and not token.boundary)
 
 
 def _get_gain(token: Token) -> float:
@@ -79,7 +77,7 @@ def _get_gain(token: Token) -> float:
     return LETTER_GAIN if token.is_letter or Tag.SIZE_UNIT in token.tags else WORD_GAIN
 
 
-def _list_number_edges(tokens: Tokens, start: int) -> Iterator[Edge]:
+def _list_number_edges(tokens: Tokens, start: int, lexicon: Lexicon) -> Iterator[Edge]:
     token = tokens[start]
     if not is_integer_between(token, 0, MAX_COUNT) or _is_size_context(tokens, start):
         yield Edge(start + 1, (token.term,), NUMBER_GAIN)
@@ -88,8 +86,20 @@ def _list_number_edges(tokens: Tokens, start: int) -> Iterator[Edge]:
         yield Edge(start + 1, (token.term.removesuffix("000"), "k"), NUMBER_GAIN)
     if tokens.get_continuation(start + 1).text == "k":
         yield Edge(start + 2, (token.term + "000",), NUMBER_GAIN + LETTER_GAIN)
-    if groups := read_digit_groups(tokens, start):
-        yield Edge(groups[0], (format_number(groups[1]),), NUMBER_GAIN * (groups[0] - start))
+    yield from _list_digit_group_edges(tokens, start, lexicon)
+
+
+def _list_digit_group_edges(tokens: Tokens, start: int, lexicon: Lexicon) -> Iterator[Edge]:
+    """Read a code spoken in groups or digit by digit: "four ten", "meia dois zero quatro"."""
+    digits = ""
+    for index in range(start, start + MAX_DIGIT_GROUPS):
+        group = tokens.get_continuation(index) if digits else tokens[start]
+        group_digits = lexicon.spelled_characters.get(group.text, group.term)
+        if not group_digits.isdigit():
+            return
+        digits += group_digits
+        if index > start:
+            yield Edge(index + 1, (digits,), NUMBER_GAIN * (index + 1 - start))
 
 
 def _is_size_context(tokens: Tokens, index: int) -> bool:
@@ -100,6 +110,7 @@ def _is_size_context(tokens: Tokens, index: int) -> bool:
     return (
         tokens[index].is_attached
         or following.is_attached
+        or previous.is_number
         or following.has_any((Tag.SIZE_UNIT, Tag.SIZE_LINK))
         or previous.has_any((Tag.SIZE_LABEL, Tag.SIZE_LINK, Tag.OF))
         or previous.is_code_letter
@@ -138,60 +149,3 @@ def _list_abbreviation_edges(
     letter = lexicon.spelled_characters.get(token.text, "")
     if letter.isalpha() and (tokens.get(start + 1).is_number or tokens.get(start - 1).is_number):
         yield Edge(start + 1, (letter,), LETTER_GAIN)
-
-
-def _list_phonetic_edges(
-    tokens: Tokens, start: int, index: TermIndex[RecordT], *, is_stemmed: bool = True
-) -> Iterator[Edge]:
-    token = tokens[start]
-    spellings = dict.fromkeys((token.term, token.text) if is_stemmed else (token.text,))
-    if not token.is_number and not token.has_any(FUNCTION_TAGS):
-        threshold = MIN_SUPPORTED_SIMILARITY if token.tags <= NAME_TAGS else MIN_SIMILARITY
-        is_indexed = any(map(index.has_term, spellings))
-        for spelling in spellings:
-            for similarity, term in index.find_similar_terms(spelling)[:MAX_ALTERNATIVES]:
-                if similarity >= threshold and term not in spellings:
-                    is_certain = not is_indexed and _is_misspelling(token, similarity, is_stemmed)
-                    yield Edge(start + 1, (term,), similarity * PHONETIC_FACTOR, not is_certain)
-    yield from _list_joined_edges(tokens, start, index)
-
-
-def _is_misspelling(token: Token, similarity: float, is_stemmed: bool) -> bool:
-    """A word of the language stands for itself, unless it is a homophone."""
-    if token.is_unknown:
-        return similarity >= MIN_SIMILARITY
-    is_other_class = token.has_any(NAME_TAGS) if is_stemmed else Tag.COMMON in token.tags
-    return similarity == 1 and not is_other_class
-
-
-def _list_joined_edges(tokens: Tokens, start: int, index: TermIndex[RecordT]) -> Iterator[Edge]:
-    """Match one word that a recognizer wrote as several: "a lineman" for "alignment"."""
-    for end in range(start + 2, start + MAX_JOINED_WORDS + 1):
-        words = tokens[start:end]
-        joined = "".join(word.text for word in words)
-        if tokens.get(end - 1).boundary or not joined.isalpha():
-            return
-        if len(joined) < MIN_JOINED_LENGTH:
-            continue
-        threshold = (
-            MIN_JOINED_SIMILARITY
-            if any(word.tags <= NAME_TAGS for word in words)
-            else MIN_LISTED_JOINED_SIMILARITY
-        )
-        threshold = threshold if len(joined) >= MIN_INEXACT_JOINED_LENGTH else 1
-        singular = joined.removesuffix("s") if words[-1].is_plural else joined
-        for similarity, term in index.find_similar_terms(singular)[:1]:
-            if similarity >= threshold and _improves_on_parts(words, term, similarity, index):
-                gain = similarity * PHONETIC_FACTOR + JOINED_WORD_GAIN * (len(words) - 1)
-                yield Edge(end, (term,), gain)
-
-
-def _improves_on_parts(
-    words: list[Token], term: str, similarity: float, index: TermIndex[RecordT]
-) -> bool:
-    parts = ("".join(word.text for word in part) for part in (words[1:], words[:-1]))
-    return all(word.term != term for word in words) and not any(
-        other_term == term and other_similarity >= similarity
-        for part in parts
-        for other_similarity, other_term in index.find_similar_terms(part)
-    )

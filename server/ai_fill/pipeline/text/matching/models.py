@@ -3,8 +3,14 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
 
+from ai_fill.pipeline.text.language.lexicon import Lexicon
 from ai_fill.pipeline.text.language.numbers import is_integer_between
-from ai_fill.pipeline.text.language.tags import BRAND_TAGS, FUNCTION_TAGS, NOUN_TAGS, Tag
+from ai_fill.pipeline.text.language.tags import (
+    BRAND_TAGS,
+    FUNCTION_TAGS,
+    NOUN_TAGS,
+    Tag,
+)
 from ai_fill.pipeline.text.language.tokens import Token, Tokens
 
 MODEL_YEARS = (1950, 2050)
@@ -28,7 +34,7 @@ class Model:
         return self.terms <= asset.terms or bool(asset.terms and asset.terms <= self.terms)
 
 
-def build_model(tokens: Iterable[Token]) -> Model:
+def build_model(tokens: Iterable[Token], lexicon: Lexicon) -> Model:
     terms, variants = set(), set()
     for token in tokens:
         is_generic = token.has_any(
@@ -37,7 +43,20 @@ def build_model(tokens: Iterable[Token]) -> Model:
         if Tag.MODEL_VARIANT in token.tags:
             variants.add(token.term)
         elif not is_generic and not is_integer_between(token, *MODEL_YEARS):
-            terms.add(token.term)
+            # One term stands for all the names of a model: "PS" and "PlayStation".
+            synonyms = lexicon.synonyms.get((token.term,), ())
+            terms.add(
+                min(
+                    [
+                        token.term,
+                        *(
+                            phrase[0]
+                            for phrase in synonyms
+                            if len(phrase) == 1 and not token.is_letter
+                        ),
+                    ]
+                )
+            )
     return Model(frozenset(terms), frozenset(variants))
 
 
@@ -87,7 +106,17 @@ def _is_model_number(tokens: Tokens, index: int) -> bool:
         return True
     if Tag.SIZE_UNIT in following.tags:
         return not tokens.get(index + 2).is_number and not previous.has_any((Tag.MODEL,))
-    is_plural_next = following.is_plural or tokens.get_continuation(index + 2).is_plural
+    is_plural_next = (
+        following.is_plural
+        or tokens.get_continuation(index + 2).is_plural
+        or (
+            tokens.get_continuation(index + 3).is_plural
+            and not following.has_any(FUNCTION_TAGS)
+            and Tag.MAKE not in previous.tags
+            and token.is_spoken_number
+        )
+        or following.text == "of"
+    )
     if is_integer_between(token, 0, MAX_COUNT) and is_plural_next and not previous.is_letter:
         return False
     is_digit_group = is_integer_between(previous, 1, 9) and previous.is_spoken_number

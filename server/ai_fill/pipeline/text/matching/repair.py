@@ -1,27 +1,32 @@
 """Repairs stutters, and words that a recognizer misspelled or ran together."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass, replace
 from functools import cache
 from typing import Protocol
 
 from ai_fill.pipeline.text.language.lexicon import Lexicon
 from ai_fill.pipeline.text.language.morphology import has_verb_ending
+from ai_fill.pipeline.text.language.reader import tag_brand_phrases
 from ai_fill.pipeline.text.language.tags import BRAND_TAGS, FUNCTION_TAGS, TRADE_TAGS, Tag
-from ai_fill.pipeline.text.language.tokens import Token, Tokens
-from ai_fill.pipeline.text.matching.lattice import MIN_SIMILARITY
+from ai_fill.pipeline.text.language.tokens import Token, Tokens, rewrite_token
+from ai_fill.pipeline.text.matching.homophones import replace_homophones
+from ai_fill.pipeline.text.matching.phonetic_edges import MIN_SIMILARITY
+from ai_fill.pipeline.text.matching.spelling import join_spelled_letters
 from ai_fill.pipeline.text.matching.term_index import MAX_FUZZY_LENGTH, TermIndex
 
-REPAIRABLE_TAGS = TRADE_TAGS | BRAND_TAGS | {Tag.DEVICE, Tag.DISCOUNT}
+REPAIRABLE_TAGS = TRADE_TAGS | BRAND_TAGS | {Tag.DEVICE, Tag.DISCOUNT, Tag.SIZE_UNIT}
 MIN_REPAIRED_LENGTH = 4
 MIN_LEXICON_SIMILARITY = 0.9
 MIN_INEXACT_LENGTH = 7
-MIN_PART_LENGTH = 3
+MIN_PART_LENGTH = 2
 MIN_DISTINCTIVE_LENGTH = 5
 
 
 class Vocabulary(Protocol):
     def has_term(self, term: str) -> bool: ...
+
+    def find_records(self, terms: Collection[str]) -> Sequence[object]: ...
 
     def find_similar_terms(self, word: str) -> list[tuple[float, str]]: ...
 
@@ -33,6 +38,11 @@ class _ListedWord:
 
 
 def repair_tokens(tokens: Tokens, vocabularies: Sequence[Vocabulary], lexicon: Lexicon) -> Tokens:
+    def is_acronym(letters: str) -> bool:
+        is_listed = letters in lexicon.listed_words or lexicon.get_tags((letters,), (letters,))
+        return bool(is_listed) or any(vocabulary.has_term(letters) for vocabulary in vocabularies)
+
+    tokens = _join_split_words(join_spelled_letters(tokens, is_acronym, lexicon), lexicon)
     repaired = Tokens()
     for index, token in enumerate(tokens):
         if _is_stutter(token, tokens.get_preceding(index), lexicon):
@@ -43,6 +53,9 @@ def repair_tokens(tokens: Tokens, vocabularies: Sequence[Vocabulary], lexicon: L
         if (
             is_repairable
             and token.text not in lexicon.listed_words
+            and token.text not in lexicon.unit_homophones
+            and Tag.FIRST_NAME
+            not in (tokens.get_preceding(index).tags if token.is_capitalized else ())
             and not _sounds_indexed(token, vocabularies)
         ):
             repaired.extend(
@@ -50,14 +63,41 @@ def repair_tokens(tokens: Tokens, vocabularies: Sequence[Vocabulary], lexicon: L
             )
         else:
             repaired.append(token)
-    return repaired
+    return replace_homophones(tag_brand_phrases(repaired, lexicon), lexicon)
 
 
 @cache
 def build_spelling_index(lexicon: Lexicon) -> TermIndex[_ListedWord]:
     phrases = lexicon.list_phrases(REPAIRABLE_TAGS)
-    words = [_ListedWord(phrase[0], (phrase[0],)) for phrase in phrases if len(phrase) == 1]
+    words = [
+        _ListedWord(word, (word,))
+        for word in (*(phrase[0] for phrase in phrases if len(phrase) == 1), *lexicon.action_nouns)
+    ]
     return TermIndex[_ListedWord](lexicon.locale).with_records(words)
+
+
+def _join_split_words(tokens: Tokens, lexicon: Lexicon) -> Tokens:
+    """Join the halves of a listed word: "des conto"."""
+    joined = Tokens()
+    for token in tokens:
+        previous = joined.get(len(joined) - 1)
+        word = previous.text + token.text
+        is_candidate = (
+            (previous.is_unknown or token.is_unknown)
+            and not token.boundary
+            and word.isalpha()
+            and min(len(previous.text), len(token.text)) > 1
+        )
+        matches = (
+            build_spelling_index(lexicon).find_similar_terms(word)
+            if is_candidate and len(word) > MIN_DISTINCTIVE_LENGTH
+            else []
+        )
+        if matches and matches[0][0] == 1:
+            joined[-1] = replace(rewrite_token(previous, matches[0][1], lexicon), end=token.end)
+        else:
+            joined.append(token)
+    return joined
 
 
 def _is_stutter(token: Token, previous: Token, lexicon: Lexicon) -> bool:
@@ -85,7 +125,7 @@ def _respell_word(token: Token, lexicon: Lexicon) -> list[Token]:
     for spelling in (token.text, token.term):
         for similarity, word in build_spelling_index(lexicon).find_similar_terms(spelling)[:1]:
             if similarity >= (1 if is_exact else MIN_LEXICON_SIMILARITY):
-                return [_rewrite_token(token, word, lexicon)]
+                return [rewrite_token(token, word, lexicon)]
     return []
 
 
@@ -96,10 +136,21 @@ def _split_word(token: Token, vocabularies: Sequence[Vocabulary], lexicon: Lexic
         return any(vocabulary.has_term(part.term) for vocabulary in vocabularies)
 
     for offset in range(MIN_PART_LENGTH, len(token.text) - MIN_PART_LENGTH + 1):
-        first = _rewrite_token(token, token.text[:offset], lexicon)
-        second = _rewrite_token(token, token.text[offset:], lexicon)
-        is_model = Tag.MODEL in second.tags and len(second.text) >= MIN_DISTINCTIVE_LENGTH
-        if is_model or (is_indexed(first) and is_indexed(second)):
+        first = rewrite_token(token, token.text[:offset], lexicon)
+        second = rewrite_token(token, token.text[offset:], lexicon)
+        is_model = (
+            Tag.MODEL in second.tags
+            and len(second.text) >= MIN_DISTINCTIVE_LENGTH
+            and offset > MIN_PART_LENGTH
+        )
+        is_word = Tag.OF in first.tags or (
+            is_indexed(first)
+            and not first.has_any(FUNCTION_TAGS)
+            and any(
+                vocabulary.find_records((first.term, second.term)) for vocabulary in vocabularies
+            )
+        )
+        if is_model or (is_word and is_indexed(second) and not second.has_any(FUNCTION_TAGS)):
             middle = token.start + offset
             return [
                 replace(first, end=middle),
@@ -112,8 +163,3 @@ def _split_word(token: Token, vocabularies: Sequence[Vocabulary], lexicon: Lexic
                 ),
             ]
     return [token]
-
-
-def _rewrite_token(token: Token, word: str, lexicon: Lexicon) -> Token:
-    term = lexicon.stem_word(word)
-    return replace(token, text=word, term=term, tags=lexicon.get_tags((word,), (term,)))

@@ -9,17 +9,13 @@ from dataclasses import dataclass
 from itertools import islice
 from typing import Generic, Protocol, TypeVar
 
-from rapidfuzz.distance import Indel
-
 from ai_fill.pipeline.context import Locale
-from ai_fill.pipeline.text.language.phonetics import encode_consonants, encode_sound
+from ai_fill.pipeline.text.language.phonetics import compare_sounds, encode_coarsely, encode_sound
 
 MIN_SOUND_LENGTH = 3
 MIN_FUZZY_LENGTH = 4
 MAX_FUZZY_LENGTH = 24
 ABBREVIATION_LENGTHS = range(3, 8)
-SAME_CONSONANTS_BONUS = 0.06
-MAX_INEXACT_SIMILARITY = 0.95
 MAX_RECORDS = 24
 
 
@@ -99,7 +95,7 @@ class TermIndex(Generic[RecordT]):
             for layer, _ in self.layers
             for term in layer.terms_by_sound.get(key, ())
         }
-        pairs = ((_compare_sounds(sound, encode_sound(term, self.locale)), term) for term in terms)
+        pairs = ((compare_sounds(sound, encode_sound(term, self.locale)), term) for term in terms)
         return sorted(pairs, reverse=True)
 
 
@@ -109,13 +105,14 @@ def _list_sound_keys(sound: str) -> set[str]:
         return set()
     if len(sound) < MIN_FUZZY_LENGTH:
         return {sound}
-    keys = {sound, *(sound[:index] + sound[index + 1 :] for index in range(len(sound)))}
-    consonants = encode_consonants(sound)
-    return keys | {consonants.upper()} if len(consonants) >= MIN_SOUND_LENGTH else keys
+    keys = {sound, *_list_deletions(sound)}
+    consonants = encode_coarsely(sound).replace("a", "").upper()
+    if len(consonants) >= MIN_SOUND_LENGTH:
+        keys.add(consonants)
+    if len(consonants) > MIN_FUZZY_LENGTH:
+        keys.update(_list_deletions(consonants))
+    return keys
 
 
-def _compare_sounds(first: str, second: str) -> float:
-    if first == second:
-        return 1.0
-    bonus = SAME_CONSONANTS_BONUS * (encode_consonants(first) == encode_consonants(second))
-    return min(Indel.normalized_similarity(first, second) + bonus, MAX_INEXACT_SIMILARITY)
+def _list_deletions(text: str) -> list[str]:
+    return [text[:index] + text[index + 1 :] for index in range(len(text))]

@@ -1,13 +1,10 @@
 """Chooses the name that is the customer's, and the records that it may stand for."""
 
-import re
-
 from ai_fill.pipeline.context import Customer
-from ai_fill.pipeline.text.language.morphology import fold_text
-from ai_fill.pipeline.text.language.phonetics import encode_sound
 from ai_fill.pipeline.text.language.tags import LINK_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import Boundary
 from ai_fill.pipeline.text.matching.item_match import prefer_matching
+from ai_fill.pipeline.text.resolution.misheard_names import find_misheard_customers
 from ai_fill.pipeline.text.sentence.navigation import find_first, scan_backward, scan_forward
 from ai_fill.pipeline.text.spans.span import Kind, Span
 from ai_fill.pipeline.text.utterance import Utterance
@@ -16,7 +13,6 @@ LABEL_WEIGHT = 3.0
 KNOWN_WEIGHT = 1.5
 OWNER_WEIGHT = 1.5
 BYSTANDER_PENALTY = 4.0
-MIN_OWNER_SOUND_LENGTH = 3
 
 
 def find_customer_span(utterance: Utterance, spans: list[Span]) -> Span | None:
@@ -39,10 +35,10 @@ def list_customer_candidates(
     """Return the customers that were named. An empty list with a name means a new customer."""
     if phone and (owner := utterance.index.find_customer_by_phone(phone)):
         return [owner]
-    if name_span is None or not name_span.customers:
-        return _find_misheard_owners(utterance, spans)
     if any(span.is_cue(Tag.NEW_CUSTOMER) for span in spans):
         return []
+    if name_span is None or not name_span.customers:
+        return [] if phone else find_misheard_customers(utterance, spans, name_span)
     entries = list(name_span.customers)
     for other in spans:
         # A second mention can narrow the first: "o Carlos, o Lima".
@@ -74,24 +70,3 @@ def _score_name(utterance: Utterance, spans: list[Span], index: int) -> float:
         + OWNER_WEIGHT * is_owner
         - BYSTANDER_PENALTY * is_bystander
     )
-
-
-def _find_misheard_owners(utterance: Utterance, spans: list[Span]) -> list[Customer]:
-    """Match a garbled word before a model against the few people who own that model."""
-    asset = next(
-        (span for span in spans if span.kind is Kind.ASSET and Tag.MODEL in span.tags), None
-    )
-    if asset is None or not (word := utterance.tokens.get_preceding(asset.start)).is_unknown:
-        return []
-
-    def encode_loosely(text: str) -> str:
-        return re.sub("[aeiou]+", "a", encode_sound(text, utterance.lexicon.locale))
-
-    owners = {}
-    for owned in utterance.index.assets.find_records([utterance.tokens[asset.start].text]):
-        first_name = encode_loosely(fold_text(owned.owner.name).partition(" ")[0])
-        if len(first_name) >= MIN_OWNER_SOUND_LENGTH and encode_loosely(word.text).startswith(
-            first_name
-        ):
-            owners[owned.owner.id] = owned.owner
-    return list(filter(utterance.index.is_current, owners.values()))

@@ -74,6 +74,10 @@ class LineEditor:
         else:
             self._add_item(mention, target, replaced, asset_label)
 
+    def remove_lines(self, mention: Mention, lines: list[DraftItem]) -> None:
+        for line in lines:
+            self._edit_line(mention, line, Decimal(0), None)
+
     def _is_other_variant(self, mention: Mention, target: Target) -> bool:
         """Detect "põe um filtro também" on an order that has one of several filters."""
         is_unspecified = mention.price is None and (
@@ -143,8 +147,11 @@ class LineEditor:
             quantity = line.qty + quantity * mention.quantity_sign
         elif quantity is None and Tag.ANOTHER in mention.cues_before:
             quantity = line.qty + 1
-        if quantity is not None or values.unit_price_cents is not None:
-            self._edit_line(mention, line, quantity, values.unit_price_cents)
+        price_cents = values.unit_price_cents
+        if price_cents is not None and mention.price_sign:
+            price_cents = max(line.unit_price_cents + price_cents * mention.price_sign, 0)
+        if quantity is not None or price_cents is not None:
+            self._edit_line(mention, line, quantity, price_cents)
 
     def _edit_line(
         self, mention: Mention, line: DraftItem, quantity: Decimal | None, price_cents: int | None
@@ -257,6 +264,21 @@ def resolve_lines(
         ):
             editor.apply_mention(
                 mention, targets[mention], targets[mention.replaces], labels[mention]
+            )
+    if kept := next(
+        (
+            mention
+            for mention in mentions.values()
+            if Tag.KEEP_ONLY in mention.cues_before and not mention.quantity
+        ),
+        None,
+    ):
+        named_lines = {line for target in targets.values() for line in target.lines}
+        if targets[kept].lines and all(
+            mention.intent is Intent.INCLUDE for mention in mentions.values()
+        ):
+            editor.remove_lines(
+                kept, [line for line in utterance.draft.items if line not in named_lines]
             )
     return editor
 

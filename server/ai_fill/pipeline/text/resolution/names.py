@@ -1,6 +1,7 @@
 """Writes the names of new customers, assets and items."""
 
 from ai_fill.pipeline.context import ItemType
+from ai_fill.pipeline.text.language.morphology import fold_text
 from ai_fill.pipeline.text.language.numbers import read_digit_groups
 from ai_fill.pipeline.text.language.reader import read_tokens
 from ai_fill.pipeline.text.language.tags import BRAND_TAGS, LINK_TAGS, WORK_TAGS, Tag
@@ -8,7 +9,7 @@ from ai_fill.pipeline.text.matching.models import build_model
 from ai_fill.pipeline.text.spans.span import Span
 from ai_fill.pipeline.text.utterance import Utterance
 
-MAX_ACRONYM_LENGTH = 2
+MAX_ACRONYM_LENGTH = 3
 MAX_LABEL_SPANS = 2
 
 _CONTRACTIONS = {"o": "do", "a": "da", "os": "dos", "as": "das"}
@@ -76,9 +77,9 @@ def _write_item_phrase(utterance: Utterance, span: Span, *, keeps_action: bool) 
         or (span.amount and tokens[object_start].value == span.amount.value)
     ):
         object_start += 1
-    action = lexicon.action_nouns.get(first.text)
+    action = lexicon.action_nouns.get(first.text) or utterance.get_text(span.start, span.start + 1)
     is_verb = Tag.VERB in first.tags or Tag.ARTICLE in tokens.get(span.start + 1).tags
-    if action is None or not (is_verb or span.amount):
+    if not first.has_any(WORK_TAGS) or not (is_verb or span.amount):
         return _write_tokens(utterance, span.start, span.end)
     if object_start >= span.end:
         return action
@@ -117,7 +118,7 @@ def _find_model_name(utterance: Utterance, span: Span, asset_label: str | None) 
     )
     return (
         asset_label[label[start].start : label[end - 1].end]
-        if build_model(label[start:end]).terms
+        if build_model(label[start:end], utterance.lexicon).terms
         else None
     )
 
@@ -131,13 +132,16 @@ def _write_tokens(utterance: Utterance, start: int, end: int) -> str:
         token, previous = tokens[index], tokens.get(index - 1)
         gap = utterance.text[previous.end : token.start] if index > start else ""
         word = utterance.get_text(index, index + 1)
+        if token.text.isalpha() and fold_text(word) != token.text:
+            word = token.text  # The spelling was repaired.
         index += 1
         if token.is_spoken_number:
             groups = read_digit_groups(tokens, index - 1)
             index, word = (
                 (groups[0], str(groups[1])) if groups and groups[0] <= end else (index, token.term)
             )
-            gap = "" if previous.is_letter else gap
+        if token.is_number and previous.is_letter and not previous.is_attached:
+            gap = gap.strip()
         text += gap + word
     return text
 
@@ -147,9 +151,8 @@ def _capitalize_label_word(utterance: Utterance, word: str) -> str:
         return word
     if word.startswith(("iphone", "ipad", "ipod", "imac")):
         return "i" + word[1:].capitalize()
-    is_code = not word.isalpha() or (
-        len(word) <= MAX_ACRONYM_LENGTH
-        and Tag.DEVICE not in utterance.lexicon.get_tags((word,), ())
+    is_code = any(map(str.isdigit, word)) or (
+        len(word) <= MAX_ACRONYM_LENGTH and set(word).isdisjoint("aeiou")
     )
     return word.upper() if is_code else word.capitalize()
 

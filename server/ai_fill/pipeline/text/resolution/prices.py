@@ -13,6 +13,7 @@ from ai_fill.pipeline.text.utterance import Utterance
 # A bare number after an item is its quantity when it is this small, or far below its price.
 MAX_BARE_QUANTITY = 8
 MAX_RELATIVE_QUANTITY = 24
+MAX_BARE_PRICE_RATIO = 5
 MIN_PRICE_RATIO = Decimal("0.4")
 
 
@@ -46,6 +47,12 @@ def read_spoken_values(
         readings.sort(
             key=lambda cents: max(cents, known_price_cents) / max(min(cents, known_price_cents), 1)
         )
+        # A bare number this far from the known price is more likely a size or a mishearing.
+        is_plausible = (
+            1 / MAX_BARE_PRICE_RATIO < readings[0] / known_price_cents < MAX_BARE_PRICE_RATIO * 4
+        )
+        if price.role is AmountRole.UNKNOWN and readings[0] and not is_plausible:
+            return SpokenValues(count, None)
     return SpokenValues(count, readings[0])
 
 

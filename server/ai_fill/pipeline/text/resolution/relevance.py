@@ -51,13 +51,16 @@ def _weigh_mention(mention: Mention) -> float:
         bool(mention.cues_before & {Tag.ADD, Tag.CHANGE, Tag.NEED})
         or mention.intent is not Intent.INCLUDE
     )
-    if span.match or span.is_word:
+    if (span.match and not (span.match.is_loose and Tag.PART in span.tags)) or span.is_word:
         is_clear = span.match is None or len(span.match.terms) > 1 or span.has_any(WORK_TAGS)
         return STRONG_EVIDENCE if is_clear or is_priced or is_requested else MODERATE_EVIDENCE
     if span.has_any(NOUN_TAGS):
         if is_priced or Tag.PRICE_PENDING in mention.cues_after:
             return STRONG_EVIDENCE
-        return MODERATE_EVIDENCE if is_requested or span.has_any(WORK_TAGS) else WEAK_EVIDENCE / 2
+        is_whole_service = Tag.SERVICE in span.tags or (
+            Tag.ACTION in span.tags and span.end > span.start + 1
+        )
+        return MODERATE_EVIDENCE if is_requested or is_whole_service else WEAK_EVIDENCE / 2
     return WEAK_EVIDENCE * (1 + is_requested)
 
 

@@ -62,9 +62,7 @@ def _resolve_discount(
     amount = discount.amount
     cents = convert_to_cents(amount.value)
     if amount.role is AmountRole.PERCENT:
-        cents = round_half_up(
-            subtotal_cents * min(amount.value, MAX_PERCENT) / MAX_PERCENT
-        )
+        cents = round_half_up(subtotal_cents * min(amount.value, MAX_PERCENT) / MAX_PERCENT)
     elif discount.is_target_total:
         totals = [convert_to_cents(value) for value in (amount.value, amount.alternative) if value]
         cents = min(

@@ -1,6 +1,7 @@
 """Finds the draft lines or catalog items that a mention stands for."""
 
 from dataclasses import dataclass
+from decimal import Decimal
 
 from ai_fill.pipeline.context import CatalogItem, DraftItem
 from ai_fill.pipeline.text.language.reader import read_tokens
@@ -17,6 +18,8 @@ from ai_fill.pipeline.text.sentence.mentions import Intent, Mention
 from ai_fill.pipeline.text.sentence.units import is_sold_by
 from ai_fill.pipeline.text.spans.span import Kind
 from ai_fill.pipeline.text.utterance import Utterance
+
+MAX_PRICE_DEVIATION = Decimal("0.3")
 
 
 @dataclass(frozen=True)
@@ -37,7 +40,7 @@ def find_target(
     if match is None:
         return Target()
     label = read_tokens(asset_label or "", utterance.lexicon)
-    model = build_model(label)
+    model = build_model(label, utterance.lexicon)
     entries = _rank_entries(utterance, mention, match, _filter_by_model(utterance, match, model))
     lines = _list_lines(utterance, entries)
     is_edit = (
@@ -53,13 +56,7 @@ def find_target(
             and (match.covers_head(entry) or entry.head.has_any(WORK_TAGS))
         ]
         lines = _list_lines(utterance, _rank_entries(utterance, mention, match, on_draft))
-    if (
-        not is_edit
-        and not match.has_head
-        and len(match.terms) == 1
-        and Tag.PART in mention.span.tags
-        and Tag.ADD in mention.cues_before
-    ):
+    if match.is_loose and Tag.PART in mention.span.tags and _is_other_part(mention, entries, lines):
         return Target()
     label_terms = {
         token.term
@@ -70,24 +67,55 @@ def find_target(
         entries, lambda entry: sum(entry.terms.get(term, 0) for term in label_terms)
     )
     for neighbor in neighbors:
-        terms = set(neighbor.span.match.terms if neighbor.span.match else ()) - set(match.terms)
         if neighbor.span.match and not match.shares_head(neighbor.span.match):
-            entries = prefer_matching(
-                entries,
-                lambda entry, terms=terms: any(
-                    entry.terms.get(term) and term.isalpha() and len(term) > 1 for term in terms
-                ),
-            )
+            entries = _prefer_shared_words(utterance, entries, neighbor)
     items = {entry.id: entry.source for entry in entries if isinstance(entry.source, CatalogItem)}
     return Target(lines, tuple(items.values()))
+
+
+def _prefer_shared_words(
+    utterance: Utterance, entries: list[ItemEntry], neighbor: Mention
+) -> list[ItemEntry]:
+    """In "oil change and filter" the filter is the oil filter."""
+    edges = utterance.item_lattice[neighbor.span.start : neighbor.span.end]
+    terms = [
+        term
+        for options in edges
+        for edge in options
+        for term in edge.terms
+        if term.isalpha() and len(term) > 1 and not edge.needs_support
+    ]
+    return prefer_matching(entries, lambda entry: any(map(entry.terms.get, terms)))
+
+
+def _is_other_part(
+    mention: Mention, entries: list[ItemEntry], lines: tuple[DraftItem, ...]
+) -> bool:
+    """Tell whether "radiador" means a radiator rather than "Aditivo de radiador"."""
+    if mention.intent is not Intent.INCLUDE:
+        return (
+            not any(entry.head.has_any(WORK_TAGS) for entry in entries)
+            and Tag.OF not in mention.cues_before
+        )
+    if lines:
+        return Tag.ADD in mention.cues_before and not mention.quantity_sign
+    if mention.price is None:
+        return Tag.PRICE_PENDING in mention.cues_after
+    spoken_cents = mention.price.value * 100
+    prices = (
+        entry.source.price_cents for entry in entries if isinstance(entry.source, CatalogItem)
+    )
+    return all(abs(spoken_cents - cents) > cents * MAX_PRICE_DEVIATION for cents in prices)
 
 
 def _find_unnamed_lines(utterance: Utterance, mention: Mention) -> tuple[DraftItem, ...]:
     """Resolve "o último", and an edit that names no item: "make it three hours"."""
     lines = utterance.draft.items
-    for token in utterance.tokens[mention.span.start : mention.span.end]:
-        if (index := utterance.lexicon.line_indexes.get(token.text)) is not None:
-            return (lines[index],) if index < len(lines) else ()
+    words = utterance.tokens[mention.span.start : mention.span.end]
+    count = int(next((word.value for word in words if word.value), 1))
+    for word in words:
+        if (index := utterance.lexicon.line_indexes.get(word.text)) is not None:
+            return lines[index:][:count] if index >= 0 else lines[::-1][~index:][:count]
     quantity = mention.quantity
     if quantity and quantity.unit_tags:
         entries = (build_line_entry(line, utterance.lexicon) for line in lines)
@@ -104,7 +132,8 @@ def _filter_by_model(utterance: Utterance, match: ItemMatch, model: Model) -> li
     for term in (
         (*sorted(model.terms), ANY_MODEL_TERM) if any(entry.model for entry in entries) else ()
     ):
-        entries.extend(utterance.items.find_records((*match.terms, term)))
+        for terms in match.readings:
+            entries.extend(utterance.items.find_records((*terms, term)))
     entries = prefer_matching(list(dict.fromkeys(entries)), match.covers_head)
     if not model.terms:
         return [entry for entry in entries if not entry.is_asset_alias]
@@ -132,7 +161,7 @@ def _rank_entries(
         unsaid = (
             term
             for term, weight in entry.terms.items()
-            if weight and term not in match.terms and term != entry.complement
+            if weight and term not in match.said_terms and term != entry.complement
         )
         return any(utterance.lexicon.get_tags((), (term,)) & WORK_TAGS for term in unsaid)
 

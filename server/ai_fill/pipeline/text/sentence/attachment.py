@@ -126,10 +126,19 @@ def _find_previous(spans: list[Span], index: int, mentions: Mentions) -> Mention
     for span in scan_backward(spans, index, Boundary.LINE):
         if span in mentions:
             return mentions[span]
+        if span.is_cue(Tag.COORDINATOR) and _opens_other_subject(spans, spans.index(span)):
+            break
         word_count += not span.is_cue(Tag.FILLER)
         if word_count > MAX_WORDS_FROM_ITEM + 4:
             break
     return None
+
+
+def _opens_other_subject(spans: list[Span], index: int) -> bool:
+    """Detect "e a corrida deu 30", whose amount is not the previous item's."""
+    later = scan_forward(spans, index)
+    article, noun = find_first(later), find_first(later)
+    return article.is_cue(Tag.ARTICLE) and noun.is_word and noun.tags <= {Tag.COMMON, Tag.UNIT}
 
 
 def _is_order_total(context: _AmountContext) -> bool:
@@ -153,7 +162,6 @@ def _is_leading_quantity(utterance: Utterance, context: _AmountContext, mention:
         previous = context.previous
         is_trailing = (
             previous is not None
-            and previous.span.end == context.span.start
             and context.is_previous_waiting
             and previous.quantity is None
             and not context.word_after.is_cue(Tag.OF)
@@ -204,7 +212,10 @@ def _attach_trailing_amount(
         return
     is_count = is_bare and (
         Tag.QUANTITY_LABEL in context.cues_before
-        or (amount.value <= MAX_COUNT and _read_sign(context) != 0)
+        or (
+            amount.value <= MAX_COUNT
+            and (_read_sign(context) != 0 or Tag.COUNTING_VERB in context.cues_before)
+        )
     )
     if amount.role is AmountRole.QUANTITY or is_count:
         if accepts_unit(utterance, mention.span, amount):
@@ -220,7 +231,10 @@ def _attach_trailing_amount(
         _set_price(mention, context)
     elif is_bare and mention.quantity is None and amount.value <= MAX_COUNT:
         _set_quantity(mention, context)
-    elif context.is_marked_as_price:
+    elif context.is_marked_as_price or (
+        mention.price.role is AmountRole.UNKNOWN and not context.cues_before
+    ):
+        # The earlier number was a size: "bateria de sessenta, quatrocentos".
         _set_price(mention, context)
 
 
@@ -265,6 +279,14 @@ def _set_quantity(mention: Mention, context: _AmountContext) -> None:
 def _set_price(mention: Mention, context: _AmountContext) -> None:
     cues = context.cues_before | context.word_after.tags
     mention.is_line_total = Tag.LINE_TOTAL in cues and Tag.EACH not in cues
-    is_money = context.is_marked_as_price
+    if not context.cues_before & {Tag.RECIPIENT, Tag.COPULA, Tag.PRICE_MARKER}:
+        verbs = context.cues_before | mention.cues_before
+        is_surcharge = (
+            context.word_before.is_cue(Tag.MORE)
+            and context.word_after.is_cue(Tag.LOCATIVE, Tag.RECIPIENT)
+            and not context.word_after.is_cue(Tag.PRICE_MARKER)
+        )
+        mention.price_sign = (Tag.RAISE in verbs or is_surcharge) - (Tag.LOWER in verbs)
+    is_money = context.is_marked_as_price or mention.price_sign
     mention.price = replace(context.amount, role=AmountRole.MONEY) if is_money else context.amount
     mention.amount_spans.append(context.span)

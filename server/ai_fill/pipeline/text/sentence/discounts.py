@@ -47,6 +47,9 @@ def find_discount(utterance: Utterance, spans: list[Span]) -> Discount | None:
                 discount = target
         elif span.is_cue(Tag.REMOVE):
             discount = _read_deduction(spans, index) or discount
+        elif span.amount and span.amount.role is AmountRole.PERCENT:
+            verb = find_first(scan_backward(spans, index), (Tag.ARTICLE, Tag.FILLER, Tag.PRONOUN))
+            discount = Discount(span.amount, (verb, span)) if verb.is_cue(Tag.GRANT) else discount
     return discount
 
 

@@ -3,7 +3,7 @@
 from dataclasses import replace
 
 from ai_fill.pipeline.context import DraftItem
-from ai_fill.pipeline.text.language.tags import FUNCTION_TAGS, LINK_TAGS, NOUN_TAGS, TRADE_TAGS, Tag
+from ai_fill.pipeline.text.language.tags import FUNCTION_TAGS, NOUN_TAGS, TRADE_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import Boundary
 from ai_fill.pipeline.text.matching.entries import DETAIL_WEIGHT, ItemEntry, build_line_entry
 from ai_fill.pipeline.text.matching.item_match import ItemMatch, select_best
@@ -70,7 +70,9 @@ def _is_fragment(utterance: Utterance, spans: list[Span], index: int) -> bool:
             and following.kind is not Kind.ITEM
         )
     is_partial = span.match is not None and not span.match.has_head
-    is_word = span.is_unknown_word or span.is_cue(Tag.MODIFIER, Tag.PART, Tag.DESCRIPTOR)
+    is_word = span.is_unknown_word or span.is_cue(
+        Tag.MODIFIER, Tag.PART, Tag.DESCRIPTOR, Tag.DEVICE
+    )
     if not (is_partial or is_word or span.kind is Kind.SIZE or span.tags == {Tag.MAKE}):
         return False
     if utterance.lexicon.is_head_final:
@@ -78,9 +80,16 @@ def _is_fragment(utterance: Utterance, spans: list[Span], index: int) -> bool:
     has_own_complement = (
         span.has_any(NOUN_TAGS) and following.is_cue(Tag.OF) and not previous.is_cue(Tag.OF)
     )
-    return not has_own_complement and not _is_noun(
-        find_first(scan_backward(spans, index), (Tag.OF, Tag.LOCATIVE))
+    governor = find_first(scan_backward(spans, index), (Tag.OF, Tag.LOCATIVE))
+    # A name that is already whole takes no second complement: "filtro de óleo de ar".
+    is_listed = (
+        previous.is_cue(Tag.OF)
+        and not previous.is_cue(Tag.OF_THE)
+        and governor.match is not None
+        and governor.match.is_complete
+        and len(governor.match.terms) > 1
     )
+    return not has_own_complement and (is_listed or not _is_noun(governor))
 
 
 def _is_noun(span: Span) -> bool:
@@ -100,7 +109,11 @@ def _find_base(utterance: Utterance, spans: list[Span], index: int) -> Span | No
     """Return the item that the fragment at `index` borrows its noun from."""
     if utterance.lexicon.is_head_final:
         following = find_first(scan_forward(spans, index, Boundary.PHRASE), (Tag.CONJUNCTION,))
-        if following.match and find_first(scan_forward(spans, index)).is_cue(Tag.CONJUNCTION):
+        if (
+            following.match
+            and find_first(scan_forward(spans, index)).is_cue(Tag.CONJUNCTION)
+            and _find_sibling(utterance, following.match.likely_entries, spans[index])
+        ):
             return following
     earlier = scan_backward(spans, index, Boundary.SENTENCE)
     return next((span for span in earlier if span.match or span.is_cue(Tag.PART)), None)
@@ -140,9 +153,9 @@ def _complete_from_item(
         spans[base_index] = replace(base, match=narrowed)
         spans[index] = Span(Kind.WORD, span.start, span.end, tags=frozenset({Tag.FILLER}))
     elif match := _find_sibling(utterance, base_match.likely_entries, span):
-        spans[index] = replace(
-            span, kind=Kind.ITEM, match=match, amount=None, tags=base.tags - LINK_TAGS
-        )
+        spans[index] = replace(span, kind=Kind.ITEM, match=match, amount=None, tags=base.tags)
+        if index and spans[index - 1].is_cue(Tag.OF):
+            spans[index - 1] = replace(spans[index - 1], tags=frozenset({Tag.FILLER}))
 
 
 def _find_sibling(utterance: Utterance, bases: list[ItemEntry], span: Span) -> ItemMatch | None:

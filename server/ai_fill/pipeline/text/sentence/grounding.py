@@ -19,9 +19,9 @@ def is_bare_action(span: Span) -> bool:
 def find_phrase_match(utterance: Utterance, phrase: list[Span]) -> ItemMatch | None:
     """Return the match of the phrase's head, unless the other words contradict it."""
     head = _find_head(utterance, phrase)
-    if head.match is None:
+    match = head.match or _find_loose_match(utterance, phrase)
+    if match is None:
         return None
-    match = head.match
     unmatched: list[Token] = []
     for span in phrase:
         if span is head or span.is_cue(Tag.CONTAINER, Tag.SIZE_UNIT):
@@ -34,7 +34,7 @@ def find_phrase_match(utterance: Utterance, phrase: list[Span]) -> ItemMatch | N
             unmatched.extend(
                 word
                 for word in words
-                if word.term not in narrowed.terms
+                if word.term not in narrowed.said_terms
                 and (narrowed.terms == match.terms or word.is_number)
             )
         match = narrowed
@@ -48,6 +48,16 @@ def find_phrase_match(utterance: Utterance, phrase: list[Span]) -> ItemMatch | N
         for entry in match.likely_entries
     )
     return match if is_possible else None
+
+
+def _find_loose_match(utterance: Utterance, phrase: list[Span]) -> ItemMatch | None:
+    """Match a part that stands alone to the one kind of item whose name contains it."""
+    word = phrase[0]
+    if len(phrase) > 1 or not word.is_cue(Tag.PART) or word.end > word.start + 1:
+        return None
+    terms = (utterance.tokens[word.start].term,)
+    entries = utterance.items.find_records(terms)
+    return ItemMatch(terms, entries) if len({entry.head.term for entry in entries}) == 1 else None
 
 
 def _is_transparent(span: Span) -> bool:
@@ -86,7 +96,7 @@ def _contradicts_entry(
     utterance: Utterance, words: list[Token], match: ItemMatch, entry: ItemEntry
 ) -> bool:
     unsaid_terms = [
-        term for term, weight in entry.terms.items() if weight and term not in match.terms
+        term for term, weight in entry.terms.items() if weight and term not in match.said_terms
     ]
     for word in words:
         opposites = utterance.lexicon.opposites.get((word.term,))

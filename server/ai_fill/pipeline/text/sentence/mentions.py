@@ -41,6 +41,8 @@ class Mention:
     quantity_sign: int = 0
     # A price, or a bare number that the item's known price may reveal as a quantity.
     price: Amount | None = None
+    # The sign of a relative price: 1 for "aumenta vinte", -1 for "baixa vinte", otherwise 0.
+    price_sign: int = 0
     is_line_total: bool = False
     amount_spans: list[Span] = field(default_factory=list)
 
@@ -49,7 +51,13 @@ Mentions = dict[Span, Mention]
 
 _FORWARD_CUES = (Tag.REMOVE, Tag.EXCLUDE, Tag.EXCLUDE_NEXT, Tag.INSTEAD_OF)
 _BACKWARD_CUES = (Tag.REMOVE, Tag.EXCLUDE, Tag.EXCLUDE_PREVIOUS)
-_OBJECT_LEAD_TAGS = LINK_TAGS | {Tag.ADVERB, Tag.GENERIC_ACTION, Tag.AUXILIARY, Tag.CONTAINER}
+_OBJECT_LEAD_TAGS = LINK_TAGS | {
+    Tag.ADVERB,
+    Tag.GENERIC_ACTION,
+    Tag.AUXILIARY,
+    Tag.CONTAINER,
+    Tag.MORE,
+}
 _SUBJECT_TRAIL_TAGS = FUNCTION_TAGS | {
     Tag.ADVERB,
     Tag.COMMON,

@@ -3,7 +3,7 @@
 from dataclasses import replace
 
 from ai_fill.pipeline.text.language.morphology import has_verb_ending
-from ai_fill.pipeline.text.language.tags import NOUN_TAGS, TRADE_TAGS, WORK_TAGS, Tag
+from ai_fill.pipeline.text.language.tags import ITEM_TAGS, NOUN_TAGS, WORK_TAGS, Tag
 from ai_fill.pipeline.text.matching.lattice import MAX_COUNT
 from ai_fill.pipeline.text.sentence.grounding import find_phrase_match, is_bare_action
 from ai_fill.pipeline.text.sentence.navigation import find_first, scan_forward
@@ -67,6 +67,7 @@ def _is_noun(span: Span) -> bool:
     return span.kind is Kind.ITEM or (
         span.is_cue(*NOUN_TAGS, Tag.CONTAINER, Tag.DEVICE)
         and not span.is_cue(Tag.PRICE_MARKER, Tag.CHANGE)
+        and not span.tags >= {Tag.COMMON, Tag.VERB}
     )
 
 
@@ -135,8 +136,11 @@ def _continues_portuguese(
         return is_compound or _is_qualifier(utterance, span)
     if len(links) > 1 or not links[0].is_cue(Tag.OF):
         return False
-    if span.kind is Kind.ASSET:
-        return _is_device(span) and utterance.tokens[links[0].start].text == "de"
+    if span.kind is Kind.ASSET or span.tags in ({Tag.COMMON}, {Tag.GENERIC_DEVICE}):
+        # Without an article, "de" introduces a kind ("bomba de água") rather than an owner.
+        is_verb = has_verb_ending(utterance.tokens[span.start].text, utterance.lexicon.locale)
+        is_kind = _is_device(span) or (span.is_word and not is_verb)
+        return is_kind and not links[0].is_cue(Tag.OF_THE)
     return _is_noun(span) or _is_qualifier(utterance, span)
 
 
@@ -144,6 +148,9 @@ def _continues_english(
     utterance: Utterance, phrase: list[Span], links: list[Span], span: Span, following: Span
 ) -> bool:
     last = phrase[-1]
+    if not links and span.tags == {Tag.COMMON} and all(other.is_unknown_word for other in phrase):
+        # An unlisted name can end with an everyday word: "palm rest".
+        return not following.is_word or following.is_cue(Tag.PRICE_MARKER, Tag.COORDINATOR)
     if (
         links
         or span.kind is Kind.ASSET
@@ -165,10 +172,12 @@ def _continues_english(
         )
         return not starts_clause and not is_own_item
     last_word = utterance.tokens[last.end - 1]
-    if _is_noun(last) and (
-        last_word.is_plural
-        or last_word.has_any(WORK_TAGS)
-        or Tag.MODIFIER in utterance.tokens[span.start].tags
+    if last_word.has_any(WORK_TAGS) or (
+        _is_noun(last)
+        and (
+            last_word.is_plural
+            or (utterance.tokens[span.start].term,) in utterance.lexicon.opposites
+        )
     ):
         return False
     if last.kind is Kind.ITEM and span.kind is Kind.ITEM:
@@ -186,19 +195,13 @@ def _build_item(utterance: Utterance, spans: list[Span]) -> list[Span]:
         or (span.is_cue(*NOUN_TAGS) and not span.is_cue(Tag.GENERIC_ACTION, Tag.CONTAINER))
         for span in phrase
     )
-    if not names_something:
+    if not names_something or (
+        len(spans) == 1 and spans[0].is_word and utterance.tokens[spans[0].start].is_letter
+    ):
         return spans
     counts = (span.amount for span in spans if span.amount)
     count = next((replace(amount, role=AmountRole.QUANTITY) for amount in counts), None)
-    tags = frozenset(tag for span in phrase for tag in span.tags) & {
-        *TRADE_TAGS,
-        Tag.VERB,
-        Tag.LABOR,
-        Tag.GENERIC_ACTION,
-        Tag.INSTALLATION,
-        Tag.MODEL_SPECIFIC_PART,
-        Tag.DEVICE,
-    }
+    tags = frozenset(tag for span in phrase for tag in span.tags) & ITEM_TAGS
     match = find_phrase_match(utterance, phrase)
     return [
         Span(

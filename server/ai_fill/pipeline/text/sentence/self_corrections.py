@@ -16,15 +16,7 @@ from ai_fill.pipeline.text.utterance import Utterance
 
 MAX_WORDS_BEFORE_REPAIR = 5
 
-_NEW_REQUEST_TAGS = (
-    Tag.REMOVE,
-    Tag.EXCLUDE,
-    Tag.EXCLUDE_NEXT,
-    Tag.MORE,
-    Tag.KEEP,
-    Tag.DISCOUNT,
-    Tag.SYMPTOM,
-)
+_NEW_REQUEST_TAGS = (Tag.REMOVE, Tag.EXCLUDE, Tag.EXCLUDE_NEXT, Tag.MORE, Tag.DISCOUNT, Tag.SYMPTOM)
 _NEGATABLE_KINDS = (Kind.AMOUNT, Kind.CUSTOMER, Kind.ASSET, Kind.PLATE, Kind.PHONE)
 _FILLER = frozenset({Tag.FILLER})
 
@@ -77,6 +69,19 @@ def _apply_correction(utterance: Utterance, spans: list[Span], index: int) -> No
         return
     repair_index = spans.index(repair)
     companion = find_first(scan_forward(spans, repair_index), (Tag.OF, Tag.POSSESSIVE))
+    if (
+        repair.match
+        and retracted.match
+        and repair.match.shares_head(retracted.match)
+        and _is_on_draft(utterance, repair)
+        and _is_kept(spans, repair_index)
+    ):
+        # "Tira o relé, não, o relé fica" cancels the command.
+        for span in (retracted, repair):
+            spans[spans.index(span)] = replace(
+                _convert_to_filler(span), tags=frozenset({Tag.RETRACTED})
+            )
+        return
     _move_repair(spans, retracted, repair)
     for position in range(index, max(repair_index, index + 1)):
         spans[position] = _convert_to_filler(spans[position])
@@ -87,6 +92,15 @@ def _apply_correction(utterance: Utterance, spans: list[Span], index: int) -> No
         and companion is not NO_SPAN
     ):
         _move_repair(spans, earlier[0], companion)
+
+
+def _is_kept(spans: list[Span], index: int) -> bool:
+    later = scan_forward(spans, index)
+    stays = (
+        find_first(later).is_cue(Tag.STAY)
+        and find_first(later, FUNCTION_TAGS | {Tag.PRICE_MARKER}).kind is not Kind.AMOUNT
+    )
+    return stays or find_first(scan_backward(spans, index), (Tag.ARTICLE,)).is_cue(Tag.STAY)
 
 
 def _find_repair(spans: list[Span], index: int) -> Span:

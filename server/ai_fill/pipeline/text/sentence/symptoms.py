@@ -47,17 +47,28 @@ def _is_requested(utterance: Utterance, spans: list[Span], index: int) -> bool:
             is_plural
             or (previous.amount.role is not AmountRole.UNKNOWN and spans[index - 1].is_cue(Tag.OF))
         )
-        is_introduced = previous.is_cue(*_REQUEST_TAGS) or (
-            Tag.INDEFINITE in previous.tags
-            and index > 1
-            and spans[index - 2].is_cue(*_REQUEST_TAGS)
+        is_introduced = (
+            previous.is_cue(*_REQUEST_TAGS)
+            or (
+                Tag.INDEFINITE in previous.tags
+                and index > 1
+                and spans[index - 2].is_cue(*_REQUEST_TAGS)
+            )
+            or _ends_item_list(spans, index)
         )
         return (
             _is_priced(spans, index)
             or (is_counted and is_measured)
             or (is_introduced and not _is_verb(utterance, span))
         )
-    if span.match is None and Tag.VERB in span.tags and span.end == span.start + 1:
+    is_heading = utterance.text.startswith(
+        ":", utterance.tokens[span.end - 1].end
+    ) and span.has_any(WORK_TAGS)
+    if (
+        span.end == span.start + 1
+        and not (span.match and (span.match.is_complete or not is_heading))
+        and (is_heading or Tag.VERB in span.tags)
+    ):
         return _is_priced(spans, index) or Tag.SERVICE in span.tags
     if (
         span.has_any(WORK_TAGS)
@@ -68,12 +79,21 @@ def _is_requested(utterance: Utterance, spans: list[Span], index: int) -> bool:
         return True
     if _is_in_complaint(utterance, spans, index):
         return _has_later_request(spans, index)
+    if span.match and span.match.is_loose and spans[index - 1].is_cue(Tag.OF, Tag.LOCATIVE):
+        return any(
+            other.kind is Kind.AMOUNT or other.is_cue(Tag.ARTICLE, Tag.OF, Tag.JOB)
+            for other in spans[max(index - 2, 0) : index - 1]
+        )
     is_verb_object = (
         previous.tags == {Tag.COMMON}
         and spans[index - 1].tags == {Tag.ARTICLE}
         and span.end == span.start + 1
     )
-    if span.match is None and is_verb_object and utterance.lexicon.locale == "en":
+    if (
+        (span.match is None or (span.match.is_loose and Tag.PART in span.tags))
+        and is_verb_object
+        and utterance.lexicon.locale == "en"
+    ):
         return False
     # A part that only says where: "dois pneus na roda da frente".
     return (
@@ -84,6 +104,21 @@ def _is_requested(utterance: Utterance, spans: list[Span], index: int) -> bool:
             index > 1
             and any(other.kind is Kind.AMOUNT for other in spans[max(index - 3, 0) : index])
         )
+    )
+
+
+def _ends_item_list(spans: list[Span], index: int) -> bool:
+    """Detect "... 70 and a <unlisted words>" at the end of a clause."""
+    earlier = scan_backward(spans, index)
+    article, conjunction, previous = find_first(earlier), find_first(earlier), find_first(earlier)
+    is_coordinated = Tag.INDEFINITE in article.tags and conjunction.is_cue(
+        Tag.COORDINATOR, Tag.MORE
+    )
+    following = find_first(scan_forward(spans, index), (Tag.ADVERB,))
+    return (
+        is_coordinated
+        and previous.kind in (Kind.ITEM, Kind.AMOUNT)
+        and not following.is_cue(Tag.SYMPTOM, Tag.COMMON, Tag.LOCATIVE)
     )
 
 

@@ -24,9 +24,12 @@ ROLE_SCORES = {
     AmountRole.PERCENT: 2.0,
 }
 EXTRA_TOKEN_SCORE = 0.45
+MAX_BARE_AMOUNT = 30_000
 MAX_AMOUNT = 10_000_000
 TYPICAL_CENTS = (50, 90, 95, 99)
 MINUTES_PER_HOUR = 60
+GRAMS_PER_KILOGRAM = 1000
+MIN_GRAMS_BY_WEIGHT = 50
 DOZEN = 12
 
 Reading = tuple[int, Amount]
@@ -35,7 +38,9 @@ Reading = tuple[int, Amount]
 def find_amount_spans(utterance: Utterance) -> Iterator[Span]:
     for start, token in enumerate(utterance.tokens):
         for end, amount in _read_amounts(utterance, start):
-            if amount.value < MAX_AMOUNT:
+            if amount.value < (
+                MAX_BARE_AMOUNT if amount.role is AmountRole.UNKNOWN else MAX_AMOUNT
+            ):
                 score = ROLE_SCORES[amount.role] + EXTRA_TOKEN_SCORE * (end - start - 1)
                 tags = token.tags & {Tag.INDEFINITE} if end == start + 1 else frozenset()
                 yield Span(Kind.AMOUNT, start, end, score, tags, amount=amount)
@@ -187,6 +192,12 @@ def _read_unit(tokens: Tokens, start: int, value: Decimal) -> Iterator[Reading]:
             end,
             Amount(_convert_minutes(value), AmountRole.QUANTITY, unit_tags=frozenset({Tag.HOUR})),
         )
+    if (
+        Tag.GRAM in unit.tags
+        and Tag.OF in tokens.get_continuation(end).tags
+        and value >= MIN_GRAMS_BY_WEIGHT
+    ):
+        yield end, Amount(value / GRAMS_PER_KILOGRAM, AmountRole.QUANTITY, unit="kg")
     is_code = unit.is_letter and not unit.is_attached and tokens.get_continuation(end).is_number
     if Tag.UNIT not in unit.tags or is_code:
         return

@@ -23,7 +23,7 @@ MODEL_WORD_SCORE = 1.25
 # Below it, so that "vela Bosch" and "limpeza de split" are items.
 OTHER_WORD_SCORE = 0.6
 # Below the score of an amount.
-LIKELY_PRICE_SCORE = 0.2
+UNLIKELY_WORD_SCORE = 0.2
 MIN_LIKELY_PRICE = 30
 SPAN_PENALTY = 0.01
 OWNER_BONUS = 0.6
@@ -55,9 +55,15 @@ def _build_span(utterance: Utterance, start: int, end: int, head_tag: Tag) -> Sp
         Tag.MAKE in tags and has_device and not _is_part_of_service(utterance, start, end)
     )
     word_score = MODEL_WORD_SCORE if Tag.MODEL in tags or is_branded_device else OTHER_WORD_SCORE
-    score = OWNER_BONUS * _follows_owner(tokens, start) - SPAN_PENALTY + sum(
-        LIKELY_PRICE_SCORE if _is_likely_price(utterance, start, index) else word_score
-        for index in range(start, end)
+    score = (
+        OWNER_BONUS * _follows_owner(tokens, start)
+        - SPAN_PENALTY
+        + sum(
+            UNLIKELY_WORD_SCORE
+            if _is_likely_price(utterance, start, index) or _is_stray_letter(utterance, index)
+            else word_score
+            for index in range(start, end)
+        )
     )
     return Span(Kind.ASSET, start, end, score, frozenset(tags))
 
@@ -80,6 +86,16 @@ def _is_likely_price(utterance: Utterance, start: int, index: int) -> bool:
         or following.has_any((Tag.OF, Tag.SIZE_UNIT))
         or utterance.asset_lattice[index]
         or utterance.item_lattice[index]
+    )
+
+
+def _is_stray_letter(utterance: Utterance, index: int) -> bool:
+    token, following = utterance.tokens[index], utterance.tokens.get_continuation(index + 1)
+    return token.is_letter and not (
+        token.is_attached
+        or following.is_number
+        or utterance.asset_lattice[index]
+        or token.has_any(BRAND_TAGS)
     )
 
 
@@ -121,6 +137,10 @@ def _find_heads(utterance: Utterance, start: int) -> Iterator[tuple[int, Tag]]:
         and find_label_end(tokens, start + 1) > start + 1
     ):
         yield start + 2, Tag.MODEL
+    if is_integer_between(token, *MODEL_YEARS) and tokens.get_continuation(start + 1).has_any(
+        BRAND_TAGS
+    ):
+        yield start + 2, min(tokens[start + 1].tags & BRAND_TAGS)
     yield from _find_workspace_heads(utterance, start)
 
 
@@ -139,12 +159,13 @@ def _find_workspace_heads(utterance: Utterance, start: int) -> Iterator[tuple[in
         if (
             term != token.text
             and tags & _CLASS_TAGS
-            and not token.has_any(TRADE_TAGS | _CLASS_TAGS)
+            and (edge.end > start + 1 or not token.has_any(TRADE_TAGS | _CLASS_TAGS))
         ):
             yield edge.end, min(tags & _CLASS_TAGS)
-        elif (tags <= {Tag.AMBIGUOUS_MODEL} and token.tags <= {Tag.AMBIGUOUS_MODEL}) or (
-            token.has_any(NAME_TAGS) and _is_beside_owner(utterance.tokens, start, edge.end)
-        ):
+        elif (
+            (not tags or Tag.AMBIGUOUS_MODEL in tags)
+            and (edge.end > start + 1 or token.tags <= {Tag.AMBIGUOUS_MODEL})
+        ) or (token.has_any(NAME_TAGS) and _is_beside_owner(utterance.tokens, start, edge.end)):
             yield edge.end, Tag.AMBIGUOUS_MODEL
 
 
@@ -230,6 +251,15 @@ def _extend_label(utterance: Utterance, start: int) -> int:
 
 def _is_unlisted_model(utterance: Utterance, index: int) -> bool:
     word, previous = utterance.tokens.get_continuation(index), utterance.tokens[index - 1]
+    if (
+        Tag.MAKE in previous.tags
+        and word.is_capitalized
+        and not word.has_any(FUNCTION_TAGS | _OWNER_TAGS)
+        and not utterance.item_lattice[index]
+        and not utterance.text.isupper()
+        and utterance.tokens.get(index + 1).boundary
+    ):
+        return True
     if (
         not (previous.has_any(_CLASS_TAGS) or previous.is_unknown)
         or word.is_number

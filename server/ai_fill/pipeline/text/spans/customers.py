@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 
 from ai_fill.pipeline.text.language.morphology import has_verb_ending
+from ai_fill.pipeline.text.language.numbers import is_integer_between
 from ai_fill.pipeline.text.language.reader import find_phrases
 from ai_fill.pipeline.text.language.tags import (
     BRAND_TAGS,
@@ -15,7 +16,8 @@ from ai_fill.pipeline.text.language.tags import (
 from ai_fill.pipeline.text.language.tokens import Token, Tokens
 from ai_fill.pipeline.text.matching.entries import CustomerEntry
 from ai_fill.pipeline.text.matching.item_match import prefer_matching
-from ai_fill.pipeline.text.matching.lattice import PHONETIC_FACTOR, build_name_lattice
+from ai_fill.pipeline.text.matching.lattice import MAX_COUNT
+from ai_fill.pipeline.text.matching.phonetic_edges import PHONETIC_FACTOR
 from ai_fill.pipeline.text.matching.search import Path, find_paths
 from ai_fill.pipeline.text.spans.span import Kind, Span
 from ai_fill.pipeline.text.utterance import Utterance
@@ -25,6 +27,7 @@ NEW_NAME_WORD_SCORE = 0.75
 LONG_NAME_BONUS = 0.45
 CONTEXT_BONUS = 0.4
 TITLE_SCORE = 0.05
+MAX_LIKELY_PRICE = 1900
 MAX_NAME_TOKENS = 5
 MAX_WORDS_AFTER_LABEL = 3
 
@@ -43,9 +46,11 @@ _INNER_TAGS = (Tag.OF, Tag.CONJUNCTION, Tag.POSSESSIVE)
 def find_customer_spans(utterance: Utterance) -> Iterator[Span]:
     tokens, customers = utterance.tokens, utterance.index.customers
     labels = _find_labeled_indexes(utterance)
-    lattice = build_name_lattice(tokens, customers, utterance.lexicon)
     for path in find_paths(
-        tokens, lattice, customers, lambda index: tokens[index].has_any(_INNER_TAGS)
+        tokens,
+        utterance.customer_lattice,
+        customers,
+        lambda index: tokens[index].has_any(_INNER_TAGS),
     ):
         has_context = path.start in labels or _has_owner_context(tokens, path.start, path.end)
         if entries := _select_customers(tokens, path, has_context):
@@ -110,6 +115,8 @@ def _select_customers(
     tokens: Tokens, path: Path[CustomerEntry], has_context: bool
 ) -> list[CustomerEntry]:
     words = tokens[path.start : path.end]
+    if _follows_first_name(tokens, path.start):
+        return []
     if any(
         word.has_any(FUNCTION_TAGS) and Tag.TITLE not in word.tags and word.text in path.terms
         for word in (words[0], words[-1])
@@ -139,6 +146,11 @@ def _select_customers(
     )
 
 
+def _follows_first_name(tokens: Tokens, index: int) -> bool:
+    previous = tokens.get_preceding(index)
+    return Tag.FIRST_NAME in previous.tags and _is_only_name(previous)
+
+
 def _is_only_name(token: Token) -> bool:
     return token.tags <= NAME_TAGS and not token.is_number and not token.is_letter
 
@@ -156,12 +168,14 @@ def _find_person_ends(utterance: Utterance, start: int, is_labeled: bool) -> Ite
     if (
         not (is_listed or (first.is_unknown and first.text.isalpha() and not first.is_letter))
         or first.is_attached
+        or _follows_first_name(tokens, start)
     ):
         return
     if (
         not is_listed
         and not first.is_capitalized
         and not has_title
+        and not is_labeled
         and has_verb_ending(first.text, utterance.lexicon.locale)
         and not _is_owner_position(tokens, start, start + 1)
     ):
@@ -219,7 +233,9 @@ def _is_name_without_label(utterance: Utterance, start: int, end: int) -> bool:
             or Tag.RECIPIENT in previous.tags
             or (first.is_capitalized and not first.has_any(TRADE_TAGS | {Tag.AMBIGUOUS_MODEL}))
         )
-    if not _is_only_name(first) or previous.has_any(TRADE_TAGS | _ASSET_TAGS):
+    if not _is_only_name(first) or (
+        previous.has_any(TRADE_TAGS | _ASSET_TAGS) and Tag.RECIPIENT not in previous.tags
+    ):
         return False
     if end > start + 1 and tokens[end - 1].has_any(NAME_TAGS):
         return Tag.FIRST_NAME not in tokens[start + 1].tags or (
@@ -235,7 +251,12 @@ def _is_name_without_label(utterance: Utterance, start: int, end: int) -> bool:
         or previous.text in ("do", "da", "o")
         or (previous.text == "a" and Tag.INDEFINITE not in previous.tags)
     )
-    return bool(is_heading) or (first.is_capitalized and is_introduced)
+    is_recipient = (
+        Tag.RECIPIENT in previous.tags
+        and not utterance.lexicon.is_head_final
+        and not tokens.get(start - 2).has_any(TRADE_TAGS)
+    )
+    return is_recipient or bool(is_heading) or (first.is_capitalized and is_introduced)
 
 
 def _continues_name(utterance: Utterance, index: int) -> bool:
@@ -266,7 +287,11 @@ def _continues_name(utterance: Utterance, index: int) -> bool:
         return False
     if Tag.POSSESSIVE in following.tags:
         return True
-    starts_item = following.text == "de" or Tag.SURNAME in previous.tags
+    is_priced = (
+        is_integer_between(following, MAX_COUNT + 1, MAX_LIKELY_PRICE)
+        and not tokens.get(index + 2).is_number
+    )
+    starts_item = is_priced or following.text == "de" or Tag.SURNAME in previous.tags
     return not starts_item and not has_verb_ending(token.text, utterance.lexicon.locale)
 
 

@@ -4,14 +4,18 @@ import re
 from bisect import bisect_left
 from collections.abc import Iterator
 
-from ai_fill.pipeline.text.language.numbers import is_integer_between
+from ai_fill.pipeline.text.language.numbers import is_integer_between, read_digit_groups
 from ai_fill.pipeline.text.language.reader import find_phrases
 from ai_fill.pipeline.text.language.tags import FUNCTION_TAGS, NOUN_TAGS, TRADE_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import Boundary, Token, Tokens
 from ai_fill.pipeline.text.spans.span import Kind, Span
 from ai_fill.pipeline.text.utterance import Utterance
 
-SIZE_TOKEN_SCORE = 0.39
+SIZE_TOKEN_SCORE = 0.31
+TIRE_TOKEN_SCORE = 0.5
+TIRE_WIDTHS = range(80, 340, 5)
+TIRE_PROFILES = range(30, 105, 5)
+TIRE_RIMS = range(12, 23)
 LABELED_NUMBER_SCORE = 1.0
 PATTERN_TOKEN_SCORE = 2.0
 MAX_SIZE_TOKENS = 8
@@ -36,6 +40,8 @@ _AMOUNT_SUFFIX_TAGS = frozenset({Tag.CURRENCY, Tag.UNIT, Tag.PERCENT})
 def find_size_spans(utterance: Utterance) -> Iterator[Span]:
     tokens = utterance.tokens
     for start, first in enumerate(tokens):
+        if tire_end := _find_tire_size_end(tokens, start):
+            yield Span(Kind.SIZE, start, tire_end, TIRE_TOKEN_SCORE * (tire_end - start))
         if first.has_any(FUNCTION_TAGS) and not tokens.get(start + 1).is_attached:
             continue
         end = start + 1
@@ -68,6 +74,15 @@ def find_remark_spans(utterance: Utterance) -> Iterator[Span]:
 
 def _build_remark(start: int, end: int, *tags: Tag) -> Span:
     return Span(Kind.REMARK, start, end, PATTERN_TOKEN_SCORE * (end - start), frozenset(tags))
+
+
+def _find_tire_size_end(tokens: Tokens, start: int) -> int | None:
+    """Read a width, a profile and a rim with nothing between them: "one ninety five 65 15"."""
+    end, width = read_digit_groups(tokens, start) or (start + 1, tokens[start].value)
+    if width not in TIRE_WIDTHS or tokens.get_continuation(end).value not in TIRE_PROFILES:
+        return None
+    end += 1 + (Tag.SIZE_LABEL in tokens.get(end + 1).tags)
+    return end + 1 if tokens.get_continuation(end).value in TIRE_RIMS else None
 
 
 def _continues_size(tokens: Tokens, index: int) -> bool:
@@ -140,7 +155,13 @@ def _find_passcode_end(tokens: Tokens, label_end: int) -> int | None:
         token = tokens.get(start)
         if token.boundary > Boundary.PHRASE or (token.has_any(NOUN_TAGS) and start == label_end):
             return None
-        if token.is_unknown or _starts_digits(tokens, start):
+        is_introduced = (
+            token.boundary
+            or Tag.COPULA in tokens[start - 1].tags
+            or not tokens.get_continuation(start + 1).is_number
+            or tokens[start + 1].is_attached
+        )
+        if (token.is_unknown and is_introduced) or _starts_digits(tokens, start):
             return _find_code_end(tokens, start)
     return None
 

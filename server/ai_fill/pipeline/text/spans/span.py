@@ -9,6 +9,7 @@ from ai_fill.pipeline.text.language.tags import Tag
 from ai_fill.pipeline.text.language.tokens import Boundary
 from ai_fill.pipeline.text.matching.entries import CustomerEntry
 from ai_fill.pipeline.text.matching.item_match import ItemMatch
+from ai_fill.pipeline.text.matching.lattice import MAX_COUNT
 
 
 class Kind(Enum):
@@ -69,6 +70,14 @@ class Span:
     @property
     def is_unknown_word(self) -> bool:
         return self.is_word and not self.tags
+
+    @property
+    def is_count(self) -> bool:
+        """Tell whether this is an amount that is more likely a quantity than a price."""
+        if self.kind is not Kind.AMOUNT or self.amount is None:
+            return False
+        is_small = self.amount.role is AmountRole.UNKNOWN and self.amount.value <= MAX_COUNT
+        return is_small or self.amount.role is AmountRole.QUANTITY
 
     def has_any(self, tags: Collection[Tag]) -> bool:
         return not self.tags.isdisjoint(tags)

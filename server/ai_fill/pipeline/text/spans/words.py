@@ -15,9 +15,14 @@ TRADE_WORD_SCORE = 0.45
 def find_word_spans(utterance: Utterance) -> Iterator[Span]:
     tokens = utterance.tokens
     for start, token in enumerate(tokens):
-        yield Span(Kind.WORD, start, start + 1, tags=token.tags)
+        yield Span(
+            Kind.REMARK if token.text[0].isdigit() or token.is_number else Kind.WORD,
+            start,
+            start + 1,
+            tags=token.tags,
+        )
         for end, tags in find_phrases(tokens, start, utterance.lexicon):
-            if _fits_context(utterance, start, end, tags):
+            if tags != {Tag.CUSTOMER_LABEL} and _fits_context(utterance, start, end, tags):
                 word_score = (
                     TRADE_WORD_SCORE if tags & {*TRADE_TAGS, Tag.DEVICE} else CUE_WORD_SCORE
                 )

@@ -1,0 +1,118 @@
+"""Reads a word as the number or unit that it sounds like, where only that fits: "sem reais"."""
+
+from dataclasses import replace
+
+from ai_fill.pipeline.text.language.lexicon import Lexicon
+from ai_fill.pipeline.text.language.numbers import (
+    HUNDRED,
+    TEN,
+    is_integer_between,
+    merge_number_tokens,
+)
+from ai_fill.pipeline.text.language.tags import BRAND_TAGS, FUNCTION_TAGS, TRADE_TAGS, Tag
+from ai_fill.pipeline.text.language.tokens import Tokens, rewrite_token
+
+MAX_NOUN_PHRASE_LENGTH = 3
+
+_COUNT_LEAD_TAGS = (Tag.COORDINATOR, Tag.ADD, Tag.NEED, Tag.WITH)
+
+
+def replace_homophones(tokens: Tokens, lexicon: Lexicon) -> Tokens:
+    result = Tokens()
+    for index, token in enumerate(tokens):
+        value = lexicon.number_homophones.get(token.text)
+        if value and _completes_tens(tokens, index):
+            tens = result.pop()
+            token = merge_number_tokens([tens, token], (tens.value or 0) + value)
+        elif value and (
+            _is_amount_position(tokens, index) or _is_count_position(tokens, index, lexicon)
+        ):
+            token = replace(merge_number_tokens([token], value), tags=frozenset())
+        elif token.text in lexicon.unit_homophones and _follows_number(tokens, index):
+            token = rewrite_token(token, lexicon.unit_homophones[token.text], lexicon)
+        result.append(token)
+    return result
+
+
+def _follows_number(tokens: Tokens, index: int) -> bool:
+    previous = tokens.get_preceding(index)
+    if Tag.PART in tokens[index].tags:
+        return is_integer_between(previous, TEN, 10_000) and not tokens.get_continuation(
+            index + 1
+        ).has_any(TRADE_TAGS)
+    return previous.is_number or (
+        Tag.INDEFINITE in previous.tags and tokens[index].text[0] in "aeiou"
+    )
+
+
+def _completes_tens(tokens: Tokens, index: int) -> bool:
+    """Detect "twenty too". A preposition after a number is usually itself."""
+    previous, token = tokens.get_preceding(index), tokens[index]
+    following = tokens.get_continuation(index + 1)
+    is_dangling = not following.text or following.has_any((Tag.CONJUNCTION, Tag.CURRENCY))
+    return previous.value in range(2 * TEN, HUNDRED, TEN) and (
+        is_dangling or not token.has_any(FUNCTION_TAGS | {Tag.EXCLUDE_NEXT})
+    )
+
+
+def _is_amount_position(tokens: Tokens, index: int) -> bool:
+    following = tokens.get_continuation(index + 1)
+    if Tag.EXCLUDE_NEXT in tokens[index].tags and (
+        not following.text or following.has_any((Tag.EACH, Tag.COORDINATOR))
+    ):
+        return Tag.AUXILIARY not in tokens.get(index - 1).tags
+    is_unit = (
+        Tag.UNIT in following.tags
+        and following.is_plural
+        and Tag.COMMON not in following.tags
+        and Tag.OF not in tokens[index].tags
+    )
+    return is_unit or (Tag.CURRENCY in following.tags and following.text != "$")
+
+
+def _is_count_position(tokens: Tokens, index: int, lexicon: Lexicon) -> bool:
+    """Detect "and to wipers", and "Greg's Civic for tires" when no verb governs "for"."""
+    if tokens[index].has_any((Tag.EXCLUDE_NEXT, Tag.OF)):
+        return False
+    previous = tokens.get(index - 1)
+    follows_asset = any(
+        token.has_any(BRAND_TAGS | {Tag.AMBIGUOUS_MODEL, Tag.POSSESSIVE})
+        for token in tokens[max(index - 2, 0) : index]
+    )
+    has_verb = any(
+        token.has_any(TRADE_TAGS | {Tag.COMMON, Tag.LOCATIVE}) for token in tokens[:index]
+    )
+    if not previous.has_any(_COUNT_LEAD_TAGS) and (
+        has_verb
+        or not (
+            follows_asset
+            or (
+                previous.tags <= {Tag.FIRST_NAME, Tag.SURNAME}
+                and Tag.PRICE_MARKER not in tokens[index].tags
+            )
+        )
+    ):
+        return False
+    for position in range(index + 1, index + 1 + MAX_NOUN_PHRASE_LENGTH):
+        word = tokens.get_continuation(position)
+        if (
+            Tag.SIZE_UNIT in word.tags
+            or word.text in lexicon.unit_homophones
+            or (
+                word.is_number and not tokens.get(position + 1).has_any(TRADE_TAGS | {Tag.CURRENCY})
+            )
+        ):
+            continue
+        if (
+            word.has_any(FUNCTION_TAGS | {Tag.ACTION})
+            or word.is_number
+            or not (
+                word.is_unknown
+                or word.has_any(TRADE_TAGS)
+                or (word.is_plural and position > index + 1)
+            )
+        ):
+            return False
+        if word.is_plural:
+            return True
+    return False

@@ -1,0 +1,114 @@
+"""Recognizes an unlisted model or name by its position beside the other one."""
+
+from dataclasses import replace
+
+from ai_fill.pipeline.text.language.morphology import has_verb_ending
+from ai_fill.pipeline.text.language.tags import Tag
+from ai_fill.pipeline.text.language.tokens import Boundary
+from ai_fill.pipeline.text.sentence.navigation import (
+    NO_SPAN,
+    find_first,
+    scan_backward,
+    scan_forward,
+)
+from ai_fill.pipeline.text.spans.span import Kind, Span
+from ai_fill.pipeline.text.utterance import Utterance
+
+_UNLISTED_TAGS = frozenset({Tag.SURNAME, Tag.AMBIGUOUS_MODEL})
+
+
+def infer_parties_by_position(utterance: Utterance, spans: list[Span]) -> list[Span]:
+    spans = list(spans)
+    kinds = {span.kind for span in spans}
+    is_opening = True
+    for index, span in enumerate(spans):
+        is_opening = (
+            is_opening and span.kind is not Kind.ITEM and not span.is_cue(Tag.PART, Tag.SERVICE)
+        )
+        if not _is_unlisted(utterance, span):
+            continue
+        if Kind.ASSET not in kinds and is_opening and _is_asset_position(utterance, spans, index):
+            _convert_to_asset(utterance, spans, index)
+        elif (
+            Kind.CUSTOMER not in kinds
+            and span.is_word
+            and (
+                (is_opening and _is_name_position(spans, index))
+                or _is_recipient(utterance, spans, index)
+            )
+        ):
+            spans[index] = replace(span, kind=Kind.CUSTOMER, tags=frozenset(), score=1)
+        kinds.add(spans[index].kind)
+    return spans
+
+
+def _is_unlisted(utterance: Utterance, span: Span) -> bool:
+    first = utterance.tokens[span.start]
+    if span.kind is Kind.SIZE:
+        return not first.is_number and Tag.SIZE_LABEL not in first.tags
+    is_verb = has_verb_ending(first.text, utterance.lexicon.locale) and not first.is_capitalized
+    return span.is_word and span.tags <= _UNLISTED_TAGS and not is_verb and not first.is_letter
+
+
+def _is_asset_position(utterance: Utterance, spans: list[Span], index: int) -> bool:
+    """Detect "<model> do João" and "João, <model>,"."""
+    following = find_first(scan_forward(spans, index))
+    if following.is_cue(Tag.OF):
+        return find_first(scan_forward(spans, index), (Tag.OF, Tag.TITLE)).kind is Kind.CUSTOMER
+    earlier = scan_backward(spans, index)
+    if find_first(earlier).has_any((Tag.INDEFINITE, Tag.ARTICLE)) and find_first(
+        earlier, (Tag.WITH,)
+    ).is_cue(Tag.BRING):
+        return not following.is_cue(Tag.SYMPTOM) and (
+            utterance.tokens[spans[index].start].is_capitalized
+            or not (utterance.lexicon.is_head_final and following.is_cue(Tag.PART))
+        )
+    previous = find_first(scan_backward(spans, index, Boundary.LINE), (Tag.POSSESSIVE,))
+    is_priced = find_first(scan_forward(spans, index, Boundary.PHRASE)).kind is Kind.AMOUNT
+    is_name = (
+        following is NO_SPAN
+        and utterance.tokens[spans[index].start].is_capitalized
+        and not is_priced
+    )
+    return previous.kind in (Kind.CUSTOMER, Kind.PHONE) and (
+        spans[index].kind is Kind.SIZE or is_name
+    )
+
+
+def _is_name_position(spans: list[Span], index: int) -> bool:
+    """Detect "Gol do <name>", and "<name>, Gol" or "<name> trouxe um Gol" at the start."""
+    if find_first(scan_backward(spans, index)).is_cue(Tag.OF):
+        return find_first(scan_backward(spans, index), (Tag.OF,)).kind is Kind.ASSET
+    is_first = (
+        find_first(scan_backward(spans, index), (Tag.ARTICLE, Tag.FILLER, Tag.COPULA)) is NO_SPAN
+    )
+    following = find_first(scan_forward(spans, index, Boundary.LINE), (Tag.ARTICLE, Tag.COMMON))
+    if Tag.INDEFINITE in following.tags:
+        following = find_first(scan_forward(spans, spans.index(following)))
+    return is_first and following.kind in (Kind.ASSET, Kind.PHONE)
+
+
+def _is_recipient(utterance: Utterance, spans: list[Span], index: int) -> bool:
+    """Detect "for <name>" where no noun follows."""
+    previous, following = (
+        find_first(scan_backward(spans, index)),
+        find_first(scan_forward(spans, index)),
+    )
+    is_final = following is NO_SPAN or following.is_cue(Tag.PRONOUN, Tag.COPULA)
+    return (
+        previous.tags >= {Tag.RECIPIENT, Tag.PRICE_MARKER}
+        and is_final
+        and not utterance.tokens[spans[index].start].is_plural
+    )
+
+
+def _convert_to_asset(utterance: Utterance, spans: list[Span], index: int) -> None:
+    span, following = spans[index], find_first(scan_forward(spans, index))
+    is_word_of_name = following.is_word and (
+        utterance.tokens[following.start].is_capitalized
+        or following.is_cue(Tag.AMBIGUOUS_MODEL, Tag.DESCRIPTOR)
+    )
+    last = following if is_word_of_name or following.kind is Kind.SIZE else span
+    spans[index : spans.index(last) + 1] = [
+        replace(span, kind=Kind.ASSET, end=last.end, tags=frozenset({Tag.MODEL}))
+    ]
