@@ -18,10 +18,11 @@ from ai_fill.pipeline.text.sentence.discounts import find_discount
 from ai_fill.pipeline.text.sentence.ellipsis import complete_ellipses
 from ai_fill.pipeline.text.sentence.equipment import recognize_equipment
 from ai_fill.pipeline.text.sentence.mentions import build_mentions
+from ai_fill.pipeline.text.sentence.negation import apply_negations
 from ai_fill.pipeline.text.sentence.phrases import group_phrases
 from ai_fill.pipeline.text.sentence.positions import infer_parties_by_position
+from ai_fill.pipeline.text.sentence.requests import demote_unrequested_items
 from ai_fill.pipeline.text.sentence.self_corrections import apply_self_corrections
-from ai_fill.pipeline.text.sentence.symptoms import demote_non_items
 from ai_fill.pipeline.text.spans.segmentation import segment_utterance
 from ai_fill.pipeline.text.utterance import read_utterance
 
@@ -30,7 +31,7 @@ REWRITE_STAGES = (
     infer_parties_by_position,
     complete_ellipses,
     group_phrases,
-    demote_non_items,
+    demote_unrequested_items,
     apply_self_corrections,
 )
 
@@ -49,7 +50,8 @@ def parse_text(
         spans = rewrite_spans(utterance, spans)
     discount = find_discount(utterance, spans)
     reserved = discount.spans if discount else ()
-    mentions = build_mentions(utterance, spans, reserved)
+    mentions = build_mentions(utterance, spans)
+    apply_negations(utterance, spans, mentions, reserved)
     attach_amounts(utterance, spans, mentions, reserved)
     return build_result(utterance, spans, mentions, discount)
 

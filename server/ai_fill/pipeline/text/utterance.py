@@ -24,6 +24,7 @@ class Utterance:
     index: MatchIndex
     draft: Draft
     line_of_work: LineOfWork
+    line_entries: list[ItemEntry]
     # The catalog together with the draft's lines.
     items: TermIndex[ItemEntry]
     item_lattice: Lattice
@@ -37,6 +38,9 @@ class Utterance:
     def get_text(self, start: int, end: int) -> str:
         """Return the original text of the tokens from `start` up to `end`."""
         return self.text[self.tokens[start].start : self.tokens[end - 1].end]
+
+    def is_plural(self, start: int, end: int) -> bool:
+        return any(token.is_plural for token in self.tokens[start:end])
 
     def narrow_match(self, match: ItemMatch, start: int, end: int) -> ItemMatch:
         """Add to `match` each term between `start` and `end` that some of its entries have."""
@@ -70,7 +74,8 @@ def read_utterance(
     text: str, index: MatchIndex, draft: Draft, line_of_work: LineOfWork
 ) -> Utterance:
     lexicon = index.lexicon
-    items = index.items.with_records([build_line_entry(line, lexicon) for line in draft.items])
+    line_entries = [build_line_entry(line, lexicon) for line in draft.items]
+    items = index.items.with_records(line_entries)
     tokens = repair_tokens(
         read_tokens(text, lexicon), (items, index.assets, index.customers), lexicon
     )
@@ -83,6 +88,7 @@ def read_utterance(
         index=index,
         draft=draft,
         line_of_work=line_of_work,
+        line_entries=line_entries,
         items=items,
         item_lattice=build_item_lattice(tokens, items, lexicon),
         asset_lattice=asset_lattice,

@@ -64,6 +64,9 @@ class Lexicon:
     def get_tags(self, words: Phrase, terms: Phrase) -> frozenset[Tag]:
         return frozenset((*self._literal_tags.get(words, ()), *self._stem_tags.get(terms, ())))
 
+    def get_word_tags(self, word: str) -> frozenset[Tag]:
+        return self.get_tags((word,), (self.stem_word(word),))
+
     def list_phrases(self, tags: Collection[Tag]) -> list[Phrase]:
         """Return the words and phrases that are listed under any of `tags`."""
         entries = (*self._read_section("literal"), *self._read_section("inflected"))

@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from functools import lru_cache
 
 from ai_fill.pipeline.context import Locale
 
@@ -44,6 +45,7 @@ def singularize_word(word: str, locale: Locale) -> str:
     return word
 
 
+@lru_cache(maxsize=65_536)
 def stem_noun(word: str, locale: Locale) -> str:
     """Remove number and, in Portuguese, the diminutive and the gender of long words."""
     singular = singularize_word(word, locale)

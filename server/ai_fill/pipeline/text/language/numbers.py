@@ -11,6 +11,7 @@ from ai_fill.pipeline.text.language.lexicon import Lexicon
 from ai_fill.pipeline.text.language.tags import NOUN_TAGS, TRADE_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import (
     FRACTION_PRECISION,
+    Boundary,
     Token,
     Tokens,
     format_number,
@@ -22,6 +23,8 @@ HUNDRED = 100
 TEN = 10
 # Prices seldom end in these digits, and quantities often are one of them.
 LIKELY_COUNTS = (1, 2, 3, 4, 6)
+# A bare number up to the first is usually a count; one above the second hardly ever is.
+MAX_COUNT = 12
 MAX_LIKELY_COUNT = 36
 MAX_LIKELY_MEASURE = 60
 NUMBER_CONJUNCTIONS = ("e", "and")
@@ -116,7 +119,13 @@ def _read_cardinal(tokens: Tokens, start: int, lexicon: Lexicon) -> list[Reading
         index, value = readings[-1]
         has_conjunction = tokens.get_continuation(index).text in NUMBER_CONJUNCTIONS
         index += has_conjunction
-        word = tokens.get_continuation(index)
+        # Written Portuguese puts a comma after the thousands: "mil, cento e um".
+        has_comma = (
+            value % THOUSAND == 0
+            and tokens.get(index).boundary is Boundary.PHRASE
+            and tokens.get(index + 1).text in NUMBER_CONJUNCTIONS
+        )
+        word = tokens.get(index) if has_comma else tokens.get_continuation(index)
         addend = word.value if word.is_number else lexicon.numbers.get(word.text)
         has_digits = word.is_number or (first.is_number and len(readings) == 1)
         if not addend or (has_digits and not _continues_mixed_number(tokens, start, index, addend)):

@@ -16,8 +16,7 @@ _SPELLING_RULES: dict[Locale, str] = {
         "ph>f th>t y>i w>v ^u(?=[aeio])>v (?:s?c|s)h(?!r)>x lh>li nh>ni h> ^ex(?=[pt])>es cao$>sao ao$>on ng(?=t)>n [sx]?c(?=[ei])>s qu(?=[ei])>k [cq]>k g(?=[ei])>j gu(?=[ei])>g z>s ^[ei]s(?=[^aeiou])>s m(?![aeiou])>n l(?![aeioul])>u oo>u e(?:e|(?=[ao]))>i ou>o ei>e (?<=[tdkpgf])[ei]$> e$>i o$>u"
     ),
     "en": (
-        "ph>f ^kn>n ^wr>r wh>w eigh>ey igh>i gh>g ck>k [ts]ion>xn (?:t?ch|sh)(?!r)>x th>t c(?=[eiy])>s qu>kw [cq]>k d?g(?=[eiy])>j z>s (?<=.)h> (?<=..[^aeiou])e$> "
-        "(?<=[aeiou][^aeiou])e(?=[^aeiourns][aeiou])> (?:ee|ie|ey|y)>i (?:oo|ew|ue)>u (?:o[aew]|aw|au)>o (?:ai|ei)>a (?<=...)[aeiou](?=[rnl]$)>"
+        "ph>f ^kn>n ^wr>r wh>w eigh>ey igh>i gh>g ck>k [ts]ion>xn (?:t?ch|sh)(?!r)>x th>t c(?=[eiy])>s qu>kw [cq]>k d?g(?=[eiy])>j z>s (?<=.)h> (?<=..[^aeiou])e$> (?<=[aeiou][^aeiou])e(?=[^aeiourns][aeiou])> (?:ee|ie|ey|y)>i (?:oo|ew|ue)>u (?:o[aew]|aw|au)>o (?:ai|ei)>a (?<=...)[aeiou](?=[rnl]$)>"
     ),
 }
 _COMPILED_RULES = {

@@ -23,6 +23,11 @@ def tag_brand_phrases(tokens: Tokens, lexicon: Lexicon) -> Tokens:
     return tokens
 
 
+def list_readings(tokens: Tokens, start: int, lexicon: Lexicon) -> list[tuple[int, frozenset[Tag]]]:
+    """Return the end and the tags of the word at `start` and of each phrase that it opens."""
+    return [(start + 1, tokens[start].tags), *find_phrases(tokens, start, lexicon)]
+
+
 def find_phrases(
     tokens: Tokens, start: int, lexicon: Lexicon
 ) -> Iterator[tuple[int, frozenset[Tag]]]:

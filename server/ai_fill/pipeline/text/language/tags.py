@@ -29,6 +29,7 @@ class Tag(StrEnum):
     ADD = auto()
     NEED = auto()
     TAKE = auto()
+    TAKE_PARTICLE = auto()
     MORE = auto()
     ANOTHER = auto()
     FEWER = auto()

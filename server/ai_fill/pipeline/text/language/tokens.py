@@ -7,7 +7,7 @@ from decimal import Decimal
 from enum import IntEnum
 
 from ai_fill.pipeline.text.language.lexicon import Lexicon
-from ai_fill.pipeline.text.language.morphology import fold_text, singularize_word
+from ai_fill.pipeline.text.language.morphology import fold_text, has_verb_ending, singularize_word
 from ai_fill.pipeline.text.language.tags import Tag
 
 MAX_NUMBER_LENGTH = 20
@@ -50,6 +50,8 @@ class Token:
     is_attached: bool = False
     is_capitalized: bool = False
     is_plural: bool = False
+    # True for an unlisted word in lower case that ends as a verb does.
+    may_be_verb: bool = False
     # True for a number that OCR marked with a trailing "?".
     is_doubtful: bool = False
 
@@ -97,6 +99,10 @@ class Tokens(list[Token]):
         token = self.get(index)
         return self._OUT_OF_RANGE if token.boundary else token
 
+    def has_recent(self, index: int, count: int, tags: Collection[Tag]) -> bool:
+        """Tell whether one of the `count` tokens before `index` has one of `tags`."""
+        return any(token.has_any(tags) for token in self[max(index - count, 0) : index])
+
     def get_preceding(self, index: int) -> Token:
         """Return the token before `index`, or an empty one when punctuation separates them."""
         return self._OUT_OF_RANGE if self.get(index).boundary else self.get(index - 1)
@@ -111,17 +117,21 @@ def tokenize_text(text: str, lexicon: Lexicon) -> Tokens:
         previous = tokens.get(len(tokens) - 1)
         gap = text[previous.end : match.start()]
         term = lexicon.stem_word(word) if value is None else format_number(value)
+        tags = lexicon.get_tags((word,), (term,))
         token = Token(
             text=word,
             term=term,
             start=match.start(),
             end=match.end(),
-            tags=lexicon.get_tags((word,), (term,)),
+            tags=tags,
             value=value,
             boundary=_classify_gap(gap, previous) if tokens else Boundary.LINE,
             is_attached=bool(tokens) and gap in ("", "-", "/"),
             is_capitalized=match.group()[0].isupper(),
             is_plural=singularize_word(word, lexicon.locale) != word,
+            may_be_verb=not tags
+            and match.group().islower()
+            and has_verb_ending(word, lexicon.locale),
             is_doubtful=value is not None and text.startswith("?", match.end()),
         )
         tokens.append(token)
@@ -129,8 +139,8 @@ def tokenize_text(text: str, lexicon: Lexicon) -> Tokens:
 
 
 def rewrite_token(token: Token, word: str, lexicon: Lexicon) -> Token:
-    term = lexicon.stem_word(word)
-    return replace(token, text=word, term=term, tags=lexicon.get_tags((word,), (term,)))
+    tags = lexicon.get_word_tags(word)
+    return replace(token, text=word, term=lexicon.stem_word(word), tags=tags, may_be_verb=False)
 
 
 def format_number(value: Decimal) -> str:

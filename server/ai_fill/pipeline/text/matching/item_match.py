@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from functools import cached_property
 from typing import TypeVar
 
+from ai_fill.pipeline.context import DraftItem
 from ai_fill.pipeline.text.matching.entries import DETAIL_WEIGHT, ItemEntry
 
 T = TypeVar("T")
@@ -38,6 +39,10 @@ class ItemMatch:
     @property
     def is_complete(self) -> bool:
         return any(map(self.covers_name, self.entries))
+
+    @property
+    def is_on_draft(self) -> bool:
+        return any(isinstance(entry.source, DraftItem) for entry in self.entries)
 
     @property
     def likely_entries(self) -> list[ItemEntry]:

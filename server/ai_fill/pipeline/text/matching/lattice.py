@@ -3,7 +3,7 @@
 from collections.abc import Iterator
 
 from ai_fill.pipeline.text.language.lexicon import Lexicon
-from ai_fill.pipeline.text.language.numbers import is_integer_between
+from ai_fill.pipeline.text.language.numbers import MAX_COUNT, is_integer_between
 from ai_fill.pipeline.text.language.tags import FUNCTION_TAGS, NAME_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import Token, Tokens
 from ai_fill.pipeline.text.matching.edge import MAX_ALTERNATIVES, Edge, Lattice
@@ -17,7 +17,6 @@ FUNCTION_WORD_GAIN = 0.05
 SYNONYM_PENALTY = 0.1
 ABBREVIATION_GAIN = 0.8
 MAX_DIGIT_GROUPS = 5
-MAX_COUNT = 12
 
 
 def build_item_lattice(tokens: Tokens, index: TermIndex[RecordT], lexicon: Lexicon) -> Lattice:
@@ -143,7 +142,7 @@ def _list_abbreviation_edges(
         token.text[:size] for size in ABBREVIATION_LENGTHS if size < len(token.text) - 1
     ):
         if index.has_term(prefix):
-            tags = lexicon.get_tags((prefix,), (prefix,))
+            tags = lexicon.get_word_tags(prefix)
             if not tags or Tag.ABBREVIATION in tags:
                 yield Edge(start + 1, (prefix,), ABBREVIATION_GAIN, needs_support=not tags)
     letter = lexicon.spelled_characters.get(token.text, "")

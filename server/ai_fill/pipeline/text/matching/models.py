@@ -5,12 +5,7 @@ from dataclasses import dataclass
 
 from ai_fill.pipeline.text.language.lexicon import Lexicon
 from ai_fill.pipeline.text.language.numbers import is_integer_between
-from ai_fill.pipeline.text.language.tags import (
-    BRAND_TAGS,
-    FUNCTION_TAGS,
-    NOUN_TAGS,
-    Tag,
-)
+from ai_fill.pipeline.text.language.tags import BRAND_TAGS, FUNCTION_TAGS, NOUN_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import Token, Tokens
 
 MODEL_YEARS = (1950, 2050)

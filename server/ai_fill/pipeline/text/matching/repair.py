@@ -39,7 +39,7 @@ class _ListedWord:
 
 def repair_tokens(tokens: Tokens, vocabularies: Sequence[Vocabulary], lexicon: Lexicon) -> Tokens:
     def is_acronym(letters: str) -> bool:
-        is_listed = letters in lexicon.listed_words or lexicon.get_tags((letters,), (letters,))
+        is_listed = letters in lexicon.listed_words or lexicon.get_word_tags(letters)
         return bool(is_listed) or any(vocabulary.has_term(letters) for vocabulary in vocabularies)
 
     tokens = _join_split_words(join_spelled_letters(tokens, is_acronym, lexicon), lexicon)
@@ -124,7 +124,11 @@ def _respell_word(token: Token, lexicon: Lexicon) -> list[Token]:
     is_exact = len(token.text) < MIN_INEXACT_LENGTH or has_verb_ending(token.text, lexicon.locale)
     for spelling in (token.text, token.term):
         for similarity, word in build_spelling_index(lexicon).find_similar_terms(spelling)[:1]:
-            if similarity >= (1 if is_exact else MIN_LEXICON_SIMILARITY):
+            if similarity == 1 or (
+                not is_exact
+                and similarity >= MIN_LEXICON_SIMILARITY
+                and abs(len(word) - len(spelling)) <= 1
+            ):
                 return [rewrite_token(token, word, lexicon)]
     return []
 

@@ -35,10 +35,11 @@ def _read_spelling(
     if not letters or _follows_identifier_label(tokens, start):
         return ""
     # Two letters are too few when the first is also a word: "de R22" is not "DR".
+    first, second = tokens[start], tokens.get(start + 1)
     is_word = (
-        tokens[start].has_any(FUNCTION_TAGS)
-        and not tokens[start].is_code_letter
-        and tokens.get(start + 1).is_letter
+        first.has_any(FUNCTION_TAGS)
+        and not first.is_code_letter
+        and (second.is_letter or second.has_any(FUNCTION_TAGS))
     )
     for length in range(len(letters), 1 + is_word, -1):
         if is_acronym(letters[:length]) and letters[:length] not in lexicon.function_words:
@@ -59,5 +60,4 @@ def _read_letters(tokens: Tokens, start: int, lexicon: Lexicon) -> str:
 
 
 def _follows_identifier_label(tokens: Tokens, index: int) -> bool:
-    window = tokens[max(index - IDENTIFIER_WINDOW, 0) : index]
-    return any(token.has_any((Tag.PLATE_LABEL, Tag.SERIAL_LABEL)) for token in window)
+    return tokens.has_recent(index, IDENTIFIER_WINDOW, (Tag.PLATE_LABEL, Tag.SERIAL_LABEL))

@@ -1,148 +1,158 @@
 """Chooses among a customer's assets by the words of the sentence."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Iterator, Sequence
+from enum import Enum, auto
 
 from ai_fill.pipeline.text.language.numbers import is_integer_between
 from ai_fill.pipeline.text.language.reader import read_tokens
 from ai_fill.pipeline.text.language.tags import FUNCTION_TAGS, WORK_TAGS, Tag
-from ai_fill.pipeline.text.language.tokens import Token
+from ai_fill.pipeline.text.language.tokens import Token, Tokens
 from ai_fill.pipeline.text.matching.entries import OwnedAsset
 from ai_fill.pipeline.text.matching.item_match import select_best
 from ai_fill.pipeline.text.matching.models import MODEL_YEARS
+from ai_fill.pipeline.text.sentence.navigation import (
+    NO_SPAN,
+    get_next,
+    get_previous,
+)
 from ai_fill.pipeline.text.spans.span import Kind, Span
 from ai_fill.pipeline.text.utterance import Utterance
 
 # Of two distinguishing words, the later one wins: "upstairs, sorry, downstairs".
 RECENCY_WEIGHT = 0.0001
+MIN_DEVICE_LENGTH = 3
+
+_DEFINITE_TAGS = (Tag.ARTICLE, Tag.LOCATIVE, Tag.OF_THE)
+
+
+class _LabelPart(Enum):
+    DEVICE = auto()
+    MAKE = auto()
+    MODEL = auto()
+    NUMBER = auto()
 
 
 def select_assets(
     utterance: Utterance, spans: list[Span], candidates: Sequence[OwnedAsset]
 ) -> list[OwnedAsset]:
     """Return the candidates that the sentence names best, or none when it names none."""
-    mentions = [span for span in spans if span.kind is Kind.ASSET]
-    indexes = [index for span in mentions for index in range(span.start, span.end)]
-    naming_terms = _collect_terms(utterance, indexes or _list_implicit_indexes(utterance, spans))
+    indexes = [index for span in spans if span.kind is Kind.ASSET for index in span.indexes]
+    if indexes:
+        naming_terms = set(_collect_terms(utterance, indexes))
+    else:
+        naming_terms = set(
+            filter(
+                str.isalpha,
+                _collect_terms(utterance, _list_implicit_indexes(utterance.tokens, spans)),
+            )
+        )
     named = [
         owned
         for owned in candidates
-        if any(term in naming_terms and (indexes or not term[0].isdigit()) for term in owned.terms)
+        if not naming_terms.isdisjoint(owned.terms)
         and not _contradicts_asset(utterance, indexes, owned)
     ]
-    all_terms = _collect_terms(utterance, _list_descriptive_indexes(spans))
+    last_indexes = _collect_terms(utterance, _list_descriptive_indexes(spans))
     return select_best(
         named,
         lambda owned: sum(
-            1 + RECENCY_WEIGHT * all_terms[term] for term in set(owned.terms) if term in all_terms
+            1 + RECENCY_WEIGHT * index
+            for term, index in last_indexes.items()
+            if term in owned.terms
         ),
     )
 
 
-def _collect_terms(utterance: Utterance, indexes: list[int]) -> dict[str, int]:
+def _collect_terms(utterance: Utterance, indexes: Iterable[int]) -> dict[str, int]:
     """Map each label term that the tokens at `indexes` may stand for to its last index."""
-    terms = {}
-    for index in sorted(indexes):
-        token = utterance.tokens[index]
-        is_letter_name = token.is_letter and (
-            (token.is_capitalized and not token.boundary)
-            or Tag.REMARK_LABEL in utterance.tokens.get(index - 1).tags
-        )
+    return {
+        term: index
+        for index in sorted(indexes)
+        for edge in utterance.asset_lattice[index]
+        if edge.end > index + 1 or _is_label_word(utterance.tokens, index)
+        for term in edge.terms
+    }
+
+
+def _is_label_word(tokens: Tokens, index: int) -> bool:
+    """Reject function words, except the "A" of "torre A"."""
+    token = tokens[index]
+    is_designation = (
+        token.is_capitalized and not token.boundary
+    ) or Tag.REMARK_LABEL in tokens.get(index - 1).tags
+    return (token.is_letter and is_designation) or not token.has_any(FUNCTION_TAGS)
+
+
+def _list_descriptive_indexes(spans: list[Span]) -> Iterator[int]:
+    for index, span in enumerate(spans):
         if (
-            is_letter_name
-            or not token.has_any(FUNCTION_TAGS)
-            or any(edge.end > index + 1 for edge in utterance.asset_lattice[index])
+            span.kind is not Kind.CUSTOMER
+            and Tag.RETRACTED not in span.tags
+            and not _is_item_count(spans, index)
         ):
-            terms.update(
-                {term: index for edge in utterance.asset_lattice[index] for term in edge.terms}
-            )
-    return terms
+            yield from span.indexes
 
 
-def _list_descriptive_indexes(spans: list[Span]) -> list[int]:
-    return [
-        index
-        for position, span in enumerate(spans)
-        if span.kind is not Kind.CUSTOMER
-        and Tag.RETRACTED not in span.tags
-        # The count in "2 tomadas" does not select "chalé 2".
-        and not (
-            span.kind is Kind.AMOUNT
-            and any(
-                other.kind is Kind.ITEM and not other.boundary
-                for other in spans[position + 1 : position + 2]
-            )
-            and (span.boundary or spans[position - 1].is_cue(*FUNCTION_TAGS))
-        )
-        for index in range(span.start, span.end)
-    ]
+def _is_item_count(spans: list[Span], index: int) -> bool:
+    """The count in "e 2 tomadas" does not select "chalé 2"."""
+    previous, following = get_previous(spans, index), get_next(spans, index)
+    opens_phrase = previous is NO_SPAN or previous.is_cue(*FUNCTION_TAGS)
+    return spans[index].kind is Kind.AMOUNT and opens_phrase and following.kind is Kind.ITEM
 
 
-def _list_implicit_indexes(utterance: Utterance, spans: list[Span]) -> list[int]:
-    """Return the tokens that name an asset without a make: "limpar o split", "the upstairs unit"."""
-    tokens = utterance.tokens
-    indexes: list[int] = []
+def _list_implicit_indexes(tokens: Tokens, spans: list[Span]) -> Iterator[int]:
+    """Yield the tokens that name an asset without a make: "limpar o split", "the upstairs unit"."""
     for span in spans:
         if span.is_cue(Tag.GENERIC_DEVICE, Tag.DESCRIPTOR, Tag.DEVICE, Tag.MODEL_VARIANT):
-            indexes.extend(range(max(span.start - 1, 0), min(span.end + 2, len(tokens))))
+            yield from range(max(span.start - 1, 0), min(span.end + 2, len(tokens)))
         elif span.is_cue(Tag.PART):
-            indexes.extend(range(span.start, span.end))
+            yield from span.indexes
         elif (
             span.kind is Kind.ITEM and span.has_any(WORK_TAGS) and Tag.INSTALLATION not in span.tags
         ):
-            for index in range(span.start, span.end):
-                previous = tokens.get(index - 1)
-                is_definite = previous.has_any(
-                    (Tag.ARTICLE, Tag.LOCATIVE, Tag.POSSESSIVE)
-                ) or previous.text in ("do", "da")
-                if (
-                    is_definite
-                    and Tag.INDEFINITE not in previous.tags
-                    and (index > span.start or Tag.POSSESSIVE in previous.tags)
-                ):
-                    indexes.extend(range(index, span.end))
-    return indexes
+            yield from range(_find_definite_object(tokens, span), span.end)
+
+
+def _find_definite_object(tokens: Tokens, service: Span) -> int:
+    """Return the start of "split" in "limpeza do split", but not in "limpeza de split"."""
+    if Tag.POSSESSIVE in tokens.get(service.start - 1).tags:
+        return service.start
+    for index in service.indexes:
+        if tokens[index].has_any(_DEFINITE_TAGS) and Tag.INDEFINITE not in tokens[index].tags:
+            return index + 1
+    return service.end
 
 
 def _contradicts_asset(utterance: Utterance, indexes: list[int], owned: OwnedAsset) -> bool:
     """Detect another model of the same make or kind: "iPhone 14" is not "iPhone 11"."""
     said_terms = _collect_terms(utterance, indexes)
     label = read_tokens(owned.asset.label, utterance.lexicon)
-    matched_indexes = {
-        covered
-        for index in indexes
-        for edge in utterance.asset_lattice[index]
-        if set(edge.terms) <= set(owned.terms)
-        for covered in range(index, edge.end)
-    }
-    only_said = {
-        _classify_word(utterance.tokens[index]) for index in indexes if index not in matched_indexes
-    }
+    unmatched_indexes = set(indexes)
+    for index in indexes:
+        for edge in utterance.asset_lattice[index]:
+            if set(edge.terms).issubset(owned.terms):
+                unmatched_indexes.difference_update(range(index, edge.end))
+    only_said = {_classify_word(utterance.tokens[index]) for index in unmatched_indexes}
     only_label = {_classify_word(token) for token in label if token.name_term not in said_terms}
     shared = {_classify_word(token) for token in label if token.name_term in said_terms}
     conflicts = (only_said & only_label) - {None}
-    if shared & {"model", "number"}:
-        conflicts -= {"make", "device", *shared}
+    if shared & {_LabelPart.MODEL, _LabelPart.NUMBER}:
+        # "Galaxy A32" and "Samsung A32" are one phone.
+        conflicts -= {_LabelPart.MAKE, _LabelPart.DEVICE, *shared}
     return bool(conflicts)
 
 
-def _classify_word(token: Token) -> str | None:
+def _classify_word(token: Token) -> _LabelPart | None:
     if token.is_number:
-        return (
-            "number"
-            if token.term.isdigit() and not is_integer_between(token, *MODEL_YEARS)
-            else None
-        )
-    classes = {
-        Tag.MODEL: "model",
-        Tag.AMBIGUOUS_MODEL: "model",
-        Tag.MAKE: "make",
-        Tag.DEVICE: "device",
-    }
-    return next(
-        (
-            name
-            for tag, name in classes.items()
-            if tag in token.tags and len(token.text) > 2 - (tag is not Tag.DEVICE)
-        ),
-        None,
+        is_series = token.term.isdigit() and not is_integer_between(token, *MODEL_YEARS)
+        return _LabelPart.NUMBER if is_series else None
+    if token.has_any((Tag.MODEL, Tag.AMBIGUOUS_MODEL)) and not token.is_letter:
+        return _LabelPart.MODEL
+    if Tag.MAKE in token.tags and not token.is_letter:
+        return _LabelPart.MAKE
+    # "Ar" and "AC" can stand for any kind of air conditioner.
+    return (
+        _LabelPart.DEVICE
+        if Tag.DEVICE in token.tags and len(token.text) >= MIN_DEVICE_LENGTH
+        else None
     )

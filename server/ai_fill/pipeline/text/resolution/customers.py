@@ -5,7 +5,12 @@ from ai_fill.pipeline.text.language.tags import LINK_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import Boundary
 from ai_fill.pipeline.text.matching.item_match import prefer_matching
 from ai_fill.pipeline.text.resolution.misheard_names import find_misheard_customers
-from ai_fill.pipeline.text.sentence.navigation import find_first, scan_backward, scan_forward
+from ai_fill.pipeline.text.sentence.navigation import (
+    find_first,
+    get_previous,
+    scan_backward,
+    scan_forward,
+)
 from ai_fill.pipeline.text.spans.span import Kind, Span
 from ai_fill.pipeline.text.utterance import Utterance
 
@@ -59,7 +64,7 @@ def _score_name(utterance: Utterance, spans: list[Span], index: int) -> float:
     is_owner = any(
         other.kind in (Kind.ASSET, Kind.PHONE, Kind.PLATE) for other in (previous, following)
     )
-    is_greeted = find_first(scan_backward(spans, index)).is_cue(Tag.GREETING) and not is_owner
+    is_greeted = get_previous(spans, index).is_cue(Tag.GREETING) and not is_owner
     is_bystander = is_greeted or (
         previous.is_cue(Tag.THIRD_PARTY) and sum(other.kind is Kind.CUSTOMER for other in spans) > 1
     )

@@ -75,9 +75,7 @@ def _is_quantity(
         or amount.value * 2 % 1
     ):
         return False
-    is_plural = any(
-        token.is_plural for token in utterance.tokens[mention.span.start : mention.span.end]
-    )
+    is_plural = utterance.is_plural(mention.span.start, mention.span.end)
     if amount.value > (
         MAX_RELATIVE_QUANTITY if is_plural and known_price_cents else MAX_BARE_QUANTITY
     ):

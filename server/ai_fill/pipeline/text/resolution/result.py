@@ -23,29 +23,29 @@ def build_result(
     if discount is None and not describes_job(spans, mentions):
         return FillResult(outcome="unrecognized_input", transcript=utterance.text)
     parties = resolve_parties(utterance, spans)
-    editor = resolve_lines(utterance, spans, mentions, parties.asset_label)
+    changes = resolve_lines(utterance, spans, mentions, parties.asset_label)
     set_discount = (
-        _resolve_discount(utterance, discount, editor.calculate_subtotal()) if discount else None
+        _resolve_discount(utterance, discount, changes.calculate_subtotal()) if discount else None
     )
     operations: list[Operation] = [
         operation
-        for operation in (parties.customer, parties.asset, *editor.operations, set_discount)
+        for operation in (parties.customer, parties.asset, *changes.operations, set_discount)
         if operation
     ]
     failures = [
         mention
-        for mention in editor.unresolved
+        for mention in changes.unresolved
         if mention.intent is not Intent.EXCLUDE or (utterance.draft.items and not operations)
     ]
     if (
         failures
-        and not editor.operations
+        and not changes.operations
         and not set_discount
         and (utterance.draft.items or not operations)
     ):
         return FillResult(outcome="item_not_found", transcript=utterance.text)
 
-    resolved = [mention for mention in mentions.values() if mention not in editor.unresolved]
+    resolved = [mention for mention in mentions.values() if mention not in changes.unresolved]
     used = _list_used_spans(spans, resolved, parties) | set(
         discount.spans if discount and set_discount else ()
     )

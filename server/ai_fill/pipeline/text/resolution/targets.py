@@ -6,10 +6,10 @@ from decimal import Decimal
 from ai_fill.pipeline.context import CatalogItem, DraftItem
 from ai_fill.pipeline.text.language.reader import read_tokens
 from ai_fill.pipeline.text.language.tags import FUNCTION_TAGS, WORK_TAGS, Tag
+from ai_fill.pipeline.text.language.tokens import Tokens
 from ai_fill.pipeline.text.matching.entries import (
     ANY_MODEL_TERM,
     ItemEntry,
-    build_line_entry,
     list_content_words,
 )
 from ai_fill.pipeline.text.matching.item_match import ItemMatch, prefer_matching, select_best
@@ -28,6 +28,7 @@ class Target:
 
     lines: tuple[DraftItem, ...] = ()
     items: tuple[CatalogItem, ...] = ()
+    asset_label: str | None = None
 
 
 def find_target(
@@ -38,39 +39,50 @@ def find_target(
         return Target(lines=_find_unnamed_lines(utterance, mention))
     match = mention.span.match
     if match is None:
-        return Target()
+        return Target(asset_label=asset_label)
     label = read_tokens(asset_label or "", utterance.lexicon)
-    model = build_model(label, utterance.lexicon)
-    entries = _rank_entries(utterance, mention, match, _filter_by_model(utterance, match, model))
-    lines = _list_lines(utterance, entries)
-    is_edit = (
-        mention.intent is not Intent.INCLUDE
-        or Tag.CHANGE in mention.cues_before
-        or (mention.price is not None and Tag.ADD not in mention.cues_before)
+    entries = _filter_by_model(utterance, match, build_model(label, utterance.lexicon))
+    entries = _rank_entries(utterance, mention, match, entries)
+    lines = _list_lines(utterance, entries) or _find_loosely_named_lines(
+        utterance, mention, match, entries
     )
-    if not lines and is_edit and not mention.replaces and not any(map(match.covers_name, entries)):
-        on_draft = [
-            entry
-            for entry in match.entries
-            if _list_lines(utterance, [entry])
-            and (match.covers_head(entry) or entry.head.has_any(WORK_TAGS))
-        ]
-        lines = _list_lines(utterance, _rank_entries(utterance, mention, match, on_draft))
     if match.is_loose and Tag.PART in mention.span.tags and _is_other_part(mention, entries, lines):
-        return Target()
-    label_terms = {
-        token.term
-        for token in label
-        if not token.has_any(FUNCTION_TAGS | {Tag.DESCRIPTOR}) and len(token.term) > 1
-    }
-    entries = select_best(
-        entries, lambda entry: sum(entry.terms.get(term, 0) for term in label_terms)
-    )
+        return Target(asset_label=asset_label)
+    entries = _prefer_label_words(entries, label)
     for neighbor in neighbors:
         if neighbor.span.match and not match.shares_head(neighbor.span.match):
             entries = _prefer_shared_words(utterance, entries, neighbor)
     items = {entry.id: entry.source for entry in entries if isinstance(entry.source, CatalogItem)}
-    return Target(lines, tuple(items.values()))
+    return Target(lines, tuple(items.values()), asset_label)
+
+
+def _find_loosely_named_lines(
+    utterance: Utterance, mention: Mention, match: ItemMatch, best_entries: list[ItemEntry]
+) -> tuple[DraftItem, ...]:
+    """A correction means a line of the order, even when the catalog has a closer name."""
+    is_price_change = mention.price is not None and Tag.ADD not in mention.cues_before
+    is_correction = (
+        mention.intent is not Intent.INCLUDE or Tag.CHANGE in mention.cues_before or is_price_change
+    )
+    if not is_correction or mention.replaces or any(map(match.covers_name, best_entries)):
+        return ()
+    named = [
+        entry
+        for entry in match.entries
+        if match.covers_head(entry) or entry.head.has_any(WORK_TAGS)
+    ]
+    on_draft = [entry for entry in named if _list_lines(utterance, [entry])]
+    return _list_lines(utterance, _rank_entries(utterance, mention, match, on_draft))
+
+
+def _prefer_label_words(entries: list[ItemEntry], label: Tokens) -> list[ItemEntry]:
+    """For the asset "Ar de janela", "limpar" is "Limpeza de ar de janela"."""
+    terms = {
+        token.term
+        for token in label
+        if len(token.term) > 1 and not token.has_any(FUNCTION_TAGS | {Tag.DESCRIPTOR})
+    }
+    return select_best(entries, lambda entry: sum(entry.terms.get(term, 0) for term in terms))
 
 
 def _prefer_shared_words(
@@ -118,7 +130,7 @@ def _find_unnamed_lines(utterance: Utterance, mention: Mention) -> tuple[DraftIt
             return lines[index:][:count] if index >= 0 else lines[::-1][~index:][:count]
     quantity = mention.quantity
     if quantity and quantity.unit_tags:
-        entries = (build_line_entry(line, utterance.lexicon) for line in lines)
+        entries = utterance.line_entries
         return _list_lines(
             utterance, [entry for entry in entries if is_sold_by(utterance, entry, quantity)]
         )

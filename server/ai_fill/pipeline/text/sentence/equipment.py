@@ -4,7 +4,13 @@ from dataclasses import replace
 from itertools import takewhile
 
 from ai_fill.pipeline.text.language.tags import NOUN_TAGS, WORK_TAGS, Tag
-from ai_fill.pipeline.text.sentence.navigation import find_first, scan_backward, scan_forward
+from ai_fill.pipeline.text.sentence.navigation import (
+    find_first,
+    get_next,
+    get_previous,
+    scan_backward,
+    scan_forward,
+)
 from ai_fill.pipeline.text.spans.span import Kind, Span
 from ai_fill.pipeline.text.utterance import Utterance
 
@@ -53,8 +59,8 @@ def _is_requested(spans: list[Span], index: int, last_index: int) -> bool:
 
 def _is_equipment(utterance: Utterance, spans: list[Span], index: int, last_index: int) -> bool:
     noun, has_brand = spans[index], last_index > index
-    following = find_first(scan_forward(spans, last_index))
-    has_owner = find_first(scan_backward(spans, index)).is_cue(Tag.POSSESSIVE) or (
+    following = get_next(spans, last_index)
+    has_owner = get_previous(spans, index).is_cue(Tag.POSSESSIVE) or (
         following.is_cue(Tag.OF)
         and find_first(scan_forward(spans, last_index), (Tag.OF, Tag.TITLE)).kind is Kind.CUSTOMER
     )

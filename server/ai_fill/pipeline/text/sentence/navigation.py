@@ -6,6 +6,9 @@ from ai_fill.pipeline.text.language.tags import Tag
 from ai_fill.pipeline.text.language.tokens import Boundary
 from ai_fill.pipeline.text.spans.span import Kind, Span
 
+# Keeps the time linear in the length of unpunctuated text.
+MAX_DISTANCE = 30
+
 # What a search returns when punctuation or the end of the text stops it.
 NO_SPAN = Span(Kind.REMARK, 0, 0, boundary=Boundary.LINE)
 
@@ -14,7 +17,7 @@ def scan_forward(
     spans: Sequence[Span], index: int, limit: Boundary = Boundary.NONE
 ) -> Iterator[Span]:
     """Yield the spans after `index`, up to punctuation stronger than `limit`."""
-    for position in range(index + 1, len(spans)):
+    for position in range(index + 1, min(index + 1 + MAX_DISTANCE, len(spans))):
         if spans[position].boundary > limit:
             return
         yield spans[position]
@@ -24,10 +27,22 @@ def scan_backward(
     spans: Sequence[Span], index: int, limit: Boundary = Boundary.NONE
 ) -> Iterator[Span]:
     """Yield the spans before `index`, nearest first, up to punctuation stronger than `limit`."""
-    for position in range(index, 0, -1):
+    for position in range(index, max(index - MAX_DISTANCE, 0), -1):
         if spans[position].boundary > limit:
             return
         yield spans[position - 1]
+
+
+def get_next(spans: Sequence[Span], index: int) -> Span:
+    return next(scan_forward(spans, index), NO_SPAN)
+
+
+def get_previous(spans: Sequence[Span], index: int) -> Span:
+    return next(scan_backward(spans, index), NO_SPAN)
+
+
+def skip_parties(spans: Iterator[Span]) -> Iterator[Span]:
+    return (span for span in spans if span.kind not in (Kind.CUSTOMER, Kind.ASSET))
 
 
 def find_first(spans: Iterator[Span], skipping: Collection[Tag] = ()) -> Span:

@@ -8,6 +8,8 @@ from ai_fill.pipeline.text.language.tokens import Boundary
 from ai_fill.pipeline.text.sentence.navigation import (
     NO_SPAN,
     find_first,
+    get_next,
+    get_previous,
     scan_backward,
     scan_forward,
 )
@@ -52,7 +54,7 @@ def _is_unlisted(utterance: Utterance, span: Span) -> bool:
 
 def _is_asset_position(utterance: Utterance, spans: list[Span], index: int) -> bool:
     """Detect "<model> do João" and "João, <model>,"."""
-    following = find_first(scan_forward(spans, index))
+    following = get_next(spans, index)
     if following.is_cue(Tag.OF):
         return find_first(scan_forward(spans, index), (Tag.OF, Tag.TITLE)).kind is Kind.CUSTOMER
     earlier = scan_backward(spans, index)
@@ -77,23 +79,20 @@ def _is_asset_position(utterance: Utterance, spans: list[Span], index: int) -> b
 
 def _is_name_position(spans: list[Span], index: int) -> bool:
     """Detect "Gol do <name>", and "<name>, Gol" or "<name> trouxe um Gol" at the start."""
-    if find_first(scan_backward(spans, index)).is_cue(Tag.OF):
+    if get_previous(spans, index).is_cue(Tag.OF):
         return find_first(scan_backward(spans, index), (Tag.OF,)).kind is Kind.ASSET
     is_first = (
         find_first(scan_backward(spans, index), (Tag.ARTICLE, Tag.FILLER, Tag.COPULA)) is NO_SPAN
     )
     following = find_first(scan_forward(spans, index, Boundary.LINE), (Tag.ARTICLE, Tag.COMMON))
     if Tag.INDEFINITE in following.tags:
-        following = find_first(scan_forward(spans, spans.index(following)))
+        following = get_next(spans, spans.index(following))
     return is_first and following.kind in (Kind.ASSET, Kind.PHONE)
 
 
 def _is_recipient(utterance: Utterance, spans: list[Span], index: int) -> bool:
     """Detect "for <name>" where no noun follows."""
-    previous, following = (
-        find_first(scan_backward(spans, index)),
-        find_first(scan_forward(spans, index)),
-    )
+    previous, following = (get_previous(spans, index), get_next(spans, index))
     is_final = following is NO_SPAN or following.is_cue(Tag.PRONOUN, Tag.COPULA)
     return (
         previous.tags >= {Tag.RECIPIENT, Tag.PRICE_MARKER}
@@ -103,7 +102,7 @@ def _is_recipient(utterance: Utterance, spans: list[Span], index: int) -> bool:
 
 
 def _convert_to_asset(utterance: Utterance, spans: list[Span], index: int) -> None:
-    span, following = spans[index], find_first(scan_forward(spans, index))
+    span, following = spans[index], get_next(spans, index)
     is_word_of_name = following.is_word and (
         utterance.tokens[following.start].is_capitalized
         or following.is_cue(Tag.AMBIGUOUS_MODEL, Tag.DESCRIPTOR)

@@ -2,23 +2,22 @@
 
 from dataclasses import replace
 
-from ai_fill.pipeline.context import DraftItem
 from ai_fill.pipeline.text.language.tags import FUNCTION_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import Boundary
 from ai_fill.pipeline.text.sentence.navigation import (
     NO_SPAN,
     find_first,
+    get_previous,
     scan_backward,
     scan_forward,
 )
-from ai_fill.pipeline.text.spans.span import AmountRole, Kind, Span
+from ai_fill.pipeline.text.spans.span import AmountRole, Kind, Span, convert_to_filler
 from ai_fill.pipeline.text.utterance import Utterance
 
 MAX_WORDS_BEFORE_REPAIR = 5
 
 _NEW_REQUEST_TAGS = (Tag.REMOVE, Tag.EXCLUDE, Tag.EXCLUDE_NEXT, Tag.MORE, Tag.DISCOUNT, Tag.SYMPTOM)
 _NEGATABLE_KINDS = (Kind.AMOUNT, Kind.CUSTOMER, Kind.ASSET, Kind.PLATE, Kind.PHONE)
-_FILLER = frozenset({Tag.FILLER})
 
 
 def apply_self_corrections(utterance: Utterance, spans: list[Span]) -> list[Span]:
@@ -43,7 +42,7 @@ def _is_unpunctuated_correction(utterance: Utterance, spans: list[Span], index: 
         or cue.boundary
     ):
         return False
-    kind = find_first(scan_backward(spans, index)).kind
+    kind = get_previous(spans, index).kind
     later = [span for span in scan_forward(spans, index, Boundary.PHRASE) if not span.is_word]
     return bool(later) and later[0].kind is kind and not (len(later) > 1 and later[1].kind is kind)
 
@@ -79,12 +78,12 @@ def _apply_correction(utterance: Utterance, spans: list[Span], index: int) -> No
         # "Tira o relé, não, o relé fica" cancels the command.
         for span in (retracted, repair):
             spans[spans.index(span)] = replace(
-                _convert_to_filler(span), tags=frozenset({Tag.RETRACTED})
+                convert_to_filler(span), tags=frozenset({Tag.RETRACTED})
             )
         return
     _move_repair(spans, retracted, repair)
     for position in range(index, max(repair_index, index + 1)):
-        spans[position] = _convert_to_filler(spans[position])
+        spans[position] = convert_to_filler(spans[position])
     # The repair can repeat a whole phrase: "dois pneus, não, quatro amortecedores".
     if (
         earlier[0] is not retracted
@@ -150,7 +149,7 @@ def _is_negation(utterance: Utterance, cue: Span, retracted: Span, repair: Span)
 
 def _is_on_draft(utterance: Utterance, span: Span) -> bool:
     if span.match:
-        return any(isinstance(entry.source, DraftItem) for entry in span.match.entries)
+        return span.match.is_on_draft
     if span.kind is Kind.ASSET and (owned := utterance.index.get_asset(utterance.draft.asset_id)):
         return all(
             token.name_term in owned.terms for token in utterance.tokens[span.start : span.end]
@@ -168,12 +167,8 @@ def _move_repair(spans: list[Span], retracted: Span, repair: Span) -> None:
             ),
             tags=frozenset(),
         )
-    spans[spans.index(repair)] = _convert_to_filler(repair)
+    spans[spans.index(repair)] = convert_to_filler(repair)
     spans[spans.index(retracted)] = moved
-
-
-def _convert_to_filler(span: Span) -> Span:
-    return Span(Kind.WORD, span.start, span.end, tags=_FILLER)
 
 
 def _drop_negated_value(spans: list[Span], index: int) -> None:
@@ -194,4 +189,4 @@ def _drop_negated_value(spans: list[Span], index: int) -> None:
     ):
         dropped.append(following)
     for span in dropped:
-        spans[spans.index(span)] = replace(_convert_to_filler(span), tags=_FILLER | {Tag.RETRACTED})
+        spans[spans.index(span)] = convert_to_filler(span, Tag.RETRACTED)

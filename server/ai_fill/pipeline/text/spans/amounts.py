@@ -150,7 +150,7 @@ def _read_suffix(utterance: Utterance, end: int, amount: Amount) -> Iterator[Rea
     if Tag.CURRENCY in suffix.tags and not (suffix.text == "$" and following.is_number):
         yield end + 1, replace(amount, role=AmountRole.MONEY)
         yield from _read_cents(tokens, end + 1, amount.value)
-    elif Tag.CENTS in suffix.tags:
+    elif Tag.CENTS in suffix.tags and Tag.CURRENCY not in tokens.get(end - 3).tags:
         yield (
             end + 1,
             Amount(amount.value if amount.value % 1 else amount.value / 100, AmountRole.MONEY),

@@ -5,7 +5,7 @@ from bisect import bisect_left
 from collections.abc import Iterator
 
 from ai_fill.pipeline.text.language.numbers import is_integer_between, read_digit_groups
-from ai_fill.pipeline.text.language.reader import find_phrases
+from ai_fill.pipeline.text.language.reader import list_readings
 from ai_fill.pipeline.text.language.tags import FUNCTION_TAGS, NOUN_TAGS, TRADE_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import Boundary, Token, Tokens
 from ai_fill.pipeline.text.spans.span import Kind, Span
@@ -64,10 +64,7 @@ def find_remark_spans(utterance: Utterance) -> Iterator[Span]:
             yield Span(Kind.REMARK, start, start + 2, LABELED_NUMBER_SCORE)
         if Tag.ADDRESS_LABEL in token.tags:
             yield _build_remark(start, _find_address_end(tokens, start + 1))
-        for label_end, tags in (
-            (start + 1, token.tags),
-            *find_phrases(tokens, start, utterance.lexicon),
-        ):
+        for label_end, tags in list_readings(tokens, start, utterance.lexicon):
             if Tag.PASSCODE_LABEL in tags and (code_end := _find_passcode_end(tokens, label_end)):
                 yield _build_remark(start, code_end, Tag.PASSCODE_LABEL)
 

@@ -5,11 +5,11 @@ from dataclasses import dataclass
 from decimal import Decimal
 from enum import Enum, auto
 
+from ai_fill.pipeline.text.language.numbers import MAX_COUNT
 from ai_fill.pipeline.text.language.tags import Tag
 from ai_fill.pipeline.text.language.tokens import Boundary
 from ai_fill.pipeline.text.matching.entries import CustomerEntry
 from ai_fill.pipeline.text.matching.item_match import ItemMatch
-from ai_fill.pipeline.text.matching.lattice import MAX_COUNT
 
 
 class Kind(Enum):
@@ -64,6 +64,10 @@ class Span:
     identifier: str = ""
 
     @property
+    def indexes(self) -> range:
+        return range(self.start, self.end)
+
+    @property
     def is_word(self) -> bool:
         return self.kind is Kind.WORD
 
@@ -79,9 +83,17 @@ class Span:
         is_small = self.amount.role is AmountRole.UNKNOWN and self.amount.value <= MAX_COUNT
         return is_small or self.amount.role is AmountRole.QUANTITY
 
+    def has_role(self, role: AmountRole) -> bool:
+        return self.kind is Kind.AMOUNT and self.amount is not None and self.amount.role is role
+
     def has_any(self, tags: Collection[Tag]) -> bool:
         return not self.tags.isdisjoint(tags)
 
     def is_cue(self, *tags: Tag) -> bool:
         """Tell whether this is a word or phrase, outside any name, with one of `tags`."""
         return self.kind is Kind.WORD and not self.tags.isdisjoint(tags)
+
+
+def convert_to_filler(span: Span, *tags: Tag) -> Span:
+    """Return a word that later stages pass over, for a span whose meaning has been used."""
+    return Span(Kind.WORD, span.start, span.end, tags=frozenset({Tag.FILLER, *tags}))
