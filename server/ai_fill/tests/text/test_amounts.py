@@ -34,7 +34,8 @@ def test_reads_quantity_and_unit_price(shop, text, expected):
         ("geometria 80", (8000, "user_input")),
         ("geometria de graça", (0, "user_input")),
         ("catalisador", (0, "missing")),
-        ("Geometria 120,00?", (9500, "catalog")),
+        ("Geometria 95,00?", (9500, "catalog")),
+        ("Geometria 120,00?", (0, "missing")),
         ("Buzina 120,00?", (0, "missing")),
     ],
 )

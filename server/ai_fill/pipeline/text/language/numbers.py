@@ -15,7 +15,6 @@ from ai_fill.pipeline.text.language.tokens import (
     Token,
     Tokens,
     format_number,
-    tokenize_text,
 )
 
 THOUSAND = 1000
@@ -32,10 +31,6 @@ DECIMAL_POINTS = ("ponto", "virgula", "point")
 HALF = Decimal("0.5")
 
 Reading = tuple[int, Decimal]
-
-
-def read_tokens(text: str, lexicon: Lexicon) -> Tokens:
-    return join_number_words(tokenize_text(text, lexicon), lexicon)
 
 
 def join_number_words(tokens: Tokens, lexicon: Lexicon) -> Tokens:
@@ -110,38 +105,38 @@ def is_integer_between(token: Token, minimum: int, maximum: int) -> bool:
 
 def _read_cardinal(tokens: Tokens, start: int, lexicon: Lexicon) -> list[Reading]:
     """Return the end index and the value after each word of the cardinal at `start`."""
-    first = tokens[start]
-    value = first.value if first.is_number else lexicon.numbers.get(first.text)
-    if value is None:
-        return []
-    readings = [(start + 1, value)]
-    while True:
-        index, value = readings[-1]
-        has_conjunction = tokens.get_continuation(index).text in NUMBER_CONJUNCTIONS
-        index += has_conjunction
-        # Written Portuguese puts a comma after the thousands: "mil, cento e um".
-        has_comma = (
-            value % THOUSAND == 0
-            and tokens.get(index).boundary is Boundary.PHRASE
-            and tokens.get(index + 1).text in NUMBER_CONJUNCTIONS
-        )
-        word = tokens.get(index) if has_comma else tokens.get_continuation(index)
-        addend = word.value if word.is_number else lexicon.numbers.get(word.text)
-        has_digits = word.is_number or (first.is_number and len(readings) == 1)
-        if not addend or (has_digits and not _continues_mixed_number(tokens, start, index, addend)):
-            return readings
-        # "Revisão dos dez mil quinhentos reais" is a mileage and a price.
-        if (
-            value % THOUSAND == 0
-            and value > THOUSAND
-            and not has_conjunction
-            and Tag.OF in tokens.get(start - 1).tags
-        ):
-            return readings
-        total = _combine_values(value, addend, has_conjunction, lexicon)
-        if total is None:
-            return readings
-        readings.append((index + 1, total))
+    value = _get_value(tokens[start], lexicon)
+    readings = [] if value is None else [(start + 1, value)]
+    while readings and (longer := _extend_cardinal(tokens, start, readings[-1], lexicon)):
+        readings.append(longer)
+    return readings
+
+
+def _get_value(token: Token, lexicon: Lexicon) -> Decimal | None:
+    return token.value if token.is_number else lexicon.numbers.get(token.text)
+
+
+def _extend_cardinal(
+    tokens: Tokens, start: int, reading: Reading, lexicon: Lexicon
+) -> Reading | None:
+    end, value = reading
+    has_conjunction = tokens.get_continuation(end).text in NUMBER_CONJUNCTIONS
+    index = end + has_conjunction
+    word = tokens.get(index)
+    addend = _get_value(word, lexicon)
+    follows_thousands = value % THOUSAND == 0 and not has_conjunction
+    # Written Portuguese puts a comma after the thousands: "mil, cento e um".
+    allows_comma = follows_thousands and tokens.get(index + 1).text in NUMBER_CONJUNCTIONS
+    if not addend or word.boundary > (Boundary.PHRASE if allows_comma else Boundary.NONE):
+        return None
+    # "Revisão dos dez mil quinhentos reais" is a mileage and a price.
+    if follows_thousands and value > THOUSAND and Tag.OF in tokens.get(start - 1).tags:
+        return None
+    has_digits = word.is_number or tokens[end - 1].is_number
+    if has_digits and not _continues_mixed_number(tokens, start, index, addend):
+        return None
+    total = _combine_values(value, addend, has_conjunction, lexicon)
+    return None if total is None else (index + 1, total)
 
 
 def _continues_mixed_number(tokens: Tokens, start: int, index: int, addend: Decimal) -> bool:

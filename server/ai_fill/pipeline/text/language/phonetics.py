@@ -1,7 +1,7 @@
 """Respells words by sound, so that a recognizer's or a writer's spelling does not matter."""
 
 import re
-from functools import lru_cache
+from functools import cache, lru_cache
 
 from rapidfuzz.distance import Indel
 
@@ -10,34 +10,40 @@ from ai_fill.pipeline.context import Locale
 COARSE_WEIGHT = 0.4
 MAX_INEXACT_SIMILARITY = 0.95
 
-# Regular expressions with their replacements ("pattern>replacement"), applied in order.
-_SPELLING_RULES: dict[Locale, str] = {
+# Groups of "pattern>replacement" rules, applied in order.
+_SPELLING_RULES: dict[Locale, tuple[str, ...]] = {
     "pt-BR": (
-        "ph>f th>t y>i w>v ^u(?=[aeio])>v (?:s?c|s)h(?!r)>x lh>li nh>ni h> ^ex(?=[pt])>es cao$>sao ao$>on ng(?=t)>n [sx]?c(?=[ei])>s qu(?=[ei])>k [cq]>k g(?=[ei])>j gu(?=[ei])>g z>s ^[ei]s(?=[^aeiou])>s m(?![aeiou])>n l(?![aeioul])>u oo>u e(?:e|(?=[ao]))>i ou>o ei>e (?<=[tdkpgf])[ei]$> e$>i o$>u"
+        "ph>f th>t y>i w>v ^u(?=[aeio])>v ng(?=t)>n oo>u",  # foreign spellings
+        "(?:s?c|s)h(?!r)>x lh>li nh>ni h>",  # digraphs and the silent h
+        "^ex(?=[pt])>es cao$>sao [sx]?c(?=[ei])>s z>s",  # spellings of /s/
+        "qu(?=[ei])>k [cq]>k g(?=[ei])>j gu(?=[ei])>g",  # hard and soft c and g
+        "ao$>on m(?![aeiou])>n l(?![aeioul])>u",  # syllable endings
+        "e(?:e|(?=[ao]))>i ou>o ei>e",  # diphthongs
+        "^[ei]s(?=[^aeiou])>s (?<=[tdkpgf])[ei]$>",  # added vowels: "esplite"
+        "e$>i o$>u",  # unstressed final vowels
     ),
     "en": (
-        "ph>f ^kn>n ^wr>r wh>w eigh>ey igh>i gh>g ck>k [ts]ion>xn (?:t?ch|sh)(?!r)>x th>t c(?=[eiy])>s qu>kw [cq]>k d?g(?=[eiy])>j z>s (?<=.)h> (?<=..[^aeiou])e$> (?<=[aeiou][^aeiou])e(?=[^aeiourns][aeiou])> (?:ee|ie|ey|y)>i (?:oo|ew|ue)>u (?:o[aew]|aw|au)>o (?:ai|ei)>a (?<=...)[aeiou](?=[rnl]$)>"
+        "ph>f ^kn>n ^wr>r wh>w eigh>ey igh>i gh>g ck>k gn>n",  # silent letters
+        "[ts]ion>xn (?:t?ch|sh)(?!r)>x th>t",  # digraphs
+        "c(?=[eiy])>s qu>kw [cq]>k d?g(?=[eiy])>j z>s (?<=.)h>",  # hard and soft c and g
+        "(?<=..[^aeiou])e$> (?<=[aeiou][^aeiou])e(?=[^aeiourns][aeiou])>",  # the silent e
+        "(?:ee|ie|ey|y)>i (?:oo|ew|ue)>u (?:o[aew]|aw|au)>o (?:ai|ei)>a",  # long vowels
+        "(?<=...)[aeiou](?=[rnl]$)>",  # unstressed final syllables
     ),
-}
-_COMPILED_RULES = {
-    locale: [
-        (re.compile(rule.rpartition(">")[0]), rule.rpartition(">")[2]) for rule in rules.split()
-    ]
-    for locale, rules in _SPELLING_RULES.items()
 }
 _SIMILAR_CONSONANTS = str.maketrans("bdgvjm", "ptkfxn")
 
 
 @lru_cache(maxsize=65_536)
 def encode_sound(word: str, locale: Locale) -> str:
-    for pattern, replacement in _COMPILED_RULES[locale]:
+    for pattern, replacement in _compile_rules(locale):
         word = pattern.sub(replacement, word)
-    return re.sub(r"(.)\1+", r"\1", word.replace("gn", "n") if locale == "en" else word)
+    return re.sub(r"(.)\1+", r"\1", word)
 
 
 @lru_cache(maxsize=65_536)
 def encode_coarsely(sound: str) -> str:
-    """Return `sound` with one letter for all vowels, and one for each pair of similar consonants."""
+    """Return `sound` with one letter for all vowels, and one for similar consonants."""
     return re.sub("[aeiou]+", "a", sound).translate(_SIMILAR_CONSONANTS)
 
 
@@ -49,3 +55,9 @@ def compare_sounds(first: str, second: str) -> float:
     coarse_similarity = Indel.normalized_similarity(encode_coarsely(first), encode_coarsely(second))
     blend = similarity + COARSE_WEIGHT * max(coarse_similarity - similarity, 0)
     return min(blend, MAX_INEXACT_SIMILARITY)
+
+
+@cache
+def _compile_rules(locale: Locale) -> list[tuple[re.Pattern[str], str]]:
+    rules = (rule.rpartition(">") for group in _SPELLING_RULES[locale] for rule in group.split())
+    return [(re.compile(pattern), replacement) for pattern, _, replacement in rules]

@@ -69,6 +69,10 @@ class Token:
         return self.is_number and not self.text[0].isdigit()
 
     @property
+    def has_cents(self) -> bool:
+        return self.is_number and self.text[-3:-2] in (",", ".")
+
+    @property
     def is_letter(self) -> bool:
         return len(self.text) == 1 and self.text.isalpha()
 

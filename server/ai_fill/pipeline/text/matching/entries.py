@@ -9,7 +9,7 @@ from ai_fill.pipeline.text.language.lexicon import Lexicon
 from ai_fill.pipeline.text.language.reader import read_tokens
 from ai_fill.pipeline.text.language.tags import BRAND_TAGS, FUNCTION_TAGS, NOUN_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import Token, Tokens
-from ai_fill.pipeline.text.matching.models import Model, build_model, find_label_end
+from ai_fill.pipeline.text.matching.models import Model, build_model, find_label_end, has_size
 
 # A term of every item that is not specific to a model. No token has it.
 ANY_MODEL_TERM = "<any model>"
@@ -117,24 +117,21 @@ def _find_model_tokens(tokens: Tokens, lexicon: Lexicon) -> list[Token]:
     """Return the tokens that name a model. A make alone is the brand of the part itself."""
     found: list[Token] = []
     for start, token in enumerate(tokens):
-        is_ambiguous_model = (
-            Tag.AMBIGUOUS_MODEL in token.tags
-            and token.is_capitalized
-            and not token.has_any(NOUN_TAGS)
-            and (
-                start > 0
-                or tokens.get(start + 1).is_number
-                or Tag.MODEL_SPECIFIC_PART in tokens[-1].tags
-            )
-        )
-        if (token.has_any(BRAND_TAGS) or is_ambiguous_model) and token not in found:
+        if _opens_model(tokens, start) and token not in found:
             found.extend(tokens[start : find_label_end(tokens, start + 1)])
-    is_size = not any(Tag.MODEL in token.tags for token in found) and any(
-        Tag.SIZE_UNIT in token.tags and previous.is_number
-        for previous, token in zip(found, found[1:], strict=False)
-    )
-    found = [token for token in found if Tag.DESCRIPTOR not in token.tags]
-    return found if build_model(found, lexicon).terms and not is_size and found != tokens else []
+    is_make_and_size = has_size(found) and not any(Tag.MODEL in token.tags for token in found)
+    if is_make_and_size or found == tokens or not build_model(found, lexicon).terms:
+        return []
+    return [token for token in found if Tag.DESCRIPTOR not in token.tags]
+
+
+def _opens_model(tokens: Tokens, index: int) -> bool:
+    token = tokens[index]
+    if Tag.AMBIGUOUS_MODEL not in token.tags or token.has_any(NOUN_TAGS):
+        return token.has_any(BRAND_TAGS)
+    # The capital of a name's first word proves nothing, except in "Pixel 7" and "Pixel screen".
+    has_context = tokens.get(index + 1).is_number or Tag.MODEL_SPECIFIC_PART in tokens[-1].tags
+    return token.is_capitalized and (index > 0 or has_context)
 
 
 def _weigh_token(token: Token) -> float:

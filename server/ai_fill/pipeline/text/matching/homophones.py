@@ -9,10 +9,17 @@ from ai_fill.pipeline.text.language.numbers import (
     is_integer_between,
     merge_number_tokens,
 )
-from ai_fill.pipeline.text.language.tags import BRAND_TAGS, FUNCTION_TAGS, TRADE_TAGS, Tag
+from ai_fill.pipeline.text.language.tags import (
+    BRAND_TAGS,
+    FUNCTION_TAGS,
+    NAME_TAGS,
+    TRADE_TAGS,
+    Tag,
+)
 from ai_fill.pipeline.text.language.tokens import Tokens, rewrite_token
 
-MAX_NOUN_PHRASE_LENGTH = 3
+MAX_NOUN_PHRASE_LENGTH = 4
+MAX_ASSET_DISTANCE = 2
 
 _COUNT_LEAD_TAGS = (Tag.COORDINATOR, Tag.ADD, Tag.NEED, Tag.WITH)
 
@@ -71,47 +78,30 @@ def _is_amount_position(tokens: Tokens, index: int) -> bool:
 
 
 def _is_count_position(tokens: Tokens, index: int, lexicon: Lexicon) -> bool:
-    """Detect "and to wipers", and "Greg's Civic for tires" when no verb governs "for"."""
-    if tokens[index].has_any((Tag.EXCLUDE_NEXT, Tag.OF)):
-        return False
-    previous = tokens.get(index - 1)
-    follows_asset = any(
-        token.has_any(BRAND_TAGS | {Tag.AMBIGUOUS_MODEL, Tag.POSSESSIVE})
-        for token in tokens[max(index - 2, 0) : index]
-    )
-    has_verb = any(
-        token.has_any(TRADE_TAGS | {Tag.COMMON, Tag.LOCATIVE}) for token in tokens[:index]
-    )
-    if not previous.has_any(_COUNT_LEAD_TAGS) and (
-        has_verb
-        or not (
-            follows_asset
-            or (
-                previous.tags <= {Tag.FIRST_NAME, Tag.SURNAME}
-                and Tag.PRICE_MARKER not in tokens[index].tags
-            )
-        )
+    """Detect "and to wipers", and "Joe's Civic for tires" when no verb governs "for"."""
+    previous, token = tokens.get(index - 1), tokens[index]
+    if token.has_any((Tag.EXCLUDE_NEXT, Tag.OF)) or not _opens_plural_phrase(
+        tokens, index + 1, lexicon
     ):
         return False
-    for position in range(index + 1, index + 1 + MAX_NOUN_PHRASE_LENGTH):
-        word = tokens.get_continuation(position)
-        if (
-            Tag.SIZE_UNIT in word.tags
-            or word.text in lexicon.unit_homophones
-            or (
-                word.is_number and not tokens.get(position + 1).has_any(TRADE_TAGS | {Tag.CURRENCY})
-            )
-        ):
+    if previous.has_any(_COUNT_LEAD_TAGS):
+        return True
+    follows_asset = tokens.has_recent(
+        index, MAX_ASSET_DISTANCE, BRAND_TAGS | {Tag.AMBIGUOUS_MODEL, Tag.POSSESSIVE}
+    )
+    follows_name = previous.tags <= NAME_TAGS and Tag.PRICE_MARKER not in token.tags
+    has_verb = tokens.has_recent(index, index, TRADE_TAGS | {Tag.COMMON, Tag.LOCATIVE})
+    return (follows_asset or follows_name) and not has_verb
+
+
+def _opens_plural_phrase(tokens: Tokens, start: int, lexicon: Lexicon) -> bool:
+    for index in range(start, start + MAX_NOUN_PHRASE_LENGTH):
+        word = tokens.get_continuation(index)
+        is_size = word.is_number and not tokens.get(index + 1).has_any(TRADE_TAGS | {Tag.CURRENCY})
+        if is_size or Tag.SIZE_UNIT in word.tags or word.text in lexicon.unit_homophones:
             continue
-        if (
-            word.has_any(FUNCTION_TAGS | {Tag.ACTION})
-            or word.is_number
-            or not (
-                word.is_unknown
-                or word.has_any(TRADE_TAGS)
-                or (word.is_plural and position > index + 1)
-            )
-        ):
+        is_noun = word.is_unknown or word.has_any(TRADE_TAGS) or (word.is_plural and index > start)
+        if not is_noun or word.has_any(FUNCTION_TAGS | {Tag.ACTION}):
             return False
         if word.is_plural:
             return True

@@ -1,7 +1,9 @@
 """Reads the names of vehicles, devices and equipment, and compares their models."""
 
+import re
 from collections.abc import Iterable
 from dataclasses import dataclass
+from itertools import pairwise
 
 from ai_fill.pipeline.text.language.lexicon import Lexicon
 from ai_fill.pipeline.text.language.numbers import is_integer_between
@@ -11,7 +13,10 @@ from ai_fill.pipeline.text.language.tokens import Token, Tokens
 MODEL_YEARS = (1950, 2050)
 MAX_CODE_LETTERS = 3
 MAX_COUNT = 6
+MAX_COUNTED_WORDS = 3
 MAX_LABEL_TOKENS = 10
+
+_ENGINE_SIZE = re.compile(r"\d\.\d")
 
 
 @dataclass(frozen=True, slots=True)
@@ -55,6 +60,10 @@ def build_model(tokens: Iterable[Token], lexicon: Lexicon) -> Model:
     return Model(frozenset(terms), frozenset(variants))
 
 
+def has_size(words: Iterable[Token]) -> bool:
+    return any(number.is_number and Tag.SIZE_UNIT in unit.tags for number, unit in pairwise(words))
+
+
 def find_label_end(tokens: Tokens, start: int) -> int:
     """Return the end of the models, codes, years and colors that continue a label at `start`."""
     end = start
@@ -90,37 +99,38 @@ def _continues_label(tokens: Tokens, index: int) -> bool:
 
 
 def _is_model_number(tokens: Tokens, index: int) -> bool:
-    token, previous = tokens[index], tokens[index - 1]
-    following = tokens.get_continuation(index + 1)
+    previous, token, following = (
+        tokens[index - 1],
+        tokens[index],
+        tokens.get_continuation(index + 1),
+    )
     if following.has_any((Tag.CURRENCY, Tag.UNIT, Tag.PERCENT, Tag.REMARK_UNIT)):
         return following.text == "$" and not previous.is_number
-    if Tag.INDEFINITE in token.tags or token.text[-3:-2] in (",", ".") or following.text == "x":
+    if Tag.INDEFINITE in token.tags or token.has_cents or following.text == "x":
         return False
-    is_engine_size = len(token.text) == len("1.0") and "." in token.text
-    if is_integer_between(token, *MODEL_YEARS) or is_engine_size:
+    if is_integer_between(token, *MODEL_YEARS) or _ENGINE_SIZE.fullmatch(token.text):
         return True
     if Tag.SIZE_UNIT in following.tags:
-        return not tokens.get(index + 2).is_number and not previous.has_any((Tag.MODEL,))
-    is_plural_next = (
-        following.is_plural
-        or tokens.get_continuation(index + 2).is_plural
-        or (
-            tokens.get_continuation(index + 3).is_plural
-            and not following.has_any(FUNCTION_TAGS)
-            and Tag.MAKE not in previous.tags
-            and token.is_spoken_number
-        )
-        or following.text == "of"
-    )
-    if is_integer_between(token, 0, MAX_COUNT) and is_plural_next and not previous.is_letter:
+        return not tokens.get(index + 2).is_number and Tag.MODEL not in previous.tags
+    return token.term.isdigit() and _takes_number(previous) and not _counts_next_item(tokens, index)
+
+
+def _takes_number(word: Token) -> bool:
+    if word.is_number:
+        return word.is_spoken_number and is_integer_between(word, 1, 9)  # "F one fifty"
+    is_series = word.is_letter or Tag.AMBIGUOUS_MODEL in word.tags
+    return is_series or not word.has_any((Tag.DESCRIPTOR, Tag.DEVICE, Tag.SIZE_UNIT))
+
+
+def _counts_next_item(tokens: Tokens, index: int) -> bool:
+    """Tell "Civic two tie rods" from "PlayStation 5 HDMI port"."""
+    previous, token = tokens[index - 1], tokens[index]
+    if previous.is_letter or not is_integer_between(token, 0, MAX_COUNT):
         return False
-    is_digit_group = is_integer_between(previous, 1, 9) and previous.is_spoken_number
-    return (
-        token.term.isdigit()
-        and (is_digit_group or not previous.is_number)
-        and (
-            previous.is_letter
-            or Tag.AMBIGUOUS_MODEL in previous.tags
-            or not previous.has_any((Tag.DESCRIPTOR, Tag.DEVICE, Tag.SIZE_UNIT))
-        )
-    )
+    for position in range(index + 1, index + 1 + MAX_COUNTED_WORDS):
+        word = tokens.get_continuation(position)
+        if not word.text or word.is_number or word.has_any(FUNCTION_TAGS):
+            return word.text == "of"
+        if word.is_plural:
+            return True
+    return False

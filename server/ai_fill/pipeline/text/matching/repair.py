@@ -45,25 +45,26 @@ def repair_tokens(tokens: Tokens, vocabularies: Sequence[Vocabulary], lexicon: L
     tokens = _join_split_words(join_spelled_letters(tokens, is_acronym, lexicon), lexicon)
     repaired = Tokens()
     for index, token in enumerate(tokens):
-        if _is_stutter(token, tokens.get_preceding(index), lexicon):
-            continue
-        is_repairable = (
-            token.is_unknown and MIN_REPAIRED_LENGTH <= len(token.text) <= MAX_FUZZY_LENGTH
-        )
-        if (
-            is_repairable
-            and token.text not in lexicon.listed_words
-            and token.text not in lexicon.unit_homophones
-            and Tag.FIRST_NAME
-            not in (tokens.get_preceding(index).tags if token.is_capitalized else ())
-            and not _sounds_indexed(token, vocabularies)
-        ):
+        previous = tokens.get_preceding(index)
+        if _is_unlisted_word(token, previous, lexicon) and not _sounds_indexed(token, vocabularies):
             repaired.extend(
                 _respell_word(token, lexicon) or _split_word(token, vocabularies, lexicon)
             )
-        else:
+        elif not _is_stutter(token, previous, lexicon):
             repaired.append(token)
     return replace_homophones(tag_brand_phrases(repaired, lexicon), lexicon)
+
+
+def _is_unlisted_word(token: Token, previous: Token, lexicon: Lexicon) -> bool:
+    is_listed = (
+        not token.is_unknown
+        or token.text in lexicon.listed_words
+        or token.text in lexicon.unit_homophones
+    )
+    is_surname = token.is_capitalized and Tag.FIRST_NAME in previous.tags
+    return MIN_REPAIRED_LENGTH <= len(token.text) <= MAX_FUZZY_LENGTH and not (
+        is_listed or is_surname
+    )
 
 
 @cache
@@ -134,36 +135,29 @@ def _respell_word(token: Token, lexicon: Lexicon) -> list[Token]:
 
 
 def _split_word(token: Token, vocabularies: Sequence[Vocabulary], lexicon: Lexicon) -> list[Token]:
-    """Split into two indexed words ("oilchange"), or before a model ("anascivic")."""
-
-    def is_indexed(part: Token) -> bool:
-        return any(vocabulary.has_term(part.term) for vocabulary in vocabularies)
-
     for offset in range(MIN_PART_LENGTH, len(token.text) - MIN_PART_LENGTH + 1):
         first = rewrite_token(token, token.text[:offset], lexicon)
         second = rewrite_token(token, token.text[offset:], lexicon)
-        is_model = (
-            Tag.MODEL in second.tags
-            and len(second.text) >= MIN_DISTINCTIVE_LENGTH
-            and offset > MIN_PART_LENGTH
-        )
-        is_word = Tag.OF in first.tags or (
-            is_indexed(first)
-            and not first.has_any(FUNCTION_TAGS)
-            and any(
-                vocabulary.find_records((first.term, second.term)) for vocabulary in vocabularies
+        if _is_word_pair(first, second, vocabularies):
+            middle = min(token.start + offset, token.end)
+            second = replace(
+                second,
+                start=middle,
+                boundary=Boundary.NONE,
+                is_attached=False,
+                is_capitalized=False,
             )
-        )
-        if is_model or (is_word and is_indexed(second) and not second.has_any(FUNCTION_TAGS)):
-            middle = token.start + offset
-            return [
-                replace(first, end=middle),
-                Token(
-                    text=second.text,
-                    term=second.term,
-                    tags=second.tags,
-                    start=middle,
-                    end=token.end,
-                ),
-            ]
+            return [replace(first, end=middle), second]
     return [token]
+
+
+def _is_word_pair(first: Token, second: Token, vocabularies: Sequence[Vocabulary]) -> bool:
+    """Accept two words of one name ("oilchange", "dioleo"), or anything before a model."""
+    if Tag.MODEL in second.tags and len(second.text) >= MIN_DISTINCTIVE_LENGTH:
+        return len(first.text) > MIN_PART_LENGTH
+    words = [second] if Tag.OF in first.tags else [first, second]
+    if any(word.has_any(FUNCTION_TAGS) for word in words):
+        return False
+    return any(
+        vocabulary.find_records([word.term for word in words]) for vocabulary in vocabularies
+    )

@@ -7,7 +7,7 @@ from ai_fill.pipeline.context import CatalogItem
 from ai_fill.pipeline.operations import AddItem
 from ai_fill.pipeline.text.language.tags import FUNCTION_TAGS, Tag
 from ai_fill.pipeline.text.resolution.item_names import format_item_name, infer_item_type
-from ai_fill.pipeline.text.resolution.prices import read_spoken_values
+from ai_fill.pipeline.text.resolution.prices import convert_to_cents, read_spoken_values
 from ai_fill.pipeline.text.resolution.targets import Target
 from ai_fill.pipeline.text.sentence.mentions import Intent, Mention
 from ai_fill.pipeline.text.utterance import Utterance
@@ -49,6 +49,8 @@ class Additions:
             addition = replace(addition, qty=base_quantity + values.quantity)
         if values.unit_price_cents is not None:
             addition = _set_spoken_price(addition, values.unit_price_cents)
+        elif _has_other_doubtful_price(mention, addition):
+            addition = replace(addition, unit_price_cents=0, price_source="missing")
         self._additions[key] = addition
 
     def retract_item(self, mention: Mention, target: Target) -> bool:
@@ -117,3 +119,13 @@ def _settle_tie(tie: AddItem, addition: AddItem) -> AddItem:
 
 def _set_spoken_price(addition: AddItem, price_cents: int) -> AddItem:
     return replace(addition, unit_price_cents=price_cents, price_source="user_input")
+
+
+def _has_other_doubtful_price(mention: Mention, addition: AddItem) -> bool:
+    """Detect a note whose price is illegible, but is not the catalog's."""
+    price = mention.price
+    return (
+        price is not None
+        and price.is_doubtful
+        and convert_to_cents(price.value) != addition.unit_price_cents
+    )

@@ -10,11 +10,7 @@ from ai_fill.pipeline.text.language.tokens import Token, Tokens
 from ai_fill.pipeline.text.matching.entries import OwnedAsset
 from ai_fill.pipeline.text.matching.item_match import select_best
 from ai_fill.pipeline.text.matching.models import MODEL_YEARS
-from ai_fill.pipeline.text.sentence.navigation import (
-    NO_SPAN,
-    get_next,
-    get_previous,
-)
+from ai_fill.pipeline.text.sentence.navigation import NO_SPAN, get_next, get_previous
 from ai_fill.pipeline.text.spans.span import Kind, Span
 from ai_fill.pipeline.text.utterance import Utterance
 

@@ -7,11 +7,7 @@ from ai_fill.pipeline.context import CatalogItem, DraftItem
 from ai_fill.pipeline.text.language.reader import read_tokens
 from ai_fill.pipeline.text.language.tags import FUNCTION_TAGS, WORK_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import Tokens
-from ai_fill.pipeline.text.matching.entries import (
-    ANY_MODEL_TERM,
-    ItemEntry,
-    list_content_words,
-)
+from ai_fill.pipeline.text.matching.entries import ANY_MODEL_TERM, ItemEntry, list_content_words
 from ai_fill.pipeline.text.matching.item_match import ItemMatch, prefer_matching, select_best
 from ai_fill.pipeline.text.matching.models import Model, build_model
 from ai_fill.pipeline.text.sentence.mentions import Intent, Mention

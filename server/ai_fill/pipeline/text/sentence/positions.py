@@ -57,21 +57,18 @@ def _is_asset_position(utterance: Utterance, spans: list[Span], index: int) -> b
     following = get_next(spans, index)
     if following.is_cue(Tag.OF):
         return find_first(scan_forward(spans, index), (Tag.OF, Tag.TITLE)).kind is Kind.CUSTOMER
+    is_capitalized = utterance.tokens[spans[index].start].is_capitalized
     earlier = scan_backward(spans, index)
     if find_first(earlier).has_any((Tag.INDEFINITE, Tag.ARTICLE)) and find_first(
         earlier, (Tag.WITH,)
     ).is_cue(Tag.BRING):
-        return not following.is_cue(Tag.SYMPTOM) and (
-            utterance.tokens[spans[index].start].is_capitalized
-            or not (utterance.lexicon.is_head_final and following.is_cue(Tag.PART))
+        modifies_part = (
+            utterance.lexicon.is_head_final and following.is_cue(Tag.PART) and not is_capitalized
         )
+        return not following.is_cue(Tag.SYMPTOM) and not modifies_part
     previous = find_first(scan_backward(spans, index, Boundary.LINE), (Tag.POSSESSIVE,))
     is_priced = find_first(scan_forward(spans, index, Boundary.PHRASE)).kind is Kind.AMOUNT
-    is_name = (
-        following is NO_SPAN
-        and utterance.tokens[spans[index].start].is_capitalized
-        and not is_priced
-    )
+    is_name = following is NO_SPAN and is_capitalized and not is_priced
     return previous.kind in (Kind.CUSTOMER, Kind.PHONE) and (
         spans[index].kind is Kind.SIZE or is_name
     )

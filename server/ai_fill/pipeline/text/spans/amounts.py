@@ -52,9 +52,7 @@ def _read_amounts(utterance: Utterance, start: int) -> Iterator[Reading]:
     if token.text == "$":
         for end, amount in _read_numbers(utterance, start + 1):
             yield end, replace(amount, role=AmountRole.MONEY)
-    elif (token.text == "x" and following.value and not tokens.get_preceding(start).is_number) or (
-        token.text == "x" and following.value and following.is_attached and not token.is_attached
-    ):
+    elif following.value and _is_multiplier_prefix(tokens, start):
         yield start + 2, Amount(following.value, AmountRole.QUANTITY)
     elif token.is_number:
         for reading in _read_numbers(utterance, start):
@@ -64,6 +62,12 @@ def _read_amounts(utterance: Utterance, start: int) -> Iterator[Reading]:
         yield from _read_unit(tokens, start + 1, Decimal(1))
     elif Tag.PAIR in token.tags and Tag.OF in following.tags:
         yield from _read_unit(tokens, start, Decimal(1))
+
+
+def _is_multiplier_prefix(tokens: Tokens, index: int) -> bool:
+    """Tell the "x" of "filtro x2" from that of "16 x 25"."""
+    is_prefix = tokens[index + 1].is_attached and not tokens[index].is_attached
+    return tokens[index].text == "x" and (is_prefix or not tokens.get_preceding(index).is_number)
 
 
 def _follows_price(tokens: Tokens, index: int) -> bool:
@@ -79,7 +83,7 @@ def _read_numbers(utterance: Utterance, start: int) -> Iterator[Reading]:
     token = tokens.get(start)
     if token.value is None:
         return
-    role = AmountRole.MONEY if token.text[-3:-2] in (",", ".") else AmountRole.UNKNOWN
+    role = AmountRole.MONEY if token.has_cents else AmountRole.UNKNOWN
     yield start + 1, Amount(token.value, role, is_doubtful=token.is_doubtful)
     if not token.term.isdigit():
         return

@@ -1,7 +1,6 @@
 """Proposes vehicles, devices and equipment."""
 
 from collections.abc import Iterator
-from itertools import pairwise
 
 from ai_fill.pipeline.text.language.numbers import is_integer_between
 from ai_fill.pipeline.text.language.reader import list_readings
@@ -13,7 +12,7 @@ from ai_fill.pipeline.text.language.tags import (
     WORK_TAGS,
     Tag,
 )
-from ai_fill.pipeline.text.matching.models import MODEL_YEARS, find_label_end
+from ai_fill.pipeline.text.matching.models import MODEL_YEARS, find_label_end, has_size
 from ai_fill.pipeline.text.spans.asset_heads import (
     CLASS_TAGS,
     find_asset_heads,
@@ -110,7 +109,7 @@ def _is_unlisted_model(utterance: Utterance, index: int) -> bool:
 
 def _has_model_code(utterance: Utterance, start: int, end: int) -> bool:
     words = utterance.tokens[start + 1 : end]
-    if any(number.is_number and Tag.SIZE_UNIT in unit.tags for number, unit in pairwise(words)):
+    if has_size(words):
         return False
     # A bare number after a make of equipment is more often the size of a part.
     if utterance.line_of_work == "equipment" and all(word.is_number for word in words):

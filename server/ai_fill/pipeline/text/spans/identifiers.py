@@ -13,6 +13,7 @@ from ai_fill.pipeline.text.utterance import Utterance
 
 TOKEN_SCORE = 0.7
 FORMAT_BONUS = 1.0
+PLATE_FORMAT_BONUS = 2.5
 LABEL_BONUS = 2.0
 KNOWN_RECORD_BONUS = 3.0
 MAX_CHARACTERS = 20
@@ -67,23 +68,28 @@ def _read_characters(utterance: Utterance, start: int) -> Iterator[tuple[int, st
 
 
 def _spell_token(utterance: Utterance, index: int) -> str:
-    token = utterance.tokens[index]
-    is_written_code = token.is_attached or utterance.tokens.get(index + 1).is_attached
+    """Return the characters that the token at `index` adds to an identifier, if any."""
+    tokens, token = utterance.tokens, utterance.tokens[index]
+    is_written_code = token.is_attached or tokens.get(index + 1).is_attached
     if token.text in utterance.lexicon.spelled_characters and not is_written_code:
         return utterance.lexicon.spelled_characters[token.text]
-    if token.is_spoken_number:
-        return token.term if token.term.isdigit() else ""
-    characters = token.text if token.is_number else token.text.replace(".", "")
-    is_group = len(characters) <= MAX_LETTER_GROUP and (
-        token.is_unknown
-        or utterance.get_text(index, index + 1).isupper()
-        or (
-            Tag.PLATE_LABEL in utterance.tokens.get(index - 1).tags
-            and not token.has_any(FUNCTION_TAGS)
-        )
+    characters = token.term if token.is_spoken_number else token.text
+    is_spelled = (
+        is_written_code
+        or token.is_letter
+        or characters.isdigit()
+        or _is_letter_group(utterance, index)
     )
-    is_spelled = is_written_code or is_group or token.is_letter or characters.isdigit()
     return characters if is_spelled and characters.isascii() and characters.isalnum() else ""
+
+
+def _is_letter_group(utterance: Utterance, index: int) -> bool:
+    token = utterance.tokens[index]
+    follows_label = Tag.PLATE_LABEL in utterance.tokens.get(index - 1).tags and not token.has_any(
+        FUNCTION_TAGS
+    )
+    is_code = token.is_unknown or follows_label or utterance.get_text(index, index + 1).isupper()
+    return is_code and len(token.text) <= MAX_LETTER_GROUP
 
 
 def _find_label(tokens: Tokens, start: int, label: Tag) -> int | None:
@@ -152,16 +158,19 @@ def _propose_plate(utterance: Utterance, start: int, end: int, plate: str) -> It
         yield _build_span(Kind.PLATE, label_index, start, end, plate, KNOWN_RECORD_BONUS)
     elif _BRAZILIAN_PLATE.fullmatch(plate):
         is_one_word = all(token.is_attached for token in tokens[start + 1 : end])
-        is_unmistakable = (is_one_word or plate[4].isalpha()) and not tokens[start].has_any(
-            BRAND_TAGS
-        )
+        is_uppercase = utterance.get_text(start, start + 1).isupper() and tokens[start].is_unknown
+        is_unmistakable = (is_one_word or is_uppercase or plate[4].isalpha()) and not tokens[
+            start
+        ].has_any(BRAND_TAGS)
         if label_index is not None or (is_unmistakable and utterance.line_of_work == "automotive"):
-            yield _build_span(Kind.PLATE, label_index, start, end, plate, FORMAT_BONUS)
+            yield _build_span(Kind.PLATE, label_index, start, end, plate, PLATE_FORMAT_BONUS)
     elif (
-        label_index is not None and _ANY_PLATE.fullmatch(plate) and utterance.lexicon.locale == "en"
+        label_index is not None
+        and _ANY_PLATE.fullmatch(plate)
+        and utterance.lexicon.locale == "en"
+        and not _ends_with_next_phrase(tokens, start, end)
     ):
-        if not _ends_with_next_phrase(tokens, start, end):
-            yield _build_span(Kind.PLATE, label_index, start, end, plate, 0)
+        yield _build_span(Kind.PLATE, label_index, start, end, plate, 0)
 
 
 def _ends_with_next_phrase(tokens: Tokens, start: int, end: int) -> bool:

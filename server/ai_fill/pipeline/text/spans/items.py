@@ -6,7 +6,6 @@ from functools import partial
 from itertools import pairwise
 from typing import NamedTuple
 
-from ai_fill.pipeline.context import DraftItem
 from ai_fill.pipeline.text.language.numbers import MAX_LIKELY_COUNT, is_integer_between
 from ai_fill.pipeline.text.language.tags import (
     ITEM_TAGS,
@@ -91,18 +90,13 @@ def _can_skip(tokens: Tokens, index: int) -> bool:
 
 def _is_inner_count(tokens: Tokens, index: int) -> bool:
     """Detect a count between an action and its object: "instalar três ventiladores"."""
-    action_index = index - 1 - tokens.get(index - 1).has_any(LINK_TAGS)
-    return (
-        is_integer_between(tokens[index], 1, MAX_LIKELY_COUNT)
-        and tokens.get(action_index).has_any(WORK_TAGS)
-        and (
-            tokens.get(index + 1).is_plural
-            or tokens[index].value == 1
-            or action_index < index - 1
-            or Tag.VERB in tokens.get(action_index).tags
-        )
-        and not tokens.get(index + 1).has_any((Tag.SIZE_UNIT, Tag.UNIT))
-    )
+    number, following = tokens[index], tokens.get(index + 1)
+    has_link = tokens.get(index - 1).has_any(LINK_TAGS)
+    action = tokens.get(index - 1 - has_link)
+    if not action.has_any(WORK_TAGS) or following.has_any((Tag.SIZE_UNIT, Tag.UNIT)):
+        return False
+    can_be_price = not (has_link or following.is_plural or Tag.VERB in action.tags)
+    return is_integer_between(number, 1, 1 if can_be_price else MAX_LIKELY_COUNT)
 
 
 def _find_count(tokens: Tokens, path: Path[ItemEntry]) -> Amount | None:
@@ -134,7 +128,7 @@ def _identifies_item(match: ItemMatch, words: list[Token], gain: float) -> bool:
         )
     if words[0].has_any((Tag.PART, Tag.DEVICE)):
         # A line on the order can be named by any of its nouns: "o gás é 300".
-        return any(isinstance(entry.source, DraftItem) for entry in match.entries)
+        return match.is_on_draft
     is_distinctive = words[0].tags <= NAME_TAGS or words[0].has_any(WORK_TAGS) or len(words) > 1
     return bool(nouns) and is_distinctive
 

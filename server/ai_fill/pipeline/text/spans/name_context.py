@@ -28,7 +28,11 @@ def find_labeled_indexes(utterance: Utterance) -> dict[int, frozenset[Tag]]:
                 continue
             for index in range(end, end + MAX_WORDS_AFTER_LABEL):
                 labels[index] = labels.get(index, frozenset()) | (tags & LABEL_TAGS)
-                if not tokens.get(index).has_any(FUNCTION_TAGS):
+                word = tokens.get(index)
+                # Only Portuguese puts an article before a name.
+                if not word.has_any(FUNCTION_TAGS) or (
+                    Tag.ARTICLE in word.tags and utterance.lexicon.locale == "en"
+                ):
                     break
     return labels
 
