@@ -74,10 +74,7 @@ export function listHomeEntries(
   }
 
   const orders = status ? records.listBy('orders', 'status', status) : records.listOpenOrders();
-  return ORDER_GROUPS.flatMap((name) =>
-    buildGroupEntries(
-      name,
-      orders.filter((order) => getGroupName(order) === name),
-    ),
-  );
+  const groups = new Map<GroupName, Order[]>(ORDER_GROUPS.map((name) => [name, []]));
+  orders.forEach((order) => groups.get(getGroupName(order))?.push(order));
+  return [...groups].flatMap(([name, groupOrders]) => buildGroupEntries(name, groupOrders));
 }
