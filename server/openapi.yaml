@@ -2137,6 +2137,10 @@ components:
           items:
             type: string
           type: array
+        amountTexts:
+          items:
+            type: string
+          type: array
         sourceText:
           type: string
       required:
@@ -2148,6 +2152,7 @@ components:
       - unitPriceCents
       - priceSource
       - candidateIds
+      - amountTexts
       - sourceText
       title: AddItem
       type: object
@@ -2516,6 +2521,10 @@ components:
         unitPriceCents:
           nullable: true
           type: integer
+        amountTexts:
+          items:
+            type: string
+          type: array
         sourceText:
           type: string
       required:
@@ -2523,6 +2532,7 @@ components:
       - itemId
       - qty
       - unitPriceCents
+      - amountTexts
       - sourceText
       title: UpdateItem
       type: object

@@ -44,6 +44,8 @@ class AddItem:
     unit_price_cents: int
     price_source: PriceSource
     candidate_ids: tuple[str, ...] = ()
+    # The words for the quantity and the price. `source_text` has only those for the item.
+    amount_texts: tuple[str, ...] = ()
     source_text: str
 
 
@@ -53,6 +55,7 @@ class UpdateItem:
     item_id: str
     qty: Decimal | None = None
     unit_price_cents: int | None = None
+    amount_texts: tuple[str, ...] = ()
     source_text: str
 
 

@@ -9,7 +9,7 @@ from ai_fill.pipeline.text.language.lexicon import Lexicon
 from ai_fill.pipeline.text.language.morphology import has_verb_ending
 from ai_fill.pipeline.text.language.reader import tag_brand_phrases
 from ai_fill.pipeline.text.language.tags import BRAND_TAGS, FUNCTION_TAGS, TRADE_TAGS, Tag
-from ai_fill.pipeline.text.language.tokens import Token, Tokens, rewrite_token
+from ai_fill.pipeline.text.language.tokens import Boundary, Token, Tokens, rewrite_token
 from ai_fill.pipeline.text.matching.homophones import replace_homophones
 from ai_fill.pipeline.text.matching.phonetic_edges import MIN_SIMILARITY
 from ai_fill.pipeline.text.matching.spelling import join_spelled_letters

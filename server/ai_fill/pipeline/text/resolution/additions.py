@@ -9,7 +9,7 @@ from ai_fill.pipeline.text.language.tags import FUNCTION_TAGS, Tag
 from ai_fill.pipeline.text.resolution.item_names import format_item_name, infer_item_type
 from ai_fill.pipeline.text.resolution.prices import convert_to_cents, read_spoken_values
 from ai_fill.pipeline.text.resolution.targets import Target
-from ai_fill.pipeline.text.sentence.mentions import Intent, Mention
+from ai_fill.pipeline.text.sentence.mentions import Intent, Mention, list_amount_texts
 from ai_fill.pipeline.text.utterance import Utterance
 
 # The candidates' catalog ids, or the terms of a new item's name.
@@ -51,7 +51,8 @@ class Additions:
             addition = _set_spoken_price(addition, values.unit_price_cents)
         elif _has_other_doubtful_price(mention, addition):
             addition = replace(addition, unit_price_cents=0, price_source="missing")
-        self._additions[key] = addition
+        amount_texts = addition.amount_texts + list_amount_texts(self._utterance, mention)
+        self._additions[key] = replace(addition, amount_texts=amount_texts)
 
     def retract_item(self, mention: Mention, target: Target) -> bool:
         """Drop the addition that `mention` takes back. Return False when there is none."""

@@ -7,7 +7,7 @@ from ai_fill.pipeline.context import DraftItem
 from ai_fill.pipeline.operations import RemoveItem, UpdateItem
 from ai_fill.pipeline.text.language.tags import Tag
 from ai_fill.pipeline.text.resolution.prices import read_spoken_values
-from ai_fill.pipeline.text.sentence.mentions import Intent, Mention
+from ai_fill.pipeline.text.sentence.mentions import Intent, Mention, list_amount_texts
 from ai_fill.pipeline.text.utterance import Utterance
 
 
@@ -61,5 +61,9 @@ class LineEdits:
             quantity = quantity or earlier.qty
             price_cents = earlier.unit_price_cents if price_cents is None else price_cents
         self._edits[line.id] = UpdateItem(
-            item_id=line.id, qty=quantity, unit_price_cents=price_cents, source_text=source_text
+            item_id=line.id,
+            qty=quantity,
+            unit_price_cents=price_cents,
+            amount_texts=list_amount_texts(self._utterance, mention),
+            source_text=source_text,
         )

@@ -45,6 +45,10 @@ class Mention:
     amount_spans: list[Span] = field(default_factory=list)
 
 
+def list_amount_texts(utterance: Utterance, mention: Mention) -> tuple[str, ...]:
+    return tuple(utterance.get_text(span.start, span.end) for span in mention.amount_spans)
+
+
 Mentions = dict[Span, Mention]
 
 

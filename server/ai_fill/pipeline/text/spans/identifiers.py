@@ -19,6 +19,7 @@ KNOWN_RECORD_BONUS = 3.0
 MAX_CHARACTERS = 20
 MAX_LETTER_GROUP = 4
 MAX_WORDS_AFTER_LABEL = 3
+MAX_PLATE_LENGTH = 8
 MIN_SERIAL_LENGTH = 5
 MIN_SPOKEN_PHONE_TOKENS = 6
 PHONE_SUFFIX_LENGTH = 4
@@ -43,7 +44,10 @@ def find_identifier_spans(utterance: Utterance) -> Iterator[Span]:
         for end, characters in _read_characters(utterance, start):
             following = tokens.get_continuation(end)
             is_amount = following.has_any(_AMOUNT_SUFFIX_TAGS) and following.text != "$"
-            if len(characters) >= MIN_SERIAL_LENGTH and not following.is_attached and not is_amount:
+            can_be_identifier = len(characters) >= MIN_SERIAL_LENGTH and (
+                not characters.isalpha() or len(characters) <= MAX_PLATE_LENGTH
+            )
+            if can_be_identifier and not following.is_attached and not is_amount:
                 yield from _propose_phone(utterance, start, end, characters)
                 yield from _propose_plate(utterance, start, end, characters)
                 yield from _propose_serial(utterance, start, end, characters)
