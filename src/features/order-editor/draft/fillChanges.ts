@@ -157,9 +157,18 @@ export function convertOperations(
   const isUnedited = (change: DraftChange): boolean =>
     getReplacedValue(requestDraft, change) === getReplacedValue(currentDraft, change);
 
+  // The server chose the asset for the customer that it knew.
+  const isCustomerEdited = requestDraft.customer?.id !== currentDraft.customer?.id;
+  const isOtherCustomersAsset = (operation: FillOperation): boolean => {
+    const asset =
+      operation.op === 'setAsset' && environment.records.get('assets', operation.assetId);
+    return Boolean(asset && asset.customerId !== currentDraft.customer?.id);
+  };
+
   const changes: DraftChange[] = [];
   let draft = currentDraft;
   for (const operation of operations) {
+    if (isCustomerEdited && isOtherCustomersAsset(operation)) continue;
     const operationChanges = convertOperation(operation, draft, environment);
     if (!operationChanges.every(isUnedited)) continue;
     changes.push(...operationChanges);
