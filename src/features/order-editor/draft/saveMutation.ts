@@ -1,6 +1,7 @@
 /** Builds the one `saveOrder` mutation of a Save, with only what the editor changed. */
 
 import type { MutationInput } from '@/domain/mutations';
+import { pickChangedFields } from '@/domain/patches';
 import type { AssetKind } from '@/domain/records';
 import { StoreError } from '@/store/StoreError';
 import type { RecordReader } from '@/store/records/RecordSet';
@@ -24,10 +25,7 @@ export interface SaveEnvironment {
 
 /** Returns the id and the fields of `row` that differ from `before`, or undefined when none does. */
 function buildPatch<Row extends { id: string }>(before: Row, row: Row): Patch<Row> | undefined {
-  const changedFields: Partial<Row> = {};
-  for (const key in row) {
-    if (row[key] !== before[key]) changedFields[key] = row[key];
-  }
+  const changedFields = pickChangedFields(before, row);
   return Object.keys(changedFields).length > 0 ? { ...changedFields, id: row.id } : undefined;
 }
 
