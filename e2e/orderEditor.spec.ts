@@ -218,3 +218,21 @@ test('a denied microphone leads to the system settings', async ({ page }) => {
 
   expect(await getFakeCalls(page, 'openSystemSettings')).toHaveLength(1);
 });
+
+test('changing the total of an approved order asks first, and makes it a quote', async ({
+  page,
+}) => {
+  await startInDemoShop(page);
+  await page.getByRole('searchbox').fill('Tanaka kit');
+  await page.getByText('Roberto Tanaka').click();
+  await pressButton(page, 'Edit');
+  await getRow(page, 'Total').click();
+  await page.getByRole('textbox', { name: 'Discount' }).fill('1000');
+  await pressButton(page, 'Done');
+
+  await pressButton(page, 'Save');
+
+  await expect(page.getByRole('alertdialog')).toContainText('R$160.00 to refund');
+  await pressButton(page, 'Save anyway');
+  await expect(page.getByRole('button', { name: 'Mark as approved' })).toBeVisible();
+});

@@ -2,3 +2,8 @@
 div:has(+ input[role='switch']) {
   background-color: white !important;
 }
+
+/* expo-camera mirrors a camera that does not report its direction, such as Chromium's fake one. */
+video {
+  transform: none !important;
+}

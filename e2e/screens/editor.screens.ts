@@ -14,7 +14,7 @@ const SENTENCES = {
   'pt-BR': {
     job: 'Civic da Ana, troca de óleo, 4 litros de óleo sintético e filtro de óleo, barulho na suspensão',
     correction: 'troca de óleo é 100, tira o filtro, desconto de 20',
-    ambiguous: 'Marcos, embreagem',
+    ambiguous: 'Marcos, freio',
     firstJob: 'Onix do Paulo placa RIO2A18, troca de óleo 120 e alinhamento',
     unknownItem: 'tira o amortecedor',
     item: 'Troca de óleo',
@@ -22,7 +22,7 @@ const SENTENCES = {
   'en-US': {
     job: "Ana's Civic, oil change, 4 liters of synthetic oil and oil filter, noise in the suspension",
     correction: 'oil change is 100, remove the filter, discount of 20',
-    ambiguous: 'Marcos, clutch',
+    ambiguous: 'Marcos, wheel',
     firstJob: "Paulo's Onix plate RIO2A18, oil change 120 and alignment",
     unknownItem: 'remove the shock absorber',
     item: 'Oil change',
@@ -158,6 +158,8 @@ test.describe('the demo shop', () => {
   test('ambiguous matches', async ({ page, t, locale, capture }) => {
     await fillFromText(page, t, SENTENCES[locale].ambiguous);
     await capture('editor-ambiguous');
+    await getRow(page, 'Marcos Andrade').click();
+    await capture('editor-ambiguous-item');
   });
 
   test('the camera', async ({ page, t, capture, setCameraScene }) => {
@@ -198,6 +200,4 @@ test('an approved order with a payment', async ({ page, t, capture }) => {
   await pressButton(page, t('actions.done'));
   await pressButton(page, t('actions.save'));
   await capture('editor-confirm-reset');
-  await pressButton(page, t('editor:confirm.reset.action'));
-  await capture('editor-confirm-refund');
 });

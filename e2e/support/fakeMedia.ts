@@ -13,7 +13,7 @@ import { test as base } from './fixtures';
 const MICROPHONE_FILE_NAME = 'microphone.wav';
 const CAMERA_FILE_NAME = 'camera.mjpeg';
 const CAMERA_FRAME_SIZE = { width: 720, height: 960 };
-const WORDS_PER_MINUTE = '140';
+const WORDS_PER_MINUTE = '150';
 const WAV_HEADER_BYTES = 44;
 /** Two seconds of 16-bit samples at 22,050 Hz. */
 const LEADING_SILENCE_BYTES = 88_200;

@@ -15,10 +15,16 @@ const MULTILINE_MIN_HEIGHT = 96;
 export interface TextInputProps extends Omit<NativeTextInputProps, 'style'> {
   ref?: Ref<NativeTextInput>;
   variant?: TextVariant;
+  /** The height of a multiline input while its text is short. */
+  minHeight?: number;
 }
 
 /** An input with no frame. Inside a sheet it makes the sheet follow the keyboard. */
-export function TextInput({ variant, ...props }: TextInputProps): ReactNode {
+export function TextInput({
+  variant,
+  minHeight = MULTILINE_MIN_HEIGHT,
+  ...props
+}: TextInputProps): ReactNode {
   const { colors, scheme } = useTheme();
   const { color, fontFamily, fontSize } = useTextStyle({ variant });
   const isInSheet = Boolean(useBottomSheetInternal(true));
@@ -36,10 +42,11 @@ export function TextInput({ variant, ...props }: TextInputProps): ReactNode {
       style={{
         flex: 1,
         minWidth: 0,
-        minHeight: props.multiline ? MULTILINE_MIN_HEIGHT : undefined,
+        minHeight: props.multiline ? minHeight : undefined,
         paddingVertical: 13,
         outlineWidth: 0,
         outlineStyle: 'solid',
+        textAlign: props.textAlign,
         color,
         fontFamily,
         fontSize,

@@ -36,6 +36,10 @@ export function showToast(options: ToastOptions): void {
   });
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 function ToastCard({ message, tone = 'success', action }: ToastOptions): ReactNode {
   return (
     <View className="w-full max-w-content px-4">
@@ -55,7 +59,7 @@ function ToastCard({ message, tone = 'success', action }: ToastOptions): ReactNo
               variant="tonal"
               size="small"
               onPress={() => {
-                Toast.hide();
+                hideToast();
                 action.onPress();
               }}
             />

@@ -16,6 +16,7 @@ import {
 } from './draft/draftHistory';
 import {
   createEditorState,
+  hasUnsavedWork,
   listUnansweredCaptures,
   type EditorState,
   type PendingCapture,
@@ -44,7 +45,9 @@ export class Editor {
     this.state = createStore(() => initialState);
     // After a failed write the draft is still in memory, and Save reports the storage error.
     this.stopPersisting = this.state.subscribe((state) =>
-      Promise.allSettled([writeStoredDraft(store, state.orderId, state)]),
+      Promise.allSettled([
+        writeStoredDraft(store, state.orderId, hasUnsavedWork(state) ? state : null),
+      ]),
     );
   }
 

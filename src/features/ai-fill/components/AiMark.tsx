@@ -32,15 +32,15 @@ export function AiChip(): ReactNode {
 }
 
 interface AiHighlightProps {
-  /** The field's index among the AI-filled fields, or -1 when it is not one. */
-  index: number;
+  /** The field's index in its fill. Undefined for a field that is not AI-filled. */
+  index: number | undefined;
   children: ReactNode;
 }
 
 /** Tints an AI-filled field. The fields of one fill fade in one after another. */
 export function AiHighlight({ index, children }: AiHighlightProps): ReactNode {
   const { colors } = useTheme();
-  const isAiFilled = index >= 0;
+  const isAiFilled = index !== undefined;
   const entering = isAiFilled
     ? FadeIn.delay(Math.min(index, MAX_STAGGER_INDEX) * STAGGER_MS).duration(FADE_DURATION_MS)
     : undefined;

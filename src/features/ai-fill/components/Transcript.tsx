@@ -4,6 +4,9 @@ import { Text } from '@/components/ui/Text';
 
 import { splitTranscript } from '../transcriptSegments';
 
+/** A long message must not push the order off the screen. Editing it shows all of it. */
+const MAX_LINE_COUNT = 10;
+
 interface TranscriptProps {
   transcript: string;
   sourceTexts: readonly string[];
@@ -17,7 +20,7 @@ export function Transcript({ transcript, sourceTexts }: TranscriptProps): ReactN
   );
 
   return (
-    <Text variant="secondary" color="text-muted" className="flex-1">
+    <Text variant="secondary" color="text-muted" numberOfLines={MAX_LINE_COUNT} className="flex-1">
       {segments.map(({ text, isUsed }, index) =>
         isUsed ? (
           <Text key={index} variant="secondary" weight="semibold" color="ai">

@@ -78,7 +78,7 @@ export function PhotoViewer({
           }
         >
           {photos.map((photo, index) => (
-            <View key={photo.id} className="h-full" style={{ width }}>
+            <View key={photo.id} className="grow" style={{ width }}>
               {/* Only the neighbours are decoded: each photo takes megabytes of memory. */}
               {Math.abs(index - currentIndex) <= 1 && (
                 <PhotoPage photo={photo} label={getPageLabel(index)} onZoomChange={setIsZoomed} />

@@ -13,7 +13,7 @@ import { useApiClient } from '@/sync/hooks';
 
 import { TextCaptureSheet } from './TextCaptureSheet';
 import type { Editor } from '../Editor';
-import { useEditorView } from '../hooks/useEditorView';
+import { useDraftField } from '../hooks/useDraft';
 import type { FillRunner } from '../hooks/useFillRunner';
 import { useSpeechExamples } from '../hooks/useSpeechExamples';
 import { keepCapture } from '../runFill';
@@ -22,6 +22,8 @@ export interface CaptureRequest {
   type: Capture['type'];
   initialText?: string;
   replacedFillId?: string;
+  /** The pending capture that the new one makes unnecessary. */
+  replacedCaptureId?: string;
 }
 
 interface CaptureOverlaysProps {
@@ -33,7 +35,7 @@ interface CaptureOverlaysProps {
 /** The recorder, the camera and the text sheet. `request` says which one is open. */
 export function CaptureOverlays({ editor, request, onSubmit }: CaptureOverlaysProps): ReactNode {
   const apiClient = useApiClient();
-  const examples = useSpeechExamples(useEditorView(editor).draft.items);
+  const examples = useSpeechExamples(useDraftField(editor, 'items'));
   const openType = request.visible ? request.value?.type : undefined;
 
   useEffect(() => {
@@ -45,7 +47,9 @@ export function CaptureOverlays({ editor, request, onSubmit }: CaptureOverlaysPr
     // A closing sheet still takes taps.
     if (!request.visible) return;
     request.close();
-    onSubmit(input, request.value?.replacedFillId);
+    const { replacedCaptureId, replacedFillId } = request.value ?? {};
+    if (replacedCaptureId) editor.setPendingCapture(replacedCaptureId, null);
+    onSubmit(input, replacedFillId);
   }
 
   function handleRecorded({ endReason, ...audio }: Recording): void {

@@ -4,12 +4,12 @@ import { AttachmentsSection } from '@/features/attachments/components/Attachment
 import { useRecordsBy } from '@/store/hooks';
 
 import type { Editor } from '../Editor';
-import { useEditorView } from '../hooks/useEditorView';
+import { useDraftField } from '../hooks/useDraft';
 
 const NOT_UPLOADED = { uploaded: false, url: null, thumbnailUrl: null };
 
 export function DraftAttachments({ editor }: { editor: Editor }): ReactNode {
-  const { attachments } = useEditorView(editor).draft;
+  const attachments = useDraftField(editor, 'attachments');
   const savedAttachments = useRecordsBy('attachments', 'orderId', editor.state.getState().orderId);
 
   return (

@@ -14,7 +14,7 @@ import { Transcript } from '@/features/ai-fill/components/Transcript';
 
 import { Invitation } from './Invitation';
 import type { Editor } from '../Editor';
-import { selectAiFilledKeys, type Fill } from '../draft/draftHistory';
+import { mapAiFilledIndexes, type Fill } from '../draft/draftHistory';
 
 interface FillReviewProps {
   editor: Editor;
@@ -66,7 +66,7 @@ function AiCard(props: FillReviewProps): ReactNode {
   const { editor, isProcessing } = props;
   const history = useStore(editor.state, (state) => state.history);
   const latestFill = history.fills.at(-1);
-  const reviewCount = selectAiFilledKeys(history).length;
+  const reviewCount = mapAiFilledIndexes(history.fills).size;
   const canUndoLatest = history.fills.length > 1;
   const canRedo = history.redoStack.length > 0;
 

@@ -13,13 +13,14 @@ import { AiChip, AiHighlight } from '@/features/ai-fill/components/AiMark';
 
 import type { Editor } from '../Editor';
 import type { AddedNote } from '../draft/orderDraft';
-import { useEditorView } from '../hooks/useEditorView';
+import { useAiFilledIndexes, useDraftField } from '../hooks/useDraft';
 
 const MAX_NOTE_LENGTH = 20_000;
+const INPUT_MIN_HEIGHT = 68;
 
 function AddedNoteField({ editor, note }: { editor: Editor; note: AddedNote }): ReactNode {
   const { t } = useTranslation(['editor', 'common']);
-  const aiFilledIndex = useEditorView(editor).getAiFilledIndex(note.id);
+  const aiFilledIndex = useAiFilledIndexes(editor).get(note.id);
   const otherVisibility = note.visibility === 'customer' ? 'internal' : 'customer';
 
   function replaceNote(value: AddedNote | null): void {
@@ -41,12 +42,13 @@ function AddedNoteField({ editor, note }: { editor: Editor; note: AddedNote }): 
         <TextInput
           aria-label={t('notes.added')}
           multiline
+          minHeight={0}
           value={note.text}
           onChangeText={(text) => replaceNote({ ...note, text })}
         />
       </View>
       <View className="flex-row flex-wrap items-center border-b border-border pl-3">
-        {aiFilledIndex >= 0 && <AiChip />}
+        {aiFilledIndex !== undefined && <AiChip />}
         <Button
           label={t(`notes.moveTo.${otherVisibility}`)}
           variant="plain"
@@ -60,38 +62,49 @@ function AddedNoteField({ editor, note }: { editor: Editor; note: AddedNote }): 
   );
 }
 
+interface NotesFieldProps {
+  editor: Editor;
+  visibility: AddedNote['visibility'];
+}
+
+function NotesField({ editor, visibility }: NotesFieldProps): ReactNode {
+  const { t } = useTranslation('editor');
+  const field = `${visibility}Notes` as const;
+  const typedText = useDraftField(editor, field);
+  const addedNotes = useDraftField(editor, 'addedNotes').filter(
+    (note) => note.visibility === visibility,
+  );
+
+  return (
+    <Field label={t(`notes.${visibility}.label`)} hint={t(`notes.${visibility}.hint`)}>
+      <View className="overflow-hidden rounded-xl border border-border-strong">
+        {addedNotes.map((note) => (
+          <AddedNoteField key={note.id} editor={editor} note={note} />
+        ))}
+        <View className="flex-row px-3">
+          <TextInput
+            aria-label={t(`notes.${visibility}.label`)}
+            placeholder={t(`notes.${visibility}.placeholder`)}
+            multiline
+            minHeight={INPUT_MIN_HEIGHT}
+            maxLength={MAX_NOTE_LENGTH}
+            value={typedText}
+            onChangeText={(text) => editor.editDetails({ [field]: text })}
+          />
+        </View>
+      </View>
+    </Field>
+  );
+}
+
 export function NotesSection({ editor }: { editor: Editor }): ReactNode {
   const { t } = useTranslation('editor');
-  const { draft } = useEditorView(editor);
 
   return (
     <Section title={t('notes.title')}>
       <Card className="gap-4">
-        {(['customer', 'internal'] as const).map((visibility) => (
-          <Field
-            key={visibility}
-            label={t(`notes.${visibility}.label`)}
-            hint={t(`notes.${visibility}.hint`)}
-          >
-            <View className="overflow-hidden rounded-xl border border-border-strong">
-              {draft.addedNotes
-                .filter((note) => note.visibility === visibility)
-                .map((note) => (
-                  <AddedNoteField key={note.id} editor={editor} note={note} />
-                ))}
-              <View className="flex-row px-3">
-                <TextInput
-                  aria-label={t(`notes.${visibility}.label`)}
-                  placeholder={t(`notes.${visibility}.placeholder`)}
-                  multiline
-                  maxLength={MAX_NOTE_LENGTH}
-                  value={draft[`${visibility}Notes`]}
-                  onChangeText={(text) => editor.editDetails({ [`${visibility}Notes`]: text })}
-                />
-              </View>
-            </View>
-          </Field>
-        ))}
+        <NotesField editor={editor} visibility="customer" />
+        <NotesField editor={editor} visibility="internal" />
       </Card>
     </Section>
   );

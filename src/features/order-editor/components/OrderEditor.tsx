@@ -4,10 +4,10 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { showErrorToast } from '@/components/common/showErrorToast';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { useSheetState } from '@/components/ui/useSheetState';
-import { ChecklistEditor } from '@/features/checklists/components/ChecklistEditor';
 
 import { CaptureOverlays, type CaptureRequest } from './CaptureOverlays';
 import { DraftAttachments } from './DraftAttachments';
+import { DraftChecklist } from './DraftChecklist';
 import { ApprovedOrderBanner, RestoredDraftBanner } from './EditorBanners';
 import { EditorFooter } from './EditorFooter';
 import { EditorHeader } from './EditorHeader';
@@ -18,7 +18,6 @@ import type { Editor } from '../Editor';
 import type { OrderEditorParams } from '../editorParams';
 import { ItemsSection } from './items/ItemsSection';
 import { PartiesCard } from './parties/PartiesCard';
-import { useEditorView } from '../hooks/useEditorView';
 import { useFillRunner } from '../hooks/useFillRunner';
 
 interface OrderEditorProps {
@@ -29,7 +28,6 @@ interface OrderEditorProps {
 }
 
 export function OrderEditor({ editor, params, onRestart }: OrderEditorProps): ReactNode {
-  const { draft } = useEditorView(editor);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const fillRunner = useFillRunner(editor, () => scrollRef.current?.scrollTo({ y: 0 }));
   const captureRequest = useSheetState<CaptureRequest>();
@@ -73,10 +71,7 @@ export function OrderEditor({ editor, params, onRestart }: OrderEditorProps): Re
         <PartiesCard editor={editor} />
         <ItemsSection editor={editor} />
         <DraftAttachments editor={editor} />
-        <ChecklistEditor
-          entries={draft.checklist}
-          onChange={(checklist) => editor.editDetails({ checklist })}
-        />
+        <DraftChecklist editor={editor} />
         <NotesSection editor={editor} />
       </ScrollScreen>
       <CaptureOverlays

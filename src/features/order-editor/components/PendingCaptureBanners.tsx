@@ -79,7 +79,13 @@ function PendingCaptureBanner({
   if (transcript || failureCode === 'speech_model_unavailable') {
     actions.push({
       label: t(transcript ? 'text.editTitle' : 'actions.typeInstead'),
-      onPress: () => onStartCapture({ type: 'text', initialText: transcript, replacedFillId }),
+      onPress: () =>
+        onStartCapture({
+          type: 'text',
+          initialText: transcript,
+          replacedFillId,
+          replacedCaptureId: id,
+        }),
     });
   }
   const disabled = fillRunner.processingCapture !== null;

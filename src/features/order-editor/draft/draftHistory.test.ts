@@ -5,7 +5,7 @@ import {
   createHistory,
   draftHistorySchema,
   reduceHistory,
-  selectAiFilledKeys,
+  mapAiFilledIndexes,
   selectDraft,
 } from './draftHistory';
 import { createItem } from './draftItems';
@@ -79,6 +79,10 @@ function applyFill(history, operations) {
     ),
   };
   return reduceHistory(history, { type: 'applyFill', fill });
+}
+
+function listAiFilledKeys({ fills }) {
+  return [...mapAiFilledIndexes(fills).keys()];
 }
 
 /** One entry for each unit of Undo AI, and for each field that only the user edits. */
@@ -188,8 +192,8 @@ describe('for any mix of fills, manual edits, undos and redos', () => {
       const editedHistory = reduceHistory(history, { type: 'edit', changes: [change] });
 
       expect(selectDraft(editedHistory)).toEqual(applyChange(selectDraft(history), change));
-      expect(selectAiFilledKeys(editedHistory)).toEqual(
-        selectAiFilledKeys(history).filter((key) => key !== getFieldKey(change)),
+      expect(listAiFilledKeys(editedHistory)).toEqual(
+        listAiFilledKeys(history).filter((key) => key !== getFieldKey(change)),
       );
     });
   });

@@ -47,21 +47,21 @@ export function createHistory(draft: OrderDraft): DraftHistory {
   return { manualDraft: draft, fills: [], redoStack: [] };
 }
 
-function listFillChanges(fills: readonly Fill[]): DraftChange[] {
-  return fills.flatMap((fill) => fill.changes);
-}
-
 export function selectDraft(history: DraftHistory, excludedFillId?: string): OrderDraft {
   const fills = history.fills.filter((fill) => fill.id !== excludedFillId);
-  return listFillChanges(fills).reduce(applyChange, history.manualDraft);
+  return fills.flatMap((fill) => fill.changes).reduce(applyChange, history.manualDraft);
 }
 
-/** The keys of the fields whose value comes from a fill. A line that a fill removed is not one. */
-export function selectAiFilledKeys({ fills }: DraftHistory): string[] {
-  const values = new Map(
-    listFillChanges(fills).map((change) => [getFieldKey(change), change.value]),
-  );
-  return [...values.keys()].filter((key) => values.get(key) !== null);
+/** Maps the key of each AI-filled field to its index in the last fill that set it. */
+export function mapAiFilledIndexes(fills: readonly Fill[]): Map<string, number> {
+  const indexes = new Map<string, number>();
+  for (const { changes } of fills) {
+    changes.forEach((change, index) => {
+      if (change.value === null) indexes.delete(getFieldKey(change));
+      else indexes.set(getFieldKey(change), index);
+    });
+  }
+  return indexes;
 }
 
 /** Applies `changes` to the manual draft, and gives every fill the changes from `getChanges`. */

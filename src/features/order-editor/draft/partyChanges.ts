@@ -37,6 +37,8 @@ export function buildPickedCustomerChanges(
 ): DraftChange[] {
   const changes = buildCustomerChanges(records, draft, draftCustomerSchema.parse(customer));
   const keptAsset = changes.some(({ field }) => field === 'asset') ? null : draft.asset;
+  if (records.get('assets', keptAsset?.id)) return changes;
+
   const [asset, ...otherAssets] = listCustomerAssets(records, customer.id).filter(
     (candidate) => !keptAsset || isDescribedBy(candidate, keptAsset),
   );
@@ -47,7 +49,7 @@ export function buildPickedCustomerChanges(
 /** Whether `description`, an asset known only by its model, can be `asset`. */
 function isDescribedBy(asset: Asset, description: DraftAsset): boolean {
   if (description.candidateIds) return description.candidateIds.includes(asset.id);
-  if (description.id === asset.id || description.plate || description.serial) return false;
+  if (description.plate || description.serial) return false;
   return filterByQuery([asset], description.label, ({ label }) => label).length > 0;
 }
 

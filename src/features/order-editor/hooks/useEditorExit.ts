@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { showErrorToast } from '@/components/common/showErrorToast';
 import { confirmDiscard } from '@/components/common/useDiscardConfirmation';
 import { confirmAction } from '@/components/ui/ConfirmDialog';
-import { showToast } from '@/components/ui/Toast';
+import { hideToast, showToast } from '@/components/ui/Toast';
 import { calculateRefund } from '@/domain/balance';
 import { isResetByPriceEdit } from '@/domain/orderStatus';
 import { calculateTotal } from '@/domain/totals';
@@ -21,44 +21,33 @@ import { hasUnsavedWork } from '../draft/editorState';
 import { findAmbiguousName, isBlankDraft } from '../draft/orderDraft';
 import { isQuoteChanged } from '../draft/saveMutation';
 
-type Confirmation = Parameters<typeof confirmAction>[0];
-
-function listSaveConfirmations(editor: Editor, { formatMoney }: Formatters): Confirmation[] {
+/** Returns what the user must accept before a changed quote is saved. */
+function listQuoteWarnings(
+  editor: Editor,
+  { formatMoney }: Formatters,
+): { title: string; message: string }[] {
   const { draft } = editor;
-  const state = editor.state.getState();
-  const order = editor.store.records.get('orders', state.orderId);
-  if (!order && isBlankDraft(draft) && !hasUnsavedWork(state)) {
-    return [
-      {
-        title: t('editor:confirm.blank.title'),
-        message: t('editor:confirm.blank.message'),
-        confirmLabel: t('editor:confirm.saveAnyway'),
-      },
-    ];
-  }
-  if (!order || !isQuoteChanged(state.initialDraft, draft)) return [];
+  const { orderId, initialDraft } = editor.state.getState();
+  const order = editor.store.records.get('orders', orderId);
+  if (!order || !isQuoteChanged(initialDraft, draft)) return [];
 
-  const confirmations: Confirmation[] = [];
+  const warnings = [];
   if (isResetByPriceEdit(order.status)) {
-    confirmations.push({
+    warnings.push({
       title: t('editor:confirm.reset.title'),
       message: t('editor:confirm.reset.message'),
-      confirmLabel: t('editor:confirm.reset.action'),
     });
   }
   const totalCents = calculateTotal(draft.items, draft.discountCents);
   const refundCents = calculateRefund({ ...order, totalCents });
   if (refundCents > 0) {
-    confirmations.push({
+    const amounts = { paid: formatMoney(order.paidCents ?? 0), refund: formatMoney(refundCents) };
+    warnings.push({
       title: t('editor:confirm.refund.title'),
-      message: t('editor:confirm.refund.message', {
-        paid: formatMoney(order.paidCents ?? 0),
-        refund: formatMoney(refundCents),
-      }),
-      confirmLabel: t('editor:confirm.saveAnyway'),
+      message: t('editor:confirm.refund.message', amounts),
     });
   }
-  return confirmations;
+  return warnings;
 }
 
 async function confirmSave(editor: Editor, formatters: Formatters): Promise<boolean> {
@@ -67,11 +56,20 @@ async function confirmSave(editor: Editor, formatters: Formatters): Promise<bool
     showToast({ tone: 'warning', message: t('editor:ambiguous.beforeSave', { name }) });
     return false;
   }
-  for (const confirmation of listSaveConfirmations(editor, formatters)) {
-    if (!(await confirmAction({ ...confirmation, cancelLabel: t('discard.keepEditing') })))
-      return false;
-  }
-  return true;
+
+  const state = editor.state.getState();
+  const isBlankOrder = state.isNewOrder && isBlankDraft(editor.draft) && !hasUnsavedWork(state);
+  const warnings = isBlankOrder
+    ? [{ title: t('editor:confirm.blank.title'), message: t('editor:confirm.blank.message') }]
+    : listQuoteWarnings(editor, formatters);
+  if (!warnings[0]) return true;
+
+  return confirmAction({
+    title: warnings[0].title,
+    message: warnings.map(({ message }) => message).join('\n\n'),
+    confirmLabel: t('editor:confirm.saveAnyway'),
+    cancelLabel: t('discard.keepEditing'),
+  });
 }
 
 interface EditorExit {
@@ -106,6 +104,8 @@ export function useEditorExit(editor: Editor): EditorExit {
   useEffect(() => {
     if (status !== 'saved') return;
     const { orderId, isNewOrder } = editor.state.getState();
+    // A toast's Undo cannot change the order once it is saved.
+    hideToast();
     useLastSavedOrderId.setState(orderId);
     if (isNewOrder) navigation.replace('OrderDetail', { orderId });
     else navigation.popTo('OrderDetail', { orderId });

@@ -19,7 +19,7 @@ import { useFormatters } from '@/locales/FormatProvider';
 import type { Editor } from '../../Editor';
 import { buildQuantityChange } from '../../draft/draftItems';
 import { useCatalogByUsage } from '../../hooks/useCatalogByUsage';
-import { useEditorView } from '../../hooks/useEditorView';
+import { useDraftField } from '../../hooks/useDraft';
 import { SearchResults } from '../SearchResults';
 
 interface CatalogRowProps {
@@ -84,7 +84,8 @@ export function CatalogPickerSheet({
 }: CatalogPickerSheetProps): ReactNode {
   const { t } = useTranslation('editor');
   const { formatMoney } = useFormatters();
-  const { items, discountCents } = useEditorView(editor).draft;
+  const items = useDraftField(editor, 'items');
+  const discountCents = useDraftField(editor, 'discountCents');
   const [query, setQuery] = useState('');
   const results = filterByQuery(useCatalogByUsage(), query, ({ name, aliases }) =>
     [name, ...aliases].join(' '),

@@ -24,7 +24,7 @@ const REMOVE_THRESHOLD = 110;
 
 interface ItemRowProps {
   item: DraftItem;
-  aiFilledIndex: number;
+  aiFilledIndex: number | undefined;
   onOpen: (mode: ItemSheetMode) => void;
   onChange: (item: DraftItem) => void;
   onRemove: () => void;
@@ -120,7 +120,7 @@ export function ItemRow({
                 </Text>
                 {!isLargeText && lineTotal}
               </View>
-              <ItemDetails item={item} isAiFilled={aiFilledIndex >= 0} />
+              <ItemDetails item={item} isAiFilled={aiFilledIndex !== undefined} />
               {isLargeText && lineTotal}
             </Touchable>
             {item.priceMissing && !item.candidateIds && (

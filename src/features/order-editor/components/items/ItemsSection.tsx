@@ -17,11 +17,13 @@ import type { Editor } from '../../Editor';
 import { buildItemChange } from '../../draft/draftChanges';
 import { createItem, ITEM_TYPES } from '../../draft/draftItems';
 import type { DraftItem } from '../../draft/orderDraft';
-import { useEditorView } from '../../hooks/useEditorView';
+import { useAiFilledIndexes, useDraftField } from '../../hooks/useDraft';
+import { DiscountRow } from '../Totals';
 
 export function ItemsSection({ editor }: { editor: Editor }): ReactNode {
   const { t } = useTranslation(['editor', 'common']);
-  const { draft, getAiFilledIndex } = useEditorView(editor);
+  const allItems = useDraftField(editor, 'items');
+  const aiFilledIndexes = useAiFilledIndexes(editor);
   const picker = useSheetState<void>();
   const form = useSheetState<{ item: DraftItem; mode: ItemSheetMode }>();
 
@@ -47,7 +49,7 @@ export function ItemsSection({ editor }: { editor: Editor }): ReactNode {
   function startNewItem(name: string): void {
     const id = editor.store.dependencies.generateId();
     picker.close();
-    form.open({ item: createItem(draft, { id, name, type: 'service' }), mode: 'create' });
+    form.open({ item: createItem(editor.draft, { id, name, type: 'service' }), mode: 'create' });
   }
 
   function startAdding(): void {
@@ -56,7 +58,7 @@ export function ItemsSection({ editor }: { editor: Editor }): ReactNode {
   }
 
   const rows = ITEM_TYPES.flatMap((type) => {
-    const items = draft.items.filter((item) => item.type === type);
+    const items = allItems.filter((item) => item.type === type);
     if (items.length === 0) return [];
     return [
       <View key={type} className="px-3 py-2.5">
@@ -73,7 +75,7 @@ export function ItemsSection({ editor }: { editor: Editor }): ReactNode {
         <ItemRow
           key={item.id}
           item={item}
-          aiFilledIndex={getAiFilledIndex(item.id)}
+          aiFilledIndex={aiFilledIndexes.get(item.id)}
           onOpen={(mode) => form.open({ item, mode })}
           onChange={saveItem}
           onRemove={() => removeItem(item)}
@@ -86,6 +88,7 @@ export function ItemsSection({ editor }: { editor: Editor }): ReactNode {
     <>
       <ListCard>
         {rows}
+        <DiscountRow editor={editor} />
         <AddRow label={t('items.add')} onPress={startAdding} />
       </ListCard>
       <CatalogPickerSheet

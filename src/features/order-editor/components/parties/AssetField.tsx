@@ -16,7 +16,7 @@ import { PartyRow } from './PartyRow';
 import type { Editor } from '../../Editor';
 import type { DraftAsset } from '../../draft/orderDraft';
 import { buildPickedAssetChanges } from '../../draft/partyChanges';
-import { useEditorView } from '../../hooks/useEditorView';
+import { useAiFilledIndexes, useDraftField } from '../../hooks/useDraft';
 import { CandidateChips } from '../CandidateChips';
 
 function AssetIdentifiers({ asset }: { asset: DraftAsset }): ReactNode {
@@ -40,17 +40,16 @@ export function AssetField({ editor }: { editor: Editor }): ReactNode {
   const { t } = useTranslation(['editor', 'common']);
   const { lineOfWork } = useWorkspace();
   const { records, dependencies } = editor.store;
-  const { draft, getAiFilledIndex } = useEditorView(editor);
-  const { asset } = draft;
+  const asset = useDraftField(editor, 'asset');
   const record = useRecord('assets', asset?.id);
   const proposal = record || asset?.candidateIds ? null : asset;
-  const aiFilledIndex = getAiFilledIndex('asset');
+  const aiFilledIndex = useAiFilledIndexes(editor).get('asset');
   const search = useSheetState<void>();
   const form = useSheetState<DraftAsset>();
 
   function pickAsset(pickedAsset: Asset): void {
     search.close();
-    editor.editFields(...buildPickedAssetChanges(records, draft, pickedAsset));
+    editor.editFields(...buildPickedAssetChanges(records, editor.draft, pickedAsset));
   }
 
   function setAsset(value: DraftAsset | null): void {
@@ -67,7 +66,7 @@ export function AssetField({ editor }: { editor: Editor }): ReactNode {
         value={asset?.label}
         placeholder={t('search.placeholder')}
         detail={asset && <AssetIdentifiers asset={asset} />}
-        isAiFilled={aiFilledIndex >= 0}
+        isAiFilled={aiFilledIndex !== undefined}
         onPress={() => (proposal ? form.open(proposal) : search.open())}
       />
       {asset?.candidateIds && (

@@ -8,7 +8,7 @@ import { useRecord } from '@/store/hooks';
 
 import { PartyRow } from './PartyRow';
 import type { Editor } from '../../Editor';
-import { useEditorView } from '../../hooks/useEditorView';
+import { useDraftField } from '../../hooks/useDraft';
 
 interface AssigneeFieldProps {
   editor: Editor;
@@ -17,7 +17,7 @@ interface AssigneeFieldProps {
 
 export function AssigneeField({ editor, members }: AssigneeFieldProps): ReactNode {
   const { t } = useTranslation('editor');
-  const { assigneeId } = useEditorView(editor).draft;
+  const assigneeId = useDraftField(editor, 'assigneeId');
   const assignee = useRecord('members', assigneeId);
   const [isOpen, setIsOpen] = useState(false);
 

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '@/components/ui/Chip';
+import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useSheetState } from '@/components/ui/useSheetState';
 import { formatPhone, getPhoneCountry } from '@/domain/phone';
 import { AiHighlight } from '@/features/ai-fill/components/AiMark';
 import { useRecord, useWorkspace } from '@/store/hooks';
+import { useTheme } from '@/theme/ThemeProvider';
 
 import { CustomerFormSheet } from './CustomerFormSheet';
 import { CustomerSearchSheet } from './CustomerSearchSheet';
@@ -14,20 +15,20 @@ import { PartyRow } from './PartyRow';
 import type { Editor } from '../../Editor';
 import type { DraftCustomer } from '../../draft/orderDraft';
 import { buildOtherCustomerChanges, buildPickedCustomerChanges } from '../../draft/partyChanges';
-import { useEditorView } from '../../hooks/useEditorView';
+import { useAiFilledIndexes, useDraftField } from '../../hooks/useDraft';
 import { CandidateChips } from '../CandidateChips';
 
 const PHONE_ENDING_LENGTH = 4;
 
 export function CustomerField({ editor }: { editor: Editor }): ReactNode {
   const { t } = useTranslation('editor');
+  const { isLargeText } = useTheme();
   const { currency } = useWorkspace();
   const { records, dependencies } = editor.store;
-  const { draft, getAiFilledIndex } = useEditorView(editor);
-  const { customer } = draft;
+  const customer = useDraftField(editor, 'customer');
   const record = useRecord('customers', customer?.id);
   const proposal = record || customer?.candidateIds ? null : customer;
-  const aiFilledIndex = getAiFilledIndex('customer');
+  const aiFilledIndex = useAiFilledIndexes(editor).get('customer');
   const search = useSheetState<void>();
   const form = useSheetState<DraftCustomer>();
 
@@ -35,12 +36,12 @@ export function CustomerField({ editor }: { editor: Editor }): ReactNode {
     search.close();
     form.close();
     if (pickedCustomer)
-      editor.editFields(...buildPickedCustomerChanges(records, draft, pickedCustomer));
+      editor.editFields(...buildPickedCustomerChanges(records, editor.draft, pickedCustomer));
     else editor.editFields({ field: 'customer', value: null });
   }
 
   function pickOtherCustomer(): void {
-    editor.editFields(...buildOtherCustomerChanges(records, draft, dependencies.generateId));
+    editor.editFields(...buildOtherCustomerChanges(records, editor.draft, dependencies.generateId));
   }
 
   function formatPhoneEnding(phone: string): string {
@@ -65,14 +66,16 @@ export function CustomerField({ editor }: { editor: Editor }): ReactNode {
             </Text>
           ) : null
         }
-        isAiFilled={aiFilledIndex >= 0}
+        isAiFilled={aiFilledIndex !== undefined}
         onPress={() => (proposal ? form.open(proposal) : search.open())}
       />
       {customer?.partialName ? (
-        <Chip
+        <Button
           label={t('customer.someoneElse')}
           icon="swap-horizontal"
-          className="mx-4 mb-3 self-start"
+          variant="ghost"
+          size="small"
+          className={isLargeText ? 'ml-1 self-start' : '-mt-3 ml-[38px] self-start'}
           onPress={pickOtherCustomer}
         />
       ) : null}
