@@ -14,6 +14,8 @@ const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://${metroHost}:${SERVER_
 const adapters = {
   ...deviceAdapters,
   apiUrl,
+  // Expo Go has no share extension, and on iOS reading the shared payloads throws without one.
+  incomingShares: { subscribe: () => () => undefined },
   // The local provider cannot redeem a code from the real Apple sheet.
   providerAuthorization: { ...deviceAdapters.providerAuthorization, authorizeWithApple: null },
 };

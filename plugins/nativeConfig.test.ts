@@ -23,3 +23,13 @@ test.each(['Camera', 'Microphone', 'PhotoLibrary'])('iOS explains its use of the
 test('iOS does not ask for background audio', () => {
   expect(config.ios.infoPlist.UIBackgroundModes ?? []).not.toContain('audio');
 });
+
+test.each(['SEND', 'SEND_MULTIPLE'])('Android receives shares through %s', (action) => {
+  const manifest = JSON.stringify(config._internal.modResults.android.manifest);
+
+  expect(manifest).toContain(`"android.intent.action.${action}"`);
+});
+
+test('iOS has the app group that the share extension writes to', () => {
+  expect(config.ios.infoPlist.ExpoShareIntoAppGroupId).toBe('group.app.ditofeito');
+});

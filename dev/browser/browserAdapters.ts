@@ -4,9 +4,12 @@ import { deviceKeyValueStorage } from '@/adapters/keyValueStorage';
 
 import { SERVER_PORT } from '../serverPort';
 import { FakeDateTimePicker } from './DateTimePicker.fake';
+import { FakeHtmlView } from './HtmlView.fake';
 import { fakeConnectivity } from './connectivity.fake';
 import { fakeExternalApps } from './externalApps.fake';
 import { createFakeFileStorage } from './fileStorage.fake';
+import { fakeIncomingShares } from './incomingShares.fake';
+import { fakePrinter } from './printer.fake';
 import { fakeProviderAuthorization } from './providerAuthorization.fake';
 import { fakeSecureStorage } from './secureStorage.fake';
 
@@ -24,9 +27,12 @@ export async function createBrowserAdapters(): Promise<Adapters> {
     externalApps: fakeExternalApps,
     fileStorage: await createFakeFileStorage(),
     imageProcessor: deviceImageProcessor,
+    incomingShares: fakeIncomingShares,
+    printer: fakePrinter,
     keyValueStorage: deviceKeyValueStorage,
     secureStorage: fakeSecureStorage,
     providerAuthorization: fakeProviderAuthorization,
     DateTimePicker: FakeDateTimePicker,
+    HtmlView: FakeHtmlView,
   };
 }

@@ -6,6 +6,6 @@ export const fakeExternalApps: ExternalApps = {
   openUrl: (url) => recordCall('openUrl', url),
   openWebPage: (url) => recordCall('openWebPage', url),
   openSystemSettings: () => recordCall('openSystemSettings'),
-  shareText: (message) => recordCall('shareText', message),
+  shareText: (message) => recordCall('shareText', message).then(() => true),
   shareFile: (uri, mimeType) => recordCall('shareFile', uri, mimeType),
 };

@@ -1,11 +1,14 @@
 import { createContext, use, type ComponentType } from 'react';
 
 import type { DateTimePickerProps } from './DateTimePicker';
+import type { HtmlViewProps } from './HtmlView';
 import type { Connectivity } from './connectivity';
 import type { ExternalApps } from './externalApps';
 import type { FileStorage } from './fileStorage';
 import type { ImageProcessor } from './imageProcessor';
+import type { IncomingShares } from './incomingShares';
 import type { KeyValueStorage } from './keyValueStorage';
+import type { Printer } from './printer';
 import type { ProviderAuthorization } from './providerAuthorization';
 import type { SecureStorage } from './secureStorage';
 
@@ -16,10 +19,13 @@ export interface Adapters {
   externalApps: ExternalApps;
   fileStorage: FileStorage;
   imageProcessor: ImageProcessor;
+  incomingShares: IncomingShares;
+  printer: Printer;
   keyValueStorage: KeyValueStorage;
   secureStorage: SecureStorage;
   providerAuthorization: ProviderAuthorization;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  HtmlView: ComponentType<HtmlViewProps>;
 }
 
 export const AdaptersContext = createContext<Adapters | null>(null);

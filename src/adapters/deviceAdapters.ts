@@ -1,10 +1,13 @@
 import { DeviceDateTimePicker } from './DateTimePicker';
+import { DeviceHtmlView } from './HtmlView';
 import type { Adapters } from './adapters';
 import { deviceConnectivity } from './connectivity';
 import { deviceExternalApps } from './externalApps';
 import { deviceFileStorage } from './fileStorage';
 import { deviceImageProcessor } from './imageProcessor';
+import { deviceIncomingShares } from './incomingShares';
 import { deviceKeyValueStorage } from './keyValueStorage';
+import { devicePrinter } from './printer';
 import { deviceProviderAuthorization } from './providerAuthorization';
 import { deviceSecureStorage } from './secureStorage';
 
@@ -14,8 +17,11 @@ export const deviceAdapters: Omit<Adapters, 'apiUrl'> = {
   externalApps: deviceExternalApps,
   fileStorage: deviceFileStorage,
   imageProcessor: deviceImageProcessor,
+  incomingShares: deviceIncomingShares,
+  printer: devicePrinter,
   keyValueStorage: deviceKeyValueStorage,
   secureStorage: deviceSecureStorage,
   providerAuthorization: deviceProviderAuthorization,
   DateTimePicker: DeviceDateTimePicker,
+  HtmlView: DeviceHtmlView,
 };

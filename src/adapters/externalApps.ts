@@ -11,7 +11,8 @@ export interface ExternalApps {
   openWebPage(url: string): Promise<unknown>;
   /** Opens this app's page in the system settings. */
   openSystemSettings(): Promise<unknown>;
-  shareText(message: string): Promise<unknown>;
+  /** Resolves to false when the user dismisses the share sheet, which only iOS reports. */
+  shareText(message: string): Promise<boolean>;
   shareFile(uri: string, mimeType: string): Promise<unknown>;
 }
 
@@ -19,6 +20,6 @@ export const deviceExternalApps: ExternalApps = {
   openUrl: openURL,
   openWebPage: openBrowserAsync,
   openSystemSettings: openSettings,
-  shareText: (message) => Share.share({ message }),
+  shareText: async (message) => (await Share.share({ message })).action === Share.sharedAction,
   shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
 };

@@ -1,7 +1,16 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 
+import { SendPrompts } from '@/features/documents/components/SendPrompts';
+import { ShareIntakeSheet } from '@/features/share-intake/components/ShareIntakeSheet';
+
 /** What stays mounted on every screen, inside the navigation container. */
 export function RootLayout({ children }: { children: ReactNode }): ReactNode {
-  return <BottomSheetModalProvider>{children}</BottomSheetModalProvider>;
+  return (
+    <BottomSheetModalProvider>
+      {children}
+      <SendPrompts />
+      <ShareIntakeSheet />
+    </BottomSheetModalProvider>
+  );
 }

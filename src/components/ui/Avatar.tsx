@@ -9,7 +9,7 @@ const SIZES = {
   large: { className: 'h-16 w-16', text: 'title' },
 } as const;
 
-function getInitials(name: string): string {
+export function getInitials(name: string): string {
   const letters = name.split(/\s+/).flatMap((word) => /[\p{L}\d]/u.exec(word) ?? []);
   const [first = '', ...rest] = letters;
   return (first + (rest.at(-1) ?? '')).toUpperCase();
