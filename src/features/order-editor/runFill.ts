@@ -50,7 +50,10 @@ function buildFill(
     id,
     capture,
     transcript,
-    sourceTexts: operations.map((operation) => operation.sourceText),
+    sourceTexts: operations.flatMap((operation) => [
+      operation.sourceText,
+      ...('amountTexts' in operation ? operation.amountTexts : []),
+    ]),
     snapshotBefore: currentDraft,
     changes: convertOperations(newOperations, { requestDraft, currentDraft }, environment),
   };

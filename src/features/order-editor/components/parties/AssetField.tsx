@@ -41,6 +41,7 @@ export function AssetField({ editor }: { editor: Editor }): ReactNode {
   const { lineOfWork } = useWorkspace();
   const { records, dependencies } = editor.store;
   const asset = useDraftField(editor, 'asset');
+  const customer = useDraftField(editor, 'customer');
   const record = useRecord('assets', asset?.id);
   const proposal = record || asset?.candidateIds ? null : asset;
   const aiFilledIndex = useAiFilledIndexes(editor).get('asset');
@@ -81,7 +82,7 @@ export function AssetField({ editor }: { editor: Editor }): ReactNode {
 
       <AssetSearchSheet
         visible={search.visible}
-        customerId={draft.customer?.id}
+        customerId={customer?.id}
         onPick={pickAsset}
         onClear={asset ? () => setAsset(null) : undefined}
         onCreate={(fields) => {
