@@ -8,9 +8,9 @@ import {
 } from '@/store/testing/memoryAdapters';
 import { type DataDependencies, DataLayer } from '@/sync/DataLayer';
 
-import { createFaultyAdapter } from './network';
 import { Random } from './Random';
 import type { World } from './World';
+import { createFaultyAdapter } from './network';
 
 const MILLISECONDS_PER_DAY = 86_400_000;
 const MAX_CLOCK_SKEW_DAYS = 400;

@@ -4,6 +4,9 @@ import type { Mutation } from '@/domain/mutations';
 import { listUnsentAttachments } from '@/sync/MediaUploader';
 import { listRejectedMutations } from '@/sync/rejections';
 
+import { createPhones, type Phone } from './Phone';
+import { Random } from './Random';
+import { createWorld, type EpisodeOptions, type World } from './World';
 import {
   assertAppliedExactlyOnce,
   assertNothingLost,
@@ -11,10 +14,7 @@ import {
   assertUniqueOrderNumbers,
   listArrivals,
 } from './invariants';
-import { createPhones, type Phone } from './Phone';
-import { Random } from './Random';
 import { killServerMidRequest, STEP_WEIGHTS } from './steps';
-import { createWorld, type EpisodeOptions, type World } from './World';
 
 const STEP_COUNT = 150;
 

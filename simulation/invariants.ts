@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 
 import { getOrderId, type Mutation } from '@/domain/mutations';
 import type { AnyRecord, Collection, RecordOf } from '@/domain/records';
-import { COLLECTIONS } from '@/store/records/collections';
 import type { Store } from '@/store/Store';
+import { COLLECTIONS } from '@/store/records/collections';
 import { createTestStore } from '@/store/testing/createTestStore';
 
 import type { Phone } from './Phone';

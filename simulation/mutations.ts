@@ -1,7 +1,7 @@
 /** Generates what a user might do next, from what their phone shows. */
 
-import type { MutationInput, MutationOf } from '@/domain/mutations';
 import { calculateBalance } from '@/domain/balance';
+import type { MutationInput, MutationOf } from '@/domain/mutations';
 import { listRemainingStatuses } from '@/domain/orderStatus';
 import { hasPermission } from '@/domain/permissions';
 import type { Order } from '@/domain/records';

@@ -1,11 +1,11 @@
+import { createPhones, type Phone } from './Phone';
+import { createWorld, type EpisodeOptions, type World } from './World';
 import {
   assertPhoneEqualsServer,
   assertRecordsRecovered,
   assertUniqueOrderNumbers,
 } from './invariants';
-import { createPhones, type Phone } from './Phone';
 import { editRecords, synchronize } from './steps';
-import { createWorld, type EpisodeOptions, type World } from './World';
 
 const ROUND_COUNT = 4;
 const MAX_WRITES_BEFORE_KILL = 20;

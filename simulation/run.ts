@@ -5,10 +5,10 @@ import { parseArgs } from 'node:util';
 
 import { z } from 'zod';
 
-import { runEpisode } from './episode';
-import { runRestoreEpisode } from './restoreEpisode';
 import { Server } from './Server';
 import { Counters } from './World';
+import { runEpisode } from './episode';
+import { runRestoreEpisode } from './restoreEpisode';
 
 const SHORT_MUTATION_COUNT = 1000;
 const SOAK_MUTATION_COUNT = 100_000;

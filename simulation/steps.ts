@@ -6,11 +6,11 @@ import { PERMISSIONS } from '@/domain/permissions';
 import { createGuestWorkspace } from '@/store/guestWorkspace';
 import { discardMutation, listRejectedMutations, resubmitMutation } from '@/sync/rejections';
 
-import { assertPhoneEqualsServer } from './invariants';
-import { generateMutation } from './mutations';
 import type { Phone } from './Phone';
 import type { MemberIds } from './Server';
 import type { World } from './World';
+import { assertPhoneEqualsServer } from './invariants';
+import { generateMutation } from './mutations';
 
 const MAX_EDITS_PER_STEP = 10;
 const MAX_SERVER_KILL_DELAY_MS = 80;

@@ -1,9 +1,5 @@
 /** The server's tests read the same vectors, which keeps the two implementations equal. */
 
-import identifierVectors from '../../test-vectors/identifiers.json';
-import paymentVectors from '../../test-vectors/payments.json';
-import planVectors from '../../test-vectors/plans.json';
-import totalVectors from '../../test-vectors/totals.json';
 import { calculateOwed } from './balance';
 import { calculateLineTotal } from './money';
 import { parsePhone } from './phone';
@@ -11,6 +7,10 @@ import { listFeatures, PLAN_LIMITS, PLANS, YEARLY_PRICE_IN_MONTHS } from './plan
 import { normalizePlate } from './plate';
 import { parseTaxId } from './taxId';
 import { calculateTotal } from './totals';
+import identifierVectors from '../../test-vectors/identifiers.json';
+import paymentVectors from '../../test-vectors/payments.json';
+import planVectors from '../../test-vectors/plans.json';
+import totalVectors from '../../test-vectors/totals.json';
 
 test.each(totalVectors.lines)('$qty × $unitPriceCents', ({ qty, unitPriceCents, totalCents }) => {
   expect(calculateLineTotal(qty, unitPriceCents)).toBe(totalCents);

@@ -4,8 +4,8 @@ import { StoreError } from './StoreError';
 import type { Identity } from './identity';
 import { type MutationContext, requireRecord } from './mutations/context';
 import { applyMutation } from './mutations/reducers';
-import type { RecordChange } from './records/collections';
 import type { RecordSet, Transaction } from './records/RecordSet';
+import type { RecordChange } from './records/collections';
 import type { NewOutboxEntry } from './storage/Outbox';
 
 /** Applies pending mutations over the confirmed records, in memory only. */

@@ -1,7 +1,7 @@
 import type { MutationInput } from '@/domain/mutations';
 import type { Order, Workspace } from '@/domain/records';
-import { buildDefaultRecord } from '@/store/mutations/recordDefaults';
 import type { Store } from '@/store/Store';
+import { buildDefaultRecord } from '@/store/mutations/recordDefaults';
 import type { RecordReader } from '@/store/records/RecordSet';
 import { LOGO_FILE_ID } from '@/store/storage/LocalFiles';
 import type { NewOutboxEntry } from '@/store/storage/Outbox';

@@ -4,12 +4,12 @@ import type { IconName } from '@/components/ui/Icon';
 import { getOrderId, type Mutation, type MutationOf, type MutationType } from '@/domain/mutations';
 import { formatOrderNumber } from '@/features/orders/orderLabels';
 import type { Formatters } from '@/locales/formatters';
-import { COLLECTIONS } from '@/store/records/collections';
 import type { RecordReader } from '@/store/records/RecordSet';
+import { COLLECTIONS } from '@/store/records/collections';
 
 const ICONS: Partial<Record<MutationType, IconName>> = {
   saveOrder: 'document-text-outline',
-  transitionOrder: 'git-commit-outline',
+  transitionOrder: 'flag-outline',
   markOrderSent: 'paper-plane-outline',
   recordPayment: 'cash-outline',
   voidPayment: 'cash-outline',

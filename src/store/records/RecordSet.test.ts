@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { buildRecord } from '../testing/buildRecord';
 import { RecordSet } from './RecordSet';
+import { buildRecord } from '../testing/buildRecord';
 
 const arbitraryChanges = fc.array(
   fc

@@ -1,6 +1,6 @@
-import { MemoryStorage } from '../testing/memoryAdapters';
-import { migrateStorage } from './migrations';
 import { NamespacedStorage } from './NamespacedStorage';
+import { migrateStorage } from './migrations';
+import { MemoryStorage } from '../testing/memoryAdapters';
 
 async function createStorage(migrations) {
   const storage = new NamespacedStorage(new MemoryStorage(), 'guest');

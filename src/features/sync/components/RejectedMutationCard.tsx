@@ -12,8 +12,8 @@ import { translateError } from '@/locales/translateError';
 import { useStore } from '@/store/hooks';
 import { discardMutation, type RejectedMutation, resubmitMutation } from '@/sync/rejections';
 
-import { useMutationDescription } from '../hooks/useMutationDescription';
 import { MutationRow } from './MutationRow';
+import { useMutationDescription } from '../hooks/useMutationDescription';
 
 export function RejectedMutationCard({
   mutation,

@@ -9,7 +9,6 @@ import { Button } from '@/components/ui/Button';
 import { StackHeader } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/locales/FormatProvider';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useRejectedMutations, useSyncEngine, useSyncStatus } from '@/sync/hooks';
@@ -22,34 +21,27 @@ import { CONDITION_STYLES, needsSignIn, useSyncCondition } from '../hooks/useSyn
 function SyncFooter(): ReactNode {
   const { t } = useTranslation('sync');
   const navigation = useAppNavigation();
-  const { formatDate } = useFormatters();
-  const { lastSyncedAt } = useSyncStatus();
+  const condition = useSyncCondition();
   const engine = useSyncEngine();
   const manualSync = useMutation({
     mutationFn: () => engine.syncNow().then(() => engine.uploadNow()),
     onError: showErrorToast,
   });
 
-  if (needsSignIn(useSyncCondition())) {
+  if (needsSignIn(condition)) {
     return (
       <Button size="large" label={t('signIn')} onPress={() => navigation.navigate('SignIn')} />
     );
   }
   return (
-    <>
-      {lastSyncedAt && (
-        <Text variant="caption" color="text-muted" className="text-center" aria-live="polite">
-          {t('lastSync', { time: formatDate(lastSyncedAt, 'Pp') })}
-        </Text>
-      )}
-      <Button
-        size="large"
-        icon="sync-outline"
-        label={t('syncNow')}
-        loading={manualSync.isPending}
-        onPress={() => manualSync.mutate()}
-      />
-    </>
+    <Button
+      size="large"
+      icon="sync-outline"
+      variant={condition === 'failed' ? 'primary' : 'outline'}
+      label={t('syncNow')}
+      loading={manualSync.isPending}
+      onPress={() => manualSync.mutate()}
+    />
   );
 }
 
@@ -72,9 +64,17 @@ function ConditionSummary(): ReactNode {
 export function SyncStatusScreen(): ReactNode {
   const { t } = useTranslation('sync');
   const rejectedMutations = useRejectedMutations();
+  const { formatDate } = useFormatters();
+  const { lastSyncedAt } = useSyncStatus();
+  const subtitle = lastSyncedAt
+    ? t('lastSync', { time: formatDate(lastSyncedAt, 'Pp') })
+    : undefined;
 
   return (
-    <ScrollScreen header={<StackHeader title={t('title')} />} footer={<SyncFooter />}>
+    <ScrollScreen
+      header={<StackHeader title={t('title')} subtitle={subtitle} />}
+      footer={<SyncFooter />}
+    >
       <UnreadableBanner />
       <ConditionSummary />
       {rejectedMutations.length > 0 && (
