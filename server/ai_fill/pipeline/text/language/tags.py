@@ -30,6 +30,7 @@ class Tag(StrEnum):
     NEED = auto()
     TAKE = auto()
     TAKE_PARTICLE = auto()
+    ALSO = auto()
     MORE = auto()
     ANOTHER = auto()
     FEWER = auto()
@@ -59,6 +60,7 @@ class Tag(StrEnum):
     PRICE_MARKER = auto()
     PRICE_PENDING = auto()
     FREE = auto()
+    WAIVE = auto()
     EACH = auto()
     LINE_TOTAL = auto()
     ORDER_TOTAL = auto()
@@ -105,6 +107,7 @@ class Tag(StrEnum):
     PART = auto()
     MODEL_SPECIFIC_PART = auto()
     SERVICE = auto()
+    MAJOR_JOB = auto()
     LABOR = auto()
     ACTION = auto()
     VERB = auto()
@@ -133,4 +136,8 @@ ITEM_TAGS = TRADE_TAGS | {
     Tag.MODEL_SPECIFIC_PART,
     Tag.DEVICE,
 }
+# Words that say that the current customer or asset is the wrong one.
+CORRECTION_TAGS = frozenset(
+    {Tag.ANOTHER, Tag.SELF_CORRECTION, Tag.RETRACTED, Tag.EXCLUDE_NEXT, Tag.NO}
+)
 NAME_TAGS = frozenset({Tag.FIRST_NAME, Tag.SURNAME})

@@ -20,7 +20,7 @@ _TOKEN_PATTERN = re.compile(
     | (?P<misread>\b(?:{_LETTER}+[01]|0){_LETTER}{{3,}}\b|\b{_LETTER}{{3,}}[01]{_LETTER}+\b)
     | (?P<fraction>(?<![0-9/])(?:[1-9][-.\ ](?=1/2))?(?:1/[2348]|3/[48]|[57]/8|[357]/16)(?![0-9/]))
     | (?P<number>[0-9]+(?:[.,][0-9]+)*)
-    | (?P<word>{_LETTER}+(?:['’](?:t|ll|re|ve|m|d)\b)?)
+    | (?P<word>(?:\bo['’])?{_LETTER}+(?:['’](?:t|ll|re|ve|m|d)\b)?)
     """,
     re.VERBOSE | re.IGNORECASE,
 )

@@ -5,10 +5,10 @@ from enum import Enum, auto
 
 from ai_fill.pipeline.text.language.numbers import is_integer_between
 from ai_fill.pipeline.text.language.reader import read_tokens
-from ai_fill.pipeline.text.language.tags import FUNCTION_TAGS, WORK_TAGS, Tag
+from ai_fill.pipeline.text.language.tags import CORRECTION_TAGS, FUNCTION_TAGS, WORK_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import Token, Tokens
 from ai_fill.pipeline.text.matching.entries import OwnedAsset
-from ai_fill.pipeline.text.matching.item_match import select_best
+from ai_fill.pipeline.text.matching.item_match import prefer_matching, select_best
 from ai_fill.pipeline.text.matching.models import MODEL_YEARS
 from ai_fill.pipeline.text.sentence.navigation import NO_SPAN, get_next, get_previous
 from ai_fill.pipeline.text.spans.span import Kind, Span
@@ -48,6 +48,8 @@ def select_assets(
         if not naming_terms.isdisjoint(owned.terms)
         and not _contradicts_asset(utterance, indexes, owned)
     ]
+    if any(span.is_cue(*CORRECTION_TAGS) for span in spans):
+        named = prefer_matching(named, lambda owned: owned.id != utterance.draft.asset_id)
     last_indexes = _collect_terms(utterance, _list_descriptive_indexes(spans))
     return select_best(
         named,
@@ -98,10 +100,13 @@ def _is_item_count(spans: list[Span], index: int) -> bool:
 
 def _list_implicit_indexes(tokens: Tokens, spans: list[Span]) -> Iterator[int]:
     """Yield the tokens that name an asset without a make: "limpar o split", "the upstairs unit"."""
+    is_correction = any(span.is_cue(*CORRECTION_TAGS) for span in spans) and all(
+        span.kind is not Kind.ITEM for span in spans
+    )
     for span in spans:
         if span.is_cue(Tag.GENERIC_DEVICE, Tag.DESCRIPTOR, Tag.DEVICE, Tag.MODEL_VARIANT):
             yield from range(max(span.start - 1, 0), min(span.end + 2, len(tokens)))
-        elif span.is_cue(Tag.PART):
+        elif span.is_cue(Tag.PART) or (is_correction and span.is_cue(Tag.COMMON)):
             yield from span.indexes
         elif (
             span.kind is Kind.ITEM and span.has_any(WORK_TAGS) and Tag.INSTALLATION not in span.tags

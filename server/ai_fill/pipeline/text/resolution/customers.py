@@ -1,7 +1,7 @@
 """Chooses the name that is the customer's, and the records that it may stand for."""
 
 from ai_fill.pipeline.context import Customer
-from ai_fill.pipeline.text.language.tags import LINK_TAGS, Tag
+from ai_fill.pipeline.text.language.tags import CORRECTION_TAGS, LINK_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import Boundary
 from ai_fill.pipeline.text.matching.item_match import prefer_matching
 from ai_fill.pipeline.text.resolution.misheard_names import find_misheard_customers
@@ -49,9 +49,7 @@ def list_customer_candidates(
         # A second mention can narrow the first: "o Carlos, o Lima".
         entries = prefer_matching(entries, other.customers.__contains__)
     customers = [entry.customer for entry in entries if not (phone and entry.customer.phone)]
-    is_correction = any(
-        span.is_cue(Tag.ANOTHER, Tag.SELF_CORRECTION, Tag.RETRACTED) for span in spans
-    )
+    is_correction = any(span.is_cue(*CORRECTION_TAGS) for span in spans)
     return prefer_matching(
         customers, lambda customer: (customer.id == utterance.draft.customer_id) != is_correction
     )

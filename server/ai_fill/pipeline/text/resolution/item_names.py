@@ -41,7 +41,9 @@ def _write_phrase(utterance: Utterance, span: Span, *, has_model: bool) -> str:
     first, second = tokens[span.start], tokens.get(span.start + 1)
     is_verb = Tag.VERB in first.tags or Tag.ARTICLE in second.tags
     if not first.has_any(WORK_TAGS) or not (is_verb or span.amount):
-        return write_tokens(utterance, span.start, span.end)
+        return write_tokens(
+            utterance, span.start + (first.text == "new" and len(span.indexes) > 1), span.end
+        )
     action = lexicon.action_nouns.get(first.text) or utterance.get_text(span.start, span.start + 1)
     target = write_tokens(utterance, _find_object_start(utterance, span), span.end)
     if not target:

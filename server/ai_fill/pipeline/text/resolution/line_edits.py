@@ -1,6 +1,6 @@
 """Collects the changes to the draft's lines: one operation a line, so the last word wins."""
 
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from decimal import Decimal
 
 from ai_fill.pipeline.context import DraftItem
@@ -31,6 +31,11 @@ class LineEdits:
                     else edit.unit_price_cents
                 )
                 yield (edit.qty or line.qty) * price_cents
+
+    def discard_lines(self, mention: Mention, lines: Iterable[DraftItem]) -> None:
+        """Remove lines that `mention` displaces."""
+        for line in lines:
+            self._set_values(mention, line, Decimal(0), None)
 
     def remove_line(self, mention: Mention, line: DraftItem) -> None:
         """Remove `line`, or only the quantity that `mention` states: "tira um pneu"."""

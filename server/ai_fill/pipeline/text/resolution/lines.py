@@ -6,6 +6,7 @@ from ai_fill.pipeline.text.resolution.additions import Additions
 from ai_fill.pipeline.text.resolution.line_edits import LineEdits
 from ai_fill.pipeline.text.resolution.names import format_asset_label
 from ai_fill.pipeline.text.resolution.prices import round_half_up
+from ai_fill.pipeline.text.resolution.restatements import find_restated_line
 from ai_fill.pipeline.text.resolution.targets import Target, find_target
 from ai_fill.pipeline.text.sentence.mentions import Intent, Mention, Mentions
 from ai_fill.pipeline.text.sentence.navigation import find_first, scan_backward, scan_forward
@@ -88,13 +89,16 @@ def resolve_lines(
 
     changes = LineChanges(utterance)
     named_lines = {line for target in targets.values() for line in target.lines}
+    unnamed_lines = [line for line in utterance.draft.items if line not in named_lines]
     for mention, target in targets.items():
-        replaced = targets[mention.replaces] if mention.replaces else Target()
+        if mention.replaces:
+            replaced = targets[mention.replaces]
+        else:
+            replaced = find_restated_line(utterance, mention, targets)
+            changes.edits.discard_lines(mention, replaced.lines)
         changes.apply_mention(mention, target, replaced)
         if target.lines and _keeps_only_named_lines(mention, mentions):
-            for line in utterance.draft.items:
-                if line not in named_lines:
-                    changes.edits.remove_line(mention, line)
+            changes.edits.discard_lines(mention, unnamed_lines)
     return changes
 
 

@@ -118,8 +118,6 @@ def _build_asset(
     serial: str | None,
 ) -> SetAsset | None:
     source_text = _join_source_text(utterance, spans, Kind.ASSET, Kind.PLATE, Kind.SERIAL)
-    if len(assets) > 1 and any(span.is_cue(Tag.ANOTHER, Tag.SELF_CORRECTION) for span in spans):
-        assets = [owned for owned in assets if owned.id != utterance.draft.asset_id]
     if len(assets) == 1:
         asset = assets[0].asset
         return SetAsset(

@@ -33,10 +33,7 @@ def read_spoken_values(
         quantity, price = price, None
     count = _convert_quantity(utterance, mention, quantity) if quantity else None
     if price is None or price.is_doubtful:
-        is_free = Tag.FREE in mention.cues_after or (
-            Tag.FREE in mention.cues_before and mention.is_first_in_clause
-        )
-        return SpokenValues(count, 0 if is_free else None)
+        return SpokenValues(count, 0 if mention.is_free else None)
     divisor = (count or known_quantity or 1) if mention.is_line_total else 1
     readings = [
         convert_to_cents(value / divisor)
@@ -53,6 +50,8 @@ def read_spoken_values(
         )
         if price.role is AmountRole.UNKNOWN and readings[0] and not is_plausible:
             return SpokenValues(count, None)
+    elif Tag.MAJOR_JOB in utterance.tokens[mention.span.end - 1].tags:
+        readings.sort(reverse=True)  # "Transmission, twenty two fifty"
     return SpokenValues(count, readings[0])
 
 

@@ -8,9 +8,20 @@ from ai_fill.pipeline.text.spans.span import AmountRole, Kind, Span
 STRONG_EVIDENCE = 12.0
 MODERATE_EVIDENCE = 4.0
 WEAK_EVIDENCE = 1.0
+FAINT_EVIDENCE = 0.5
+KNOWN_CUSTOMER_EVIDENCE = 1.5
+CUE_EVIDENCE = 0.7
 COMMON_WORD_COST = 0.6
 UNKNOWN_WORD_COST = 1.0
 
+_JOB_CUE_TAGS = (
+    Tag.SYMPTOM,
+    Tag.PASSCODE_LABEL,
+    Tag.RETRACTED,
+    Tag.JOB,
+    Tag.SELF_CORRECTION,
+    Tag.EXCLUDE_NEXT,
+)
 _EXPLAINED_TAGS = FUNCTION_TAGS | {
     Tag.ADD,
     Tag.NEED,
@@ -43,7 +54,7 @@ def describes_job(spans: list[Span], mentions: Mentions) -> bool:
 def _weigh_mention(mention: Mention) -> float:
     span = mention.span
     if span.kind is Kind.AMOUNT:
-        return WEAK_EVIDENCE
+        return MODERATE_EVIDENCE if span.has_role(AmountRole.QUANTITY) else WEAK_EVIDENCE
     is_priced = mention.price is not None and (
         mention.price.role is AmountRole.MONEY or span.has_any(NOUN_TAGS) or span.match is not None
     )
@@ -60,7 +71,7 @@ def _weigh_mention(mention: Mention) -> float:
         is_whole_service = Tag.SERVICE in span.tags or (
             Tag.ACTION in span.tags and span.end > span.start + 1
         )
-        return MODERATE_EVIDENCE if is_requested or is_whole_service else WEAK_EVIDENCE / 2
+        return MODERATE_EVIDENCE if is_requested or is_whole_service else FAINT_EVIDENCE
     return WEAK_EVIDENCE * (1 + is_requested)
 
 
@@ -68,17 +79,11 @@ def _weigh_span(span: Span) -> float:
     match span.kind:
         case Kind.PLATE | Kind.SERIAL:
             return STRONG_EVIDENCE
+        case Kind.CUSTOMER if span.tags:
+            return MODERATE_EVIDENCE
         case Kind.CUSTOMER:
-            return (
-                MODERATE_EVIDENCE if span.tags else WEAK_EVIDENCE * (1.5 if span.customers else 0.5)
-            )
-        case Kind.ASSET:
-            return WEAK_EVIDENCE if span.tags != {Tag.DEVICE} else WEAK_EVIDENCE / 2
-        case Kind.PHONE:
-            return WEAK_EVIDENCE
+            return KNOWN_CUSTOMER_EVIDENCE if span.customers else FAINT_EVIDENCE
+        case Kind.ASSET | Kind.PHONE:
+            return FAINT_EVIDENCE if span.tags == {Tag.DEVICE} else WEAK_EVIDENCE
         case _:
-            return (
-                WEAK_EVIDENCE / 2
-                if span.has_any((Tag.SYMPTOM, Tag.PASSCODE_LABEL, Tag.RETRACTED, Tag.JOB))
-                else 0
-            )
+            return CUE_EVIDENCE * span.has_any(_JOB_CUE_TAGS)

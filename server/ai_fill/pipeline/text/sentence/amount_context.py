@@ -38,8 +38,13 @@ class AmountContext:
 
     @property
     def is_marked_as_price(self) -> bool:
-        return self.word_before.is_cue(Tag.PRICE_MARKER, Tag.EACH) or self.word_after.is_cue(
-            Tag.EACH
+        follows_each = self.word_before.is_cue(Tag.EACH) and not (
+            self.previous and self.previous.price
+        )
+        return (
+            follows_each
+            or self.word_before.is_cue(Tag.PRICE_MARKER)
+            or self.word_after.is_cue(Tag.EACH)
         )
 
     @property

@@ -20,6 +20,7 @@ MAX_SINGULAR_COUNT = 9
 _EDIT_TAGS = frozenset(
     {
         Tag.CHANGE,
+        Tag.COUNTING_VERB,
         Tag.COPULA,
         Tag.MORE,
         Tag.FEWER,
@@ -148,12 +149,10 @@ def _is_trailing_quantity(context: AmountContext, mention: Mention) -> bool:
         return context.amount.role is AmountRole.QUANTITY
     if Tag.QUANTITY_LABEL in context.cues_before:
         return True
-    follows_price = (
-        mention.price
-        and mention.price.value > MAX_COUNT
-        and not mention.quantity
-        and Tag.RECIPIENT not in context.cues_before
+    has_price = mention.price and (
+        mention.price.role is AmountRole.MONEY or mention.price.value > MAX_COUNT
     )
+    follows_price = has_price and not mention.quantity and Tag.RECIPIENT not in context.cues_before
     has_cue = context.quantity_sign or Tag.COUNTING_VERB in context.cues_before
     return context.span.is_count and bool(has_cue or follows_price)
 

@@ -16,7 +16,7 @@ from ai_fill.pipeline.text.utterance import Utterance
 
 MIN_BARE_DISCOUNT = 5
 
-_CLEARING_TAGS = (Tag.REMOVE, Tag.EXCLUDE, Tag.EXCLUDE_NEXT, Tag.NO, Tag.FREE)
+_CLEARING_TAGS = (Tag.REMOVE, Tag.EXCLUDE, Tag.EXCLUDE_NEXT, Tag.NO, Tag.WAIVE)
 _NEUTRAL_TAGS = FUNCTION_TAGS | {
     Tag.COMMON,
     Tag.ADVERB,

@@ -158,4 +158,10 @@ def _is_compound_boundary(utterance: Utterance, noun: Span, span: Span) -> bool:
     """A compound ends at a plural, and a new one starts at "front" or at a catalog name."""
     opens_with_variant = (utterance.tokens[span.start].term,) in utterance.lexicon.opposites
     is_other_item = span.kind is Kind.ITEM and (noun.kind is Kind.ITEM or len(span.indexes) > 1)
-    return utterance.tokens[noun.end - 1].is_plural or opens_with_variant or is_other_item
+    last_word = utterance.tokens[noun.end - 1]
+    return (
+        last_word.is_plural
+        or last_word.term == utterance.tokens[span.start].term
+        or opens_with_variant
+        or is_other_item
+    )

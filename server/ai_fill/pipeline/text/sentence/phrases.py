@@ -66,7 +66,7 @@ def _drop_links(spans: list[Span]) -> list[Span]:
 
 
 def _names_something(utterance: Utterance, group: list[Span]) -> bool:
-    return any(map(is_device, group[1:])) or any(
+    return any(is_device(span) or span.is_cue(Tag.SERVICE) for span in group[1:]) or any(
         span.kind is Kind.ITEM
         or is_unlisted_noun(utterance, span)
         or (span.is_cue(*NOUN_TAGS) and not span.is_cue(Tag.GENERIC_ACTION, Tag.CONTAINER))

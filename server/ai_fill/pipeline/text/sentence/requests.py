@@ -112,6 +112,8 @@ def _is_incidental(utterance: Utterance, spans: list[Span], index: int) -> bool:
     span = spans[index]
     earlier = scan_backward(spans, index)
     previous, governor = find_first(earlier), find_first(earlier)
+    if _is_described(spans, index):
+        return True
     if previous.tags == {Tag.ARTICLE} and governor.tags == {Tag.COMMON}:
         return utterance.lexicon.locale == "en" and span.end == span.start + 1
     if previous.is_cue(Tag.ARTICLE):
@@ -121,3 +123,11 @@ def _is_incidental(utterance: Utterance, spans: list[Span], index: int) -> bool:
     if previous.is_cue(Tag.OF) and span.match:
         return not governor.is_cue(Tag.ARTICLE, Tag.OF, Tag.JOB)
     return previous.is_cue(Tag.LOCATIVE)
+
+
+def _is_described(spans: list[Span], index: int) -> bool:
+    """Detect the subject of "the toilet is running"."""
+    later = scan_forward(spans, index)
+    verb, predicate = find_first(later), find_first(later, (Tag.ADVERB,))
+    is_copula = verb.is_cue(Tag.COPULA) and not verb.is_cue(Tag.COORDINATOR)
+    return is_copula and predicate.is_word and predicate.tags <= {Tag.COMMON}
