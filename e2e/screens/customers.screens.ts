@@ -1,5 +1,5 @@
 import { pressButton, test } from '../support/fixtures';
-import { openOrder } from '../support/orders';
+import { searchAndOpenOrder } from '../support/orders';
 import { startAsGuest, startInDemoShop } from '../support/startApp';
 
 test('the first customer', async ({ page, t, capture }) => {
@@ -33,7 +33,7 @@ test("a shop's customers", async ({ page, t, capture }) => {
 
 test('a customer who owes', async ({ page, t, capture }) => {
   await startInDemoShop(page);
-  await openOrder(page, t, 'Roberto Tanaka');
+  await searchAndOpenOrder(page, t, 'Roberto Tanaka');
   await pressButton(page, /Roberto Tanaka/);
   await capture('customer');
   await pressButton(page, /GHE7B41/);

@@ -1,5 +1,5 @@
 import { pressButton, test } from '../support/fixtures';
-import { getVisibleText, openOrder, overrideFirstPull, pushOrderMutation } from '../support/orders';
+import { getVisibleText, openOrder, searchAndOpenOrder, overrideFirstPull, pushOrderMutation } from '../support/orders';
 import { startInDemoShop } from '../support/startApp';
 
 test('a quote', async ({ page, t, capture }) => {
@@ -15,7 +15,7 @@ test('a quote', async ({ page, t, capture }) => {
 
 test('an order in progress, then cancelled', async ({ page, t, capture }) => {
   await startInDemoShop(page, { plan: 'pro' });
-  await openOrder(page, t, 'Roberto Tanaka');
+  await searchAndOpenOrder(page, t, 'Roberto Tanaka');
   await capture('order-in-progress');
   await page.mouse.wheel(0, 3000);
   await capture('order-history');
@@ -46,14 +46,13 @@ test('a rejected quote', async ({ page, t, capture }) => {
 
 test('a paid and rated order', async ({ page, t, capture }) => {
   await startInDemoShop(page, { plan: 'starter' });
-  await page.getByRole('searchbox').fill('fernanda');
-  await openOrder(page, t, 'Fernanda Lima');
+  await searchAndOpenOrder(page, t, 'Fernanda Lima');
   await capture('order-rated');
 });
 
 test('an order changed on another phone', async ({ page, t, capture }) => {
   const { owner } = await startInDemoShop(page, { plan: 'starter' });
-  await openOrder(page, t, 'Padaria Trigo Bom');
+  await searchAndOpenOrder(page, t, 'Padaria Trigo Bom');
   await page.context().setOffline(true);
   await pressButton(page, t('orders:nextStep.start.label'));
   await capture('order-unsent');

@@ -15,6 +15,12 @@ export async function openOrder(page: Page, t: TFunction, customerName: string) 
   await expect(page.getByRole('button', { name: t('orders:menu') })).toBeVisible();
 }
 
+/** Opens the newest order of `customerName` by search, so it may be closed or far down the list. */
+export async function searchAndOpenOrder(page: Page, t: TFunction, customerName: string) {
+  await page.getByRole('searchbox').fill(customerName);
+  await openOrder(page, t, customerName);
+}
+
 /** Pushes a mutation of the order numbered `orderNumber`, as another phone with `session` would. */
 export async function pushOrderMutation(
   page: Page,
