@@ -1,6 +1,7 @@
 import { expect, pressButton, test } from '../support/fixtures';
 import { openSettingsRow } from '../support/settings';
 import {
+  createShop,
   generateEmail,
   inviteMember,
   openAccount,
@@ -8,15 +9,11 @@ import {
   openSignInFromOnboarding,
   readMailedCode,
   requestCode,
+  saveGuestOrder,
   signInByEmail,
 } from '../support/signIn';
 import { API_URL } from '../support/environment';
-import { startAsGuest, startInDemoShop, startWithSession } from '../support/startApp';
-
-async function createShop(page, options = {}) {
-  const data = { locale: 'pt-BR', isEmpty: true, ...options };
-  return (await page.request.post(`${API_URL}/dev/demo-shop`, { data })).json();
-}
+import { startInDemoShop } from '../support/startApp';
 
 test('sign-in by email', async ({ page, context, t, capture }) => {
   const email = generateEmail();
@@ -39,6 +36,14 @@ test('sign-in by email', async ({ page, context, t, capture }) => {
 
   await page.goto(`${API_URL}/dev/mail?to=${email}`);
   await capture('mail-code');
+});
+
+test("merging a guest's data", async ({ page, t, capture }) => {
+  const { owner } = await createShop(page, { isEmpty: false });
+  await saveGuestOrder(page, t);
+  await openSignIn(page, t);
+  await signInByEmail(page, t, owner.email);
+  await capture('sign-in-merge');
 });
 
 test('an invitation', async ({ page, t, capture }) => {
@@ -97,8 +102,13 @@ test('the account screen offline', async ({ page, context, t, capture }) => {
 });
 
 test('an expired session', async ({ page, t, capture }) => {
-  const { owner } = await createShop(page);
-  await startWithSession(page, { ...owner, access: 'expired', refresh: 'expired' });
+  await startInDemoShop(page, { isEmpty: true });
+  await page.evaluate(() => {
+    const session = JSON.parse(localStorage['secure:session']);
+    const tokens = { accessToken: 'expired', refreshToken: 'expired' };
+    localStorage['secure:session'] = JSON.stringify({ ...session, ...tokens });
+  });
+  await page.reload();
   await openAccount(page, t);
   await expect(page.getByText(t('account:required.session_expired.title'))).toBeVisible();
   await capture('account-expired');

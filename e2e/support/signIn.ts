@@ -3,8 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
+import { getRow, waitForSheetsToClose } from './editor';
 import { API_URL, APP_URL } from './environment';
 import { pressButton } from './fixtures';
+import { startAsGuest } from './startApp';
 
 /** Returns an address that no other test uses. */
 export function generateEmail(name = 'bruno') {
@@ -47,6 +49,32 @@ export async function openSignInFromOnboarding(page: Page, t: TFunction) {
 export async function openAccount(page: Page, t: TFunction) {
   await pressButton(page, t('settings:title'));
   await pressButton(page, new RegExp(`^${t('account:title')} `));
+}
+
+/** Starts as a guest, saves order 1 for a Kombi, and ends on Home. */
+export async function saveGuestOrder(page: Page, t: TFunction) {
+  await startAsGuest(page);
+  await pressButton(page, t('orders:newOrder.label'));
+  await addVehicle(page, t, 'Kombi');
+  await pressButton(page, t('actions.save'));
+  await expect(
+    page.getByRole('heading', { name: t('orders:number', { number: 1 }) }),
+  ).toBeVisible();
+  await pressButton(page, t('actions.back'));
+}
+
+export async function addVehicle(page: Page, t: TFunction, label: string) {
+  await getRow(page, t('asset.automotive')).click();
+  await page.getByRole('searchbox', { name: t('editor:asset.search.automotive') }).fill(label);
+  await pressButton(page, new RegExp(`^${t('editor:asset.new.automotive')}`));
+  await pressButton(page, t('actions.done'));
+  await waitForSheetsToClose(page);
+}
+
+/** Creates a demo shop on the server only, and returns its members' sessions by role. */
+export async function createShop(page: Page, { isEmpty = true } = {}) {
+  const data = { locale: 'pt-BR', isEmpty };
+  return (await page.request.post(`${API_URL}/dev/demo-shop`, { data })).json();
 }
 
 export async function inviteMember(page: Page, ownerSession, name: string, email: string) {

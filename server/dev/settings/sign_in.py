@@ -11,6 +11,8 @@ SIGN_IN_THROTTLE_RATE = "10000/hour"
 OAUTH_RETURN_URL_PATTERN = (
     r"(ditofeito://|exp://[\w.:-]+/--/|http://(localhost|127\.0\.0\.1):\d+/)sign-in"
 )
+# The default policy would disconnect the browser entry point from its sign-in popup.
+SECURE_CROSS_ORIGIN_OPENER_POLICY = None
 
 _APPLE_PRIVATE_KEY = ec.generate_private_key(ec.SECP256R1()).private_bytes(
     Encoding.PEM, PrivateFormat.PKCS8, NoEncryption()

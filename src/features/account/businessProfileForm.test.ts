@@ -1,8 +1,9 @@
 import '@/locales/i18n';
 
+import { pickChangedFields } from '@/domain/patches';
 import { buildRecord } from '@/store/testing/buildRecord';
 
-import { buildProfilePatch, createProfileSchema, formatProfile } from './businessProfileForm';
+import { createProfileSchema, formatProfile } from './businessProfileForm';
 
 const workspace = buildRecord('workspaces', { phone: '+5511987654321', taxId: '11222333000181' });
 
@@ -11,13 +12,13 @@ function parseForm(changes) {
 }
 
 test('an untouched form changes nothing', () => {
-  expect(buildProfilePatch(workspace, parseForm({}).data)).toEqual({});
+  expect(pickChangedFields(workspace, parseForm({}).data)).toEqual({});
 });
 
 test('the patch has the changed fields in their stored form', () => {
   const { data } = parseForm({ phone: '21 99876-5432', taxId: ' ', warrantyDays: '30' });
 
-  expect(buildProfilePatch(workspace, data)).toEqual({
+  expect(pickChangedFields(workspace, data)).toEqual({
     phone: '+5521998765432',
     taxId: null,
     warrantyDays: 30,

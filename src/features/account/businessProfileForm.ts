@@ -71,11 +71,3 @@ export function formatProfile(profile: Profile): ProfileValues {
     timeZone: profile.timeZone,
   };
 }
-
-/** Keeps only the changed fields, so that another phone's edit of the others survives. */
-export function buildProfilePatch(original: Profile, edited: Profile): Partial<Profile> {
-  const originalValues: Record<string, unknown> = original;
-  return Object.fromEntries(
-    Object.entries(edited).filter(([field, value]) => value !== originalValues[field]),
-  );
-}

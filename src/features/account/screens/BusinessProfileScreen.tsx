@@ -10,14 +10,10 @@ import { Button } from '@/components/ui/Button';
 import { StackHeader } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/Toast';
+import { pickChangedFields } from '@/domain/patches';
 import { useCurrentMember, useDispatch, useWorkspace } from '@/store/hooks';
 
-import {
-  buildProfilePatch,
-  createProfileSchema,
-  formatProfile,
-  type Profile,
-} from '../businessProfileForm';
+import { createProfileSchema, formatProfile, type Profile } from '../businessProfileForm';
 import { OwnerRequired } from '../components/OwnerRequired';
 import { ContactSection, IdentitySection, QuoteSection } from '../components/ProfileSections';
 import { RegionSection } from '../components/RegionSection';
@@ -34,7 +30,7 @@ export function BusinessProfileScreen(): ReactNode {
 
   const { mutate, isPending, isSuccess } = useMutation({
     async mutationFn(profile: Profile) {
-      const patch = buildProfilePatch(original, profile);
+      const patch = pickChangedFields(original, profile);
       if (Object.keys(patch).length > 0) await dispatch({ type: 'updateWorkspace', patch });
       showToast({ message: t('common:states.saved') });
     },
