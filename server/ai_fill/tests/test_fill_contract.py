@@ -4,6 +4,8 @@ import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
 
 from ai_fill import limits
+from benchmarks.fill.image_drawing import draw_plate, draw_vehicle
+from benchmarks.fill.image_effects import encode_image
 
 
 def test_text_fill_answers_operations_in_camel_case(post_fill, oil_change):
@@ -25,6 +27,12 @@ def test_text_fill_answers_operations_in_camel_case(post_fill, oil_change):
         "sourceText": "oil change",
     }
     assert operation.items() >= expected.items()
+
+
+def test_photo_fill_answers_the_plate(post_fill):
+    photo = encode_image(draw_vehicle(draw_plate("ABC1D23", band_text="BRASIL")))
+
+    assert post_fill(image=photo).json()["operations"][0]["plate"] == "ABC1D23"
 
 
 def test_optional_context_keys_may_be_omitted_or_null(post_fill):

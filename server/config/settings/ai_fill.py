@@ -7,7 +7,7 @@ from config.env import DATA_DIRECTORY, env
 
 AI_FILL_GUEST_THROTTLE_RATE = env.str("AI_FILL_GUEST_THROTTLE_RATE", default="60/hour")
 
-# Threads of one inference, inferences that run at once, and requests that may wait for one.
+# Threads of one OCR or Whisper inference, fills that run at once, and fills that may wait.
 AI_FILL_THREAD_COUNT = env.int("AI_FILL_THREAD_COUNT", default=min(2, os.cpu_count() or 1))
 AI_FILL_WORKER_COUNT = env.int("AI_FILL_WORKER_COUNT", default=2)
 AI_FILL_QUEUE_SIZE = env.int("AI_FILL_QUEUE_SIZE", default=8)

@@ -16,8 +16,9 @@ BEAM_SCORE_MARGIN = 5.0
 # The likely tokens tried in one step, over all beams, besides those that continue a phrase.
 LIKELY_TOKEN_COUNT = 60
 # Tokens further than this below the best one add nothing to the softmax's denominator.
-LIKELY_TOKEN_LOGIT_MARGIN = 12.0
-# The most that one token is expected to add to a beam's bonus.
+LIKELY_TOKEN_LOGIT_MARGIN = 9.0
+# The most that a token is expected to add to a beam's bonus by starting or continuing a phrase.
+MAX_FIRST_TOKEN_BONUS = 2.0
 MAX_TOKEN_BONUS = 6.0
 # Characters by which a beam may exceed the unbiased transcript before it loses bonus.
 LENGTH_TOLERANCE = 3
@@ -45,7 +46,7 @@ class Beam(NamedTuple):
 def search_beams(
     compute_logits: ComputeLogits, *, bias: PhraseBias, max_token_count: int
 ) -> list[Beam]:
-    """Returns the finished beams with distinct keys, best first."""
+    """Returns beams with distinct keys, best first. They are unfinished only if none finished."""
     active = [Beam()]
     finished: list[Beam] = []
     for step in range(max_token_count):
@@ -70,7 +71,7 @@ def _extend_beams(beams: list[Beam], logits: Logits, bias: PhraseBias) -> Iterat
             logits[row],
             likely_count=LIKELY_TOKEN_COUNT // len(beams),
             continuation_ids=bias.list_continuation_token_ids(beam.bias_state),
-            logit_margin=remaining_margin + MAX_TOKEN_BONUS,
+            score_margin=remaining_margin,
         )
         for token_id, token_log_probability in tokens:
             token = bias.tokenizer.tokens[token_id]
@@ -83,15 +84,16 @@ def _extend_beams(beams: list[Beam], logits: Logits, bias: PhraseBias) -> Iterat
 
 
 def _select_tokens(
-    logits: Logits, *, likely_count: int, continuation_ids: list[int], logit_margin: float
+    logits: Logits, *, likely_count: int, continuation_ids: list[int], score_margin: float
 ) -> Iterator[tuple[int, float]]:
     """Yields the ids and log probabilities of the tokens that may extend a beam."""
     max_logit = logits.max()
     likely_ids = np.flatnonzero(logits >= max_logit - LIKELY_TOKEN_LOGIT_MARGIN)
     log_denominator = max_logit + np.log(np.exp(logits[likely_ids] - max_logit).sum())
+    likely_ids = likely_ids[logits[likely_ids] > max_logit - score_margin - MAX_FIRST_TOKEN_BONUS]
     likely_ids = likely_ids[np.argsort(-logits[likely_ids])[:likely_count]]
     token_ids = np.array(sorted({*likely_ids.tolist(), *continuation_ids}))
-    token_ids = token_ids[logits[token_ids] > max_logit - logit_margin]
+    token_ids = token_ids[logits[token_ids] > max_logit - score_margin - MAX_TOKEN_BONUS]
     return zip(token_ids.tolist(), (logits[token_ids] - log_denominator).tolist(), strict=True)
 
 

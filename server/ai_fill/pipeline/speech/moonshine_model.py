@@ -58,6 +58,8 @@ class MoonshineModel:
         options = onnxruntime.SessionOptions()
         # The decoder's operators are too small to share between threads.
         options.intra_op_num_threads = 1
+        # Input shapes differ on every call, so a cached allocation plan is never reused.
+        options.enable_mem_pattern = False
         self._encoder = onnxruntime.InferenceSession(MODEL_DIRECTORY / "encoder_model.ort", options)
         self._decoder = onnxruntime.InferenceSession(
             MODEL_DIRECTORY / "decoder_model_merged.ort", options

@@ -8,7 +8,7 @@ keeps its hypothesis in the beam and is withdrawn if the phrase is abandoned.
 from collections.abc import Sequence
 from typing import NamedTuple
 
-from ai_fill.pipeline.speech.phrase_set import START_ANCHOR, PhraseSet
+from ai_fill.pipeline.speech.phrase_set import START_ANCHOR, PhraseSet, mask_digits
 from ai_fill.pipeline.speech.tokenizer import Token, Tokenizer
 
 
@@ -50,7 +50,8 @@ class PhraseBias:
         """Extends the partial matches. Call `end_word` first if `token` is a word boundary."""
         if not token.key:
             return state
-        return self._extend_matches(state.partial_matches, token.key, state.best_segmentation)
+        text = mask_digits(token.key)
+        return self._extend_matches(state.partial_matches, text, state.best_segmentation)
 
     def end_word(self, state: BiasState) -> BiasState:
         if state.is_at_word_boundary:

@@ -20,13 +20,14 @@ MAX_COMPLETION_COUNT = 24
 # Precedes a key that matches only at the start of a segment.
 START_ANCHOR = "^"
 
+_DIGITS_TO_ZERO = str.maketrans("123456789", "000000000")
 _WORD = re.compile(r"[a-z0-9]+")
 # The last consonant of "pads" or "sealed" is often inaudible before the next word.
 _WEAK_ENDING = re.compile(r"(?<=[a-z]{2}e)d\b|(?<=[a-z]{3})(?<!s)s\b")
 
 
 class PhraseSet:
-    """Bonuses by key. A key is the `split_words` of a phrase, joined by spaces."""
+    """Bonuses by key. A key is the `split_words` of a phrase, with spaces and masked digits."""
 
     def __init__(self, bonus_by_key: Mapping[str, float]) -> None:
         self._bonus_by_key = bonus_by_key
@@ -35,6 +36,8 @@ class PhraseSet:
     def find_completions(self, prefix: str) -> list[tuple[str, float]]:
         """Returns the first keys that start with `prefix`, in sorted order, with their bonuses."""
         start = bisect_left(self._sorted_keys, prefix)
+        if start == len(self._sorted_keys) or not self._sorted_keys[start].startswith(prefix):
+            return []
         end = min(bisect_left(self._sorted_keys, f"{prefix}~"), start + MAX_COMPLETION_COUNT)
         return [(key, self._bonus_by_key[key]) for key in self._sorted_keys[start:end]]
 
@@ -42,6 +45,11 @@ class PhraseSet:
 def split_words(text: str) -> list[str]:
     ascii_text = unicodedata.normalize("NFKD", text).encode("ascii", "ignore").decode()
     return _WORD.findall(ascii_text.lower().replace("'", ""))
+
+
+def mask_digits(text: str) -> str:
+    """Makes all digits match each other, so that "50 amp" does not attract a spoken "15 amp"."""
+    return text.translate(_DIGITS_TO_ZERO)
 
 
 def build_phrase_set(
@@ -70,6 +78,6 @@ def _list_keys(text: str) -> set[str]:
     with_digits = alpha2digit(text, "en", threshold=0)
     if sum(map(str.isalpha, with_digits)) < MIN_LETTER_COUNT:
         return set()
-    forms = {text, with_digits}
+    forms = {mask_digits(text), mask_digits(with_digits)}
     forms |= {_WEAK_ENDING.sub("", form) for form in forms}
     return forms | {f"{form}s" for form in forms if not form.endswith("s")}

@@ -14,7 +14,7 @@ WORD_START_MARKER = "▁".encode()
 
 class Token(NamedTuple):
     data: bytes
-    # The token's letters and digits, in the form of a `PhraseSet` key.
+    # The token's letters and digits, in lower case.
     key: str
     # True when the token ends the word before it: it starts with a space or punctuation.
     is_word_boundary: bool

@@ -13,6 +13,7 @@ from ai_fill.pipeline.speech.vad import VoiceActivityDetector
 from ai_fill.pipeline.timing import measure_stage
 
 MAX_HYPOTHESIS_COUNT = 4
+HYPOTHESIS_MARGIN = 3.0
 
 
 @dataclass(frozen=True)
@@ -38,7 +39,10 @@ class Transcriber:
                 segment, language=self.language, phrase_sets=phrase_sets
             )
             hypotheses = _join_hypotheses(hypotheses, continuations) or hypotheses
-        return hypotheses if hypotheses[0].text else []
+        min_log_probability = hypotheses[0].log_probability - HYPOTHESIS_MARGIN
+        return [
+            each for each in hypotheses if each.text and each.log_probability > min_log_probability
+        ]
 
 
 def _join_hypotheses(heads: list[Hypothesis], tails: list[Hypothesis]) -> list[Hypothesis]:

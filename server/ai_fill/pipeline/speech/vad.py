@@ -11,10 +11,12 @@ from numpy.typing import NDArray
 from ai_fill.pipeline.speech.audio import SAMPLE_RATE, Samples
 from ai_fill.pipeline.speech.moonshine_model import MODEL_DIRECTORY
 
-# The model classifies frames of 32 ms. Every count below is in frames.
+# The model classifies frames of 32 ms.
 FRAME_LENGTH = 512
-# The library's run time is quadratic in the length of one call.
-BLOCK_FRAME_COUNT = 64
+FRAME_SECONDS = FRAME_LENGTH / SAMPLE_RATE
+# After a block that ends in speech, the next frames above the noise floor are assumed to be speech.
+BLOCK_FRAME_COUNT = 12
+SKIPPED_FRAME_COUNT = 36
 # The library never resets the model's recurrent state, and a noisy recording leaves it insensitive
 # to the next one. Faint white noise clears it in fewer frames than digital silence does.
 RESET_SAMPLES = np.random.default_rng(0).normal(scale=0.001, size=12 * FRAME_LENGTH).tolist()
@@ -50,7 +52,7 @@ class VoiceActivityDetector:
         options = {
             "skip_transcription": "true",
             "return_audio_data": "false",
-            "vad_window_duration": FRAME_LENGTH / SAMPLE_RATE,
+            "vad_window_duration": FRAME_SECONDS,
             "vad_look_behind_sample_count": FRAME_LENGTH,
         }
         self._transcriber = Transcriber(MODEL_DIRECTORY, ModelArch.TINY, options=options)
@@ -59,33 +61,41 @@ class VoiceActivityDetector:
         frames = samples[: len(samples) - len(samples) % FRAME_LENGTH].reshape(-1, FRAME_LENGTH)
         if len(frames) < MIN_VOICED_FRAME_COUNT:
             return []
-        is_candidate = _find_frames_above_noise_floor(frames)
-        is_voiced = np.zeros_like(is_candidate)
-        is_voiced[is_candidate] = self._classify_frames(frames[is_candidate])
-
-        is_voiced &= _count_neighbors(is_voiced, PADDING_FRAME_COUNT) >= MIN_VOICED_FRAME_COUNT
-        is_in_span = (
-            _count_neighbors(np.pad(is_voiced, PADDING_FRAME_COUNT), PADDING_FRAME_COUNT) > 0
-        )
-        edges = (
-            np.flatnonzero(np.diff(is_in_span, prepend=False, append=False)) - PADDING_FRAME_COUNT
-        )
-        return [
-            Span(start * FRAME_LENGTH, end * FRAME_LENGTH)
-            for start, end in edges.reshape(-1, 2).tolist()
-        ]
-
-    def _classify_frames(self, frames: Samples) -> FrameMask:
         is_voiced = np.zeros(len(frames), np.bool_)
-        frames_per_second = SAMPLE_RATE / FRAME_LENGTH
+        candidate_runs = _find_runs(_find_frames_above_noise_floor(frames))
         with self._lock:
             self._transcriber.transcribe_without_streaming(RESET_SAMPLES)
-            for offset in range(0, len(frames), BLOCK_FRAME_COUNT):
-                block = frames[offset : offset + BLOCK_FRAME_COUNT].ravel().tolist()
-                for line in self._transcriber.transcribe_without_streaming(block).lines:
-                    start = offset + round(line.start_time * frames_per_second)
-                    is_voiced[start : start + round(line.duration * frames_per_second)] = True
+            for start, end in candidate_runs:
+                is_voiced[start:end] = self._classify_run(frames[start:end])
+
+        is_voiced &= _count_neighbors(is_voiced, PADDING_FRAME_COUNT) >= MIN_VOICED_FRAME_COUNT
+        padded_counts = _count_neighbors(
+            np.pad(is_voiced, PADDING_FRAME_COUNT), PADDING_FRAME_COUNT
+        )
+        spans = (_find_runs(padded_counts > 0) - PADDING_FRAME_COUNT) * FRAME_LENGTH
+        return [Span(start, end) for start, end in spans.tolist()]
+
+    def _classify_run(self, frames: Samples) -> FrameMask:
+        is_voiced = np.ones(len(frames), np.bool_)
+        start = 0
+        while start < len(frames):
+            end = start + BLOCK_FRAME_COUNT
+            is_voiced[start:end] = self._classify_block(frames[start:end])
+            ends_in_speech = is_voiced[end - MIN_VOICED_FRAME_COUNT : end].all()
+            start = end + SKIPPED_FRAME_COUNT if ends_in_speech else end
         return is_voiced
+
+    def _classify_block(self, frames: Samples) -> FrameMask:
+        is_voiced = np.zeros(len(frames), np.bool_)
+        for line in self._transcriber.transcribe_without_streaming(frames.ravel().tolist()).lines:
+            start = round(line.start_time / FRAME_SECONDS)
+            is_voiced[start : start + round(line.duration / FRAME_SECONDS)] = True
+        return is_voiced
+
+
+def _find_runs(mask: FrameMask) -> NDArray[np.intp]:
+    """Returns a row with the start and the exclusive end of each run of set frames."""
+    return np.flatnonzero(np.diff(mask, prepend=False, append=False)).reshape(-1, 2)
 
 
 def _find_frames_above_noise_floor(frames: Samples) -> FrameMask:
@@ -98,4 +108,4 @@ def _find_frames_above_noise_floor(frames: Samples) -> FrameMask:
 
 def _count_neighbors(mask: FrameMask, radius: int) -> NDArray[np.int64]:
     """Returns, for each frame, the number of set frames within `radius` of it."""
-    return np.convolve(mask, np.ones(2 * radius + 1, np.int64))[radius:-radius]
+    return np.convolve(mask.astype(np.int64), np.ones(2 * radius + 1, np.int64))[radius:-radius]

@@ -1,5 +1,6 @@
 """Multilingual speech recognition with Whisper on sherpa-onnx."""
 
+import re
 from collections.abc import Sequence
 
 import sherpa_onnx
@@ -12,6 +13,8 @@ from ai_fill.pipeline.timing import measure_stage
 
 # sherpa-onnx's default of 6 truncates fast Portuguese.
 MAX_TOKENS_PER_SECOND = 11
+
+_CAPTION_ARTIFACT = re.compile(r"\[.*?\]|\(.*?\)|\*.*?\*|^\s*(?:Legendas?|Subtitles by) .*")
 
 
 class WhisperRecognizer:
@@ -38,4 +41,9 @@ class WhisperRecognizer:
             stream.set_option("max_tokens_per_second", str(MAX_TOKENS_PER_SECOND))
             stream.accept_waveform(SAMPLE_RATE, samples)
             self._recognizer.decode_stream(stream)
-        return [Hypothesis(stream.result.text.strip(), 0.0)]
+        return [Hypothesis(remove_caption_artifacts(stream.result.text), 0.0)]
+
+
+def remove_caption_artifacts(text: str) -> str:
+    """Whisper learned from subtitles, so for noise it writes sound descriptions and credits."""
+    return " ".join(_CAPTION_ARTIFACT.sub("", text).split())

@@ -68,9 +68,9 @@ def test_phrase_is_not_appended_after_the_speech_ends():
 
 
 def test_number_in_a_catalog_name_does_not_attract_other_numbers():
-    transitions = {"<s>": {" 15": 0.6, " 50": 0.4}}
+    transitions = {"<s>": {" 15": 0.6, " 50": 0.4}, " 15": {" amp": 1}, " 50": {" amp": 1}}
 
-    assert decode_texts(transitions, ["50", "Fuse 50 amp"])[0] == "15"
+    assert decode_texts(transitions, ["50 amp"])[0] == "15 amp"
 
 
 def test_number_word_in_a_catalog_name_does_not_attract_other_numbers():

@@ -3,6 +3,7 @@ import shutil
 import pytest
 
 from ai_fill.checks import check_speech_model_installed, check_speech_model_names
+from ai_fill.pipeline.speech.whisper import remove_caption_artifacts
 from benchmarks.fill.synthetic_speech import create_silence, encode_audio, synthesize_speech
 
 
@@ -45,6 +46,18 @@ def test_silence_does_not_reach_whisper(post_fill, installed_model):
     response = post_fill(audio=encode_audio(create_silence(2)), locale="pt-BR")
 
     assert response.json()["transcript"] == ""
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        (" [SOM DE MOTOR]", ""),
+        (" Legendas pela comunidade", ""),
+        (" Troca (buzina) de óleo", "Troca de óleo"),
+    ],
+)
+def test_caption_artifacts_are_removed(text, expected):
+    assert remove_caption_artifacts(text) == expected
 
 
 def test_setting_selects_whisper_for_english(post_fill, recording, installed_model, settings):
