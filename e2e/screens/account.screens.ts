@@ -1,3 +1,4 @@
+import { API_URL } from '../support/environment';
 import { expect, pressButton, test } from '../support/fixtures';
 import { openSettingsRow } from '../support/settings';
 import {
@@ -12,7 +13,6 @@ import {
   saveGuestOrder,
   signInByEmail,
 } from '../support/signIn';
-import { API_URL } from '../support/environment';
 import { startInDemoShop } from '../support/startApp';
 
 test('sign-in by email', async ({ page, context, t, capture }) => {

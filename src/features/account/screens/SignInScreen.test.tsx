@@ -74,9 +74,13 @@ async function pressButton(label) {
   fireEvent.press(await screen.findByText(label));
 }
 
-async function signInByEmail() {
+async function requestCode() {
   fireEvent.changeText(await screen.findByLabelText('Email'), 'ana@example.com');
   await pressButton('Email me a code');
+}
+
+async function signInByEmail() {
+  await requestCode();
   fireEvent.changeText(await screen.findByLabelText('6-digit code'), '012345');
 }
 
@@ -128,4 +132,14 @@ test('the action is dropped when the guest signs in without merging', async () =
 
   await waitForSettlement(false);
   expect(dataLayer.store.records.list('orders')).toEqual([]);
+});
+
+test('resending clears the digits of the previous code', async () => {
+  await startGuardedAction();
+  await requestCode();
+  fireEvent.changeText(await screen.findByLabelText('6-digit code'), '012');
+
+  await pressButton('Resend code');
+
+  await waitFor(() => expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue(''));
 });

@@ -8,8 +8,8 @@ import { showToast } from '@/components/ui/Toast';
 import type { Member } from '@/domain/records';
 import { useServerChange } from '@/features/account/hooks/useServerChange';
 
-import { useSeatUsage } from '../hooks/useSeatUsage';
 import { SeatLimitNotice } from './SeatLimitNotice';
+import { useSeatUsage } from '../hooks/useSeatUsage';
 
 export function InvitationActions({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation('team');

@@ -42,15 +42,12 @@ export function InviteMemberScreen(): ReactNode {
     <ScrollScreen
       header={<StackHeader title={t('invite.title')} />}
       footer={
-        <>
-          {error && <ErrorBanner error={error} />}
-          <Button
-            label={t('invite.send')}
-            size="large"
-            loading={isPending}
-            onPress={handleSubmit((person) => mutate(person))}
-          />
-        </>
+        <Button
+          label={t('invite.send')}
+          size="large"
+          loading={isPending}
+          onPress={handleSubmit((person) => mutate(person))}
+        />
       }
     >
       <Card className="gap-4">
@@ -68,9 +65,10 @@ export function InviteMemberScreen(): ReactNode {
           control={control}
           name="email"
           label={t('account:fields.email')}
-          hint={t('invite.emailHint')}
+          hint={error ? undefined : t('invite.emailHint')}
           {...EMAIL_INPUT_PROPS}
         />
+        {error && <ErrorBanner error={error} />}
       </Card>
       <PermissionSwitches value={permissions} onChange={setPermissions} disabled={isPending} />
     </ScrollScreen>
