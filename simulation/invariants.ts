@@ -47,12 +47,18 @@ function assertSameRows(actualRows: string[], expectedRows: string[], descriptio
   );
 }
 
+function getNewestVersion(listRecords: (collection: Collection) => readonly AnyRecord[]): number {
+  return Math.max(...COLLECTIONS.flatMap(listRecords).map((record) => record.version));
+}
+
 export function assertPhoneEqualsServer(phone: Phone, store: Store, state: ServerState): void {
+  const phoneVersion = getNewestVersion((collection) => store.records.list(collection));
+  const serverVersion = getNewestVersion((collection) => state.records[collection] ?? []);
   for (const collection of COLLECTIONS) {
     assertSameRows(
       store.records.list(collection).map((record) => serializeRecord(record)),
       state.records[collection]?.map((record) => serializeRecord(record)) ?? [],
-      `Divergence: the ${collection} of ${phone.name} differ from the server's.`,
+      `Divergence: the ${collection} of ${phone.name} (version ${phoneVersion}) differ from the server's (version ${serverVersion}).`,
     );
   }
 }

@@ -17,8 +17,13 @@ const FAULT_WEIGHTS = [
 ] as const;
 
 const httpAgent = new Agent({ keepAlive: false });
+
+/**
+ * Waits for the server even past the app's timeout. An abandoned request would be applied during a
+ * later step, between a phone's sync and its comparison with the server.
+ */
 const sendRequest: AxiosAdapter = (request) =>
-  getAdapter('http')({ ...request, httpAgent, proxy: false });
+  getAdapter('http')({ ...request, httpAgent, proxy: false, signal: undefined, timeout: 0 });
 
 /** An HTTP transport to the real server that loses, repeats and delays messages. */
 export function createFaultyAdapter(world: World, random: Random): AxiosAdapter {

@@ -63,7 +63,7 @@ class MemberView(SimulationView):
 
     def patch(self, request: Request, member_id: UUID) -> Response:
         actor = Actor.for_system(Member.objects.get(id=member_id).workspace_id)
-        update_member(actor=actor, member_id=member_id, **request.data)
+        update_member(actor=actor, member_id=member_id, **dict(request.data))
         return Response(status=204)
 
 
