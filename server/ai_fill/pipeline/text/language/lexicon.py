@@ -10,6 +10,7 @@ from pathlib import Path
 
 from ai_fill.pipeline.context import Locale
 from ai_fill.pipeline.text.language.morphology import conjugate_verb, fold_text, stem_noun
+from ai_fill.pipeline.text.language.phonetics import encode_sound
 from ai_fill.pipeline.text.language.tags import FUNCTION_TAGS, Tag
 
 WORDS_DIRECTORY = Path(__file__).parent / "words"
@@ -26,6 +27,7 @@ class Lexicon:
         self.is_head_final = locale == "en"
         self._files = _read_files(locale)
         self.numbers = {word: Decimal(value) for word, value in self._read_pairs("numbers")}
+        self.number_words_by_sound = {encode_sound(word, locale): word for word in self.numbers}
         self.number_homophones = {
             word: Decimal(value) for word, value in self._read_pairs("number_homophones")
         }

@@ -22,6 +22,10 @@ _VERB_ENDINGS: dict[Locale, str] = {
     "pt-BR": r"..(ou|ei|[aei]ndo|[aei]ram|[aei]mos|ava|mente|[ai]r|eu|iu)$",
     "en": r"...(ed|ing|ly)$",
 }
+_NOUN_DERIVATIONS: dict[Locale, tuple[str, tuple[str, ...]]] = {
+    "pt-BR": (r"(?<=....)([aei]r|ei|ou|a)$", ("amento", "imento", "acao", "agem")),
+    "en": (r"(?<=....)(ed|ing|e)?$", ("ing", "ion", "ation", "ment", "al")),
+}
 _PORTUGUESE_ENDINGS = {
     "ar": ("ar", "a", "ei", "ou", "ando", "ado", "ada", "amos", "aram", "e", "em"),
     "er": ("er", "e", "i", "eu", "endo", "ido", "ida", "emos", "eram"),
@@ -73,3 +77,10 @@ def conjugate_verb(infinitive: str, locale: Locale) -> list[str]:
 def has_verb_ending(word: str, locale: Locale) -> bool:
     """Guess whether a word that no list has is a verb or an adverb."""
     return re.search(_VERB_ENDINGS[locale], word) is not None
+
+
+def derive_nouns(verb: str, locale: Locale) -> list[str]:
+    """Return the nouns that an unlisted verb may have: "engraxamento" for "engraxar"."""
+    ending, suffixes = _NOUN_DERIVATIONS[locale]
+    root, count = re.subn(ending, "", verb)
+    return [root + suffix for suffix in suffixes] if count else []

@@ -8,6 +8,7 @@ from dataclasses import replace
 from decimal import Decimal
 
 from ai_fill.pipeline.text.language.lexicon import Lexicon
+from ai_fill.pipeline.text.language.phonetics import encode_sound
 from ai_fill.pipeline.text.language.tags import NOUN_TAGS, TRADE_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import (
     FRACTION_PRECISION,
@@ -15,6 +16,7 @@ from ai_fill.pipeline.text.language.tokens import (
     Token,
     Tokens,
     format_number,
+    rewrite_token,
 )
 
 THOUSAND = 1000
@@ -25,6 +27,7 @@ LIKELY_COUNTS = (1, 2, 3, 4, 6)
 # A bare number up to the first is usually a count; one above the second hardly ever is.
 MAX_COUNT = 12
 MAX_LIKELY_COUNT = 36
+MAX_CODE_LENGTH = 3
 MAX_LIKELY_MEASURE = 60
 NUMBER_CONJUNCTIONS = ("e", "and")
 DECIMAL_POINTS = ("ponto", "virgula", "point")
@@ -34,7 +37,39 @@ Reading = tuple[int, Decimal]
 
 
 def join_number_words(tokens: Tokens, lexicon: Lexicon) -> Tokens:
-    return _join_decimals(_join_cardinals(tokens, lexicon))
+    return _join_decimals(_join_cardinals(_repair_number_words(tokens, lexicon), lexicon))
+
+
+def _repair_number_words(tokens: Tokens, lexicon: Lexicon) -> Tokens:
+    """Repair a number word that is split ("quatro centos") or misspelled ("sinco")."""
+    repaired = Tokens()
+    for token in tokens:
+        previous = repaired.get(len(repaired) - 1)
+        if (
+            token.is_unknown
+            and not token.boundary
+            and previous.text + token.text in lexicon.numbers
+            and repaired
+        ):
+            token = replace(
+                rewrite_token(repaired.pop(), previous.text + token.text, lexicon), end=token.end
+            )
+        elif _may_be_misspelled_number(token, lexicon):
+            word = lexicon.number_words_by_sound.get(encode_sound(token.text, lexicon.locale))
+            token = rewrite_token(token, word, lexicon) if word else token
+        repaired.append(token)
+    return repaired
+
+
+def _may_be_misspelled_number(token: Token, lexicon: Lexicon) -> bool:
+    # Too many English words sound like a number.
+    is_listed = token.text in lexicon.numbers or token.text in lexicon.number_homophones
+    return (
+        lexicon.locale != "en"
+        and token.is_unknown
+        and not is_listed
+        and len(token.text) > MAX_CODE_LENGTH
+    )
 
 
 def _join_cardinals(tokens: Tokens, lexicon: Lexicon) -> Tokens:
@@ -177,7 +212,8 @@ def _ends_with_count(tokens: Tokens, start: int, readings: list[Reading]) -> boo
     if following.has_any((Tag.CURRENCY, Tag.SIZE_UNIT, Tag.REMARK_UNIT, Tag.MINUTE, Tag.CENTS)):
         return False
     if Tag.UNIT in following.tags:
-        return count < head and (head >= MAX_LIKELY_MEASURE or is_code)
+        is_singular = count == 1 and not following.is_plural
+        return count < head and (head >= MAX_LIKELY_MEASURE or is_code or is_singular)
     is_noun = following.is_unknown or following.has_any(TRADE_TAGS)
     if count not in LIKELY_COUNTS or not is_noun:
         return False

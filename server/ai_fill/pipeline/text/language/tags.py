@@ -101,6 +101,7 @@ class Tag(StrEnum):
     AMBIGUOUS_MODEL = auto()
     MODEL_VARIANT = auto()
     DEVICE = auto()
+    PART_OR_DEVICE = auto()
     GENERIC_DEVICE = auto()
     DESCRIPTOR = auto()
     # Trade

@@ -35,6 +35,11 @@ class ItemEntry:
     model: Model | None
     is_asset_alias: bool = False
 
+    @property
+    def price_cents(self) -> int:
+        source = self.source
+        return source.price_cents if isinstance(source, CatalogItem) else source.unit_price_cents
+
 
 @dataclass(frozen=True, slots=True, eq=False)
 class CustomerEntry:

@@ -1,6 +1,7 @@
 """Reads a word as the number or unit that it sounds like, where only that fits: "sem reais"."""
 
 from dataclasses import replace
+from decimal import Decimal
 
 from ai_fill.pipeline.text.language.lexicon import Lexicon
 from ai_fill.pipeline.text.language.numbers import (
@@ -35,10 +36,27 @@ def replace_homophones(tokens: Tokens, lexicon: Lexicon) -> Tokens:
             _is_amount_position(tokens, index) or _is_count_position(tokens, index, lexicon)
         ):
             token = replace(merge_number_tokens([token], value), tags=frozenset())
+        elif multiplier := _find_misheard_multiplier(tokens, index, lexicon):
+            magnitude = lexicon.numbers[token.text.split()[0]]
+            token = merge_number_tokens(
+                [result.pop(), token], (token.value or 0) + (multiplier - 1) * magnitude
+            )
         elif token.text in lexicon.unit_homophones and _follows_number(tokens, index):
             token = rewrite_token(token, lexicon.unit_homophones[token.text], lexicon)
         result.append(token)
     return result
+
+
+def _find_misheard_multiplier(tokens: Tokens, index: int, lexicon: Lexicon) -> Decimal | None:
+    """Read "to hundred fifty" as 250: an English number never starts with "hundred"."""
+    lacks_multiplier = tokens[index].is_number and tokens[index].text.startswith(
+        ("hundred", "thousand")
+    )
+    return (
+        lexicon.number_homophones.get(tokens.get_preceding(index).text)
+        if lacks_multiplier
+        else None
+    )
 
 
 def _follows_number(tokens: Tokens, index: int) -> bool:
@@ -84,7 +102,8 @@ def _is_count_position(tokens: Tokens, index: int, lexicon: Lexicon) -> bool:
         tokens, index + 1, lexicon
     ):
         return False
-    if previous.has_any(_COUNT_LEAD_TAGS):
+    has_no_other_role = Tag.RECIPIENT not in token.tags and not previous.has_any(TRADE_TAGS)
+    if previous.has_any(_COUNT_LEAD_TAGS) or has_no_other_role:
         return True
     follows_asset = tokens.has_recent(
         index, MAX_ASSET_DISTANCE, BRAND_TAGS | {Tag.AMBIGUOUS_MODEL, Tag.POSSESSIVE}
@@ -100,8 +119,13 @@ def _opens_plural_phrase(tokens: Tokens, start: int, lexicon: Lexicon) -> bool:
         is_size = word.is_number and not tokens.get(index + 1).has_any(TRADE_TAGS | {Tag.CURRENCY})
         if is_size or Tag.SIZE_UNIT in word.tags or word.text in lexicon.unit_homophones:
             continue
-        is_noun = word.is_unknown or word.has_any(TRADE_TAGS) or (word.is_plural and index > start)
-        if not is_noun or word.has_any(FUNCTION_TAGS | {Tag.ACTION}):
+        is_noun = (
+            word.is_unknown
+            or word.has_any(TRADE_TAGS | {Tag.AMBIGUOUS_MODEL})
+            or (word.is_plural and index > start)
+        )
+        is_modifier = Tag.PART in tokens.get(index + 1).tags and index > start
+        if not (is_noun or is_modifier) or word.has_any(FUNCTION_TAGS | {Tag.ACTION}):
             return False
         if word.is_plural:
             return True

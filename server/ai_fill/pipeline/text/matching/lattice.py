@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 
 from ai_fill.pipeline.text.language.lexicon import Lexicon
+from ai_fill.pipeline.text.language.morphology import derive_nouns
 from ai_fill.pipeline.text.language.numbers import MAX_COUNT, is_integer_between
 from ai_fill.pipeline.text.language.tags import FUNCTION_TAGS, NAME_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import Token, Tokens
@@ -15,8 +16,19 @@ NUMBER_GAIN = 0.9
 LETTER_GAIN = 0.4
 FUNCTION_WORD_GAIN = 0.05
 SYNONYM_PENALTY = 0.1
+DERIVATION_GAIN = 0.9
 ABBREVIATION_GAIN = 0.8
 MAX_DIGIT_GROUPS = 5
+
+# Abbreviations that label a field of a note, and so shorten no item: "desc.", "tel.".
+_FIELD_TAGS = (
+    Tag.DISCOUNT,
+    Tag.PHONE_LABEL,
+    Tag.CUSTOMER_LABEL,
+    Tag.QUANTITY_LABEL,
+    Tag.UNIT,
+    Tag.COMMON,
+)
 
 
 def build_item_lattice(tokens: Tokens, index: TermIndex[RecordT], lexicon: Lexicon) -> Lattice:
@@ -28,9 +40,11 @@ def build_item_lattice(tokens: Tokens, index: TermIndex[RecordT], lexicon: Lexic
         else:
             edges.append(Edge(start + 1, (token.term,), _get_gain(token)))
             edges.extend(_list_abbreviation_edges(tokens, start, index, lexicon))
-            if suffix := tokens.get_continuation(start + 1).text:
-                joined_term = lexicon.stem_word(token.text + suffix)
-                edges.append(Edge(start + 2, (joined_term,), PHONETIC_FACTOR, needs_support=True))
+            edges.extend(_list_split_word_edges(tokens, start, lexicon))
+            nouns = derive_nouns(token.text, lexicon.locale) if token.is_unknown else []
+            edges.extend(
+                Edge(start + 1, (lexicon.stem_word(noun),), DERIVATION_GAIN) for noun in nouns
+            )
         edges.extend(list_phonetic_edges(tokens, start, index))
         lattice.append([edge for edge in edges if all(map(index.has_term, edge.terms))])
     return lattice
@@ -117,6 +131,17 @@ def _is_size_context(tokens: Tokens, index: int) -> bool:
     )
 
 
+def _list_split_word_edges(tokens: Tokens, start: int, lexicon: Lexicon) -> Iterator[Edge]:
+    """Match a word that is spelled right but split in two: "te la"."""
+    first, second = tokens[start], tokens.get_continuation(start + 1)
+    if second.text:
+        word = first.text + second.text
+        is_certain = Tag.PART in lexicon.get_word_tags(word) and not (
+            first.is_letter or second.is_letter or second.is_attached
+        )
+        yield Edge(start + 2, (lexicon.stem_word(word),), PHONETIC_FACTOR, not is_certain)
+
+
 def _list_synonym_edges(tokens: Tokens, start: int, lexicon: Lexicon) -> Iterator[Edge]:
     phrase: tuple[str, ...] = (tokens[start].term,)
     while True:
@@ -134,7 +159,7 @@ def _list_abbreviation_edges(
 ) -> Iterator[Edge]:
     """Match a shortened word in the text to a whole one in a name, and the reverse."""
     token = tokens[start]
-    if token.is_unknown or Tag.ABBREVIATION in token.tags:
+    if token.is_unknown or (Tag.ABBREVIATION in token.tags and not token.has_any(_FIELD_TAGS)):
         for term in index.find_completions(token.text)[:MAX_ALTERNATIVES]:
             is_short = token.is_unknown and len(token.text) == ABBREVIATION_LENGTHS.start
             yield Edge(start + 1, (term,), ABBREVIATION_GAIN, needs_support=is_short)

@@ -130,7 +130,7 @@ def _counts_next_item(tokens: Tokens, index: int) -> bool:
     for position in range(index + 1, index + 1 + MAX_COUNTED_WORDS):
         word = tokens.get_continuation(position)
         if not word.text or word.is_number or word.has_any(FUNCTION_TAGS):
-            return word.text == "of"
+            return word.text == "of" or Tag.POSSESSIVE in word.tags
         if word.is_plural:
             return True
     return False

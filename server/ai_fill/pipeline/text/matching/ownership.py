@@ -6,7 +6,13 @@ from ai_fill.pipeline.text.index import MatchIndex
 from ai_fill.pipeline.text.language.tags import BRAND_TAGS, FUNCTION_TAGS, NOUN_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import Tokens
 from ai_fill.pipeline.text.matching.edge import Lattice
-from ai_fill.pipeline.text.matching.phonetic_edges import MAX_JOINED_WORDS, guess_term
+from ai_fill.pipeline.text.matching.phonetic_edges import (
+    MAX_JOINED_WORDS,
+    MIN_SUPPORTED_SIMILARITY,
+    guess_term,
+)
+
+MIN_GARBLED_SIMILARITY = 0.64
 
 
 def add_owned_asset_edges(
@@ -27,12 +33,14 @@ def add_owned_asset_edges(
                 for asset in entry.customer.assets
             )
             terms = (term for owned in assets if owned for term in owned.terms)
-            for guess_start, guess in guess_term(tokens, ranges, terms, index.locale):
+            is_garbled = all(tokens.get(position).is_unknown for position in ranges[0])
+            threshold = MIN_GARBLED_SIMILARITY if is_garbled else MIN_SUPPORTED_SIMILARITY
+            for guess_start, guess in guess_term(tokens, ranges, terms, index.locale, threshold):
                 asset_lattice[guess_start].append(replace(guess, needs_support=False))
 
 
 def _list_asset_ranges(tokens: Tokens, name_start: int, name_end: int) -> list[range]:
-    """Return the tokens after "<name>'s", or before "do <name>"."""
+    """Return the tokens before "do <name>", or else after the name."""
     lengths = range(1, MAX_JOINED_WORDS + 1)
     if Tag.POSSESSIVE in tokens.get(name_end).tags:
         return [range(name_end + 1, name_end + 1 + length) for length in lengths]
@@ -41,8 +49,12 @@ def _list_asset_ranges(tokens: Tokens, name_start: int, name_end: int) -> list[r
         # The label can end with a number: "plei cinco do Mateus".
         end = link_index - tokens.get(link_index - 1).is_number
         return [range(end - length, end) for length in lengths if length <= end]
+    start = name_end + (Tag.ARTICLE in tokens.get(name_end).tags)
+    is_possessive = tokens[name_end - 1].is_plural
     return [
-        range(name_end, name_end + length) for length in lengths if tokens[name_end - 1].is_plural
+        range(start, start + length)
+        for length in lengths
+        if is_possessive or tokens.get(start).is_unknown
     ]
 
 

@@ -3,7 +3,10 @@
 from collections.abc import Iterable, Iterator
 
 from ai_fill.pipeline.context import Locale
-from ai_fill.pipeline.text.language.phonetics import compare_sounds, encode_sound
+from ai_fill.pipeline.text.language.morphology import stem_noun
+from ai_fill.pipeline.text.language.phonetics import (
+    compare_word_to_term,
+)
 from ai_fill.pipeline.text.language.tags import FUNCTION_TAGS, NAME_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import Token, Tokens
 from ai_fill.pipeline.text.matching.edge import MAX_ALTERNATIVES, Edge
@@ -15,6 +18,7 @@ GUESSED_WORD_GAIN = 0.2
 MIN_SIMILARITY = 0.82
 MIN_JOINED_SIMILARITY = 0.84
 MIN_LISTED_JOINED_SIMILARITY = 0.94
+MIN_SUPPORTED_JOINED_SIMILARITY = 0.79
 MIN_SUPPORTED_SIMILARITY = 0.72
 MIN_JOINED_LENGTH = 5
 MIN_INEXACT_JOINED_LENGTH = 7
@@ -50,7 +54,7 @@ def list_phonetic_edges(
 def _is_misspelling(token: Token, similarity: float, is_stemmed: bool) -> bool:
     """A word of the language stands for itself, unless it is a homophone."""
     if token.is_unknown or (is_stemmed and token.tags == {Tag.SURNAME}):
-        return similarity >= MIN_SIMILARITY
+        return similarity >= (MIN_SIMILARITY if len(token.text) > MIN_GUESS_LENGTH else 1)
     is_other_class = token.has_any(NAME_TAGS) if is_stemmed else Tag.COMMON in token.tags
     return similarity == 1 and not is_other_class
 
@@ -62,7 +66,7 @@ def _list_joined_edges(tokens: Tokens, start: int, index: TermIndex[RecordT]) ->
         joined = "".join(word.text for word in words)
         if tokens.get(end - 1).boundary or not joined.isalpha() or words[-1].is_number:
             return
-        if len(joined) < MIN_JOINED_LENGTH:
+        if len(joined) < MIN_JOINED_LENGTH or Tag.GREETING in words[0].tags:
             continue
         threshold = (
             MIN_JOINED_SIMILARITY
@@ -72,11 +76,11 @@ def _list_joined_edges(tokens: Tokens, start: int, index: TermIndex[RecordT]) ->
         threshold = threshold if len(joined) >= MIN_INEXACT_JOINED_LENGTH else 1
         matches = (
             match
-            for spelling in {joined, joined.removesuffix("s")}
+            for spelling in {joined, stem_noun(joined, index.locale)}
             for match in index.find_similar_terms(spelling)
         )
         for similarity, term in sorted(matches)[-1:]:
-            if similarity >= min(threshold, MIN_JOINED_SIMILARITY) and _improves_on_parts(
+            if similarity >= MIN_SUPPORTED_JOINED_SIMILARITY and _improves_on_parts(
                 words, term, similarity, index
             ):
                 gain = similarity * PHONETIC_FACTOR + JOINED_WORD_GAIN * (len(words) - 1)
@@ -104,7 +108,11 @@ def guess_edges(tokens: Tokens, start: int, terms: Iterable[str], locale: Locale
 
 
 def guess_term(
-    tokens: Tokens, ranges: list[range], terms: Iterable[str], locale: Locale
+    tokens: Tokens,
+    ranges: list[range],
+    terms: Iterable[str],
+    locale: Locale,
+    min_similarity: float = MIN_SUPPORTED_SIMILARITY,
 ) -> list[tuple[int, Edge]]:
     """Return the start and the edge of the range that sounds most like one of `terms`, if any."""
     ranges = [indexes for indexes in ranges if _is_word_run(tokens, indexes)]
@@ -120,18 +128,13 @@ def guess_term(
         term for term in terms if len(term) >= MIN_GUESS_LENGTH and term.isalpha()
     } - said_terms
     guesses = [
-        (
-            compare_sounds(encode_sound(spelling, locale), encode_sound(term, locale)),
-            -indexes.stop,
-            indexes.start,
-            term,
-        )
+        (compare_word_to_term(spelling, term, locale), -indexes.stop, indexes.start, term)
         for indexes in ranges
         for spelling in _list_spellings(tokens[indexes.start : indexes.stop])
         for term in expected
     ]
     similarity, negated_end, start, term = max(guesses, default=(0, 0, 0, ""))
-    if similarity < MIN_SUPPORTED_SIMILARITY:
+    if similarity < min_similarity:
         return []
     gain = similarity * PHONETIC_FACTOR + GUESSED_WORD_GAIN * (-negated_end - start - 1)
     return [(start, Edge(-negated_end, (term,), gain, needs_support=True))]

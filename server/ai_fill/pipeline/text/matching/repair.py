@@ -83,8 +83,9 @@ def _join_split_words(tokens: Tokens, lexicon: Lexicon) -> Tokens:
     for token in tokens:
         previous = joined.get(len(joined) - 1)
         word = previous.text + token.text
+        has_fragment = (previous.is_unknown or token.is_unknown) and Tag.OF not in token.tags
         is_candidate = (
-            (previous.is_unknown or token.is_unknown)
+            has_fragment
             and not token.boundary
             and word.isalpha()
             and min(len(previous.text), len(token.text)) > 1
@@ -125,6 +126,8 @@ def _respell_word(token: Token, lexicon: Lexicon) -> list[Token]:
     is_exact = len(token.text) < MIN_INEXACT_LENGTH or has_verb_ending(token.text, lexicon.locale)
     for spelling in (token.text, token.term):
         for similarity, word in build_spelling_index(lexicon).find_similar_terms(spelling)[:1]:
+            if token.text.endswith("ou") and word not in lexicon.action_nouns:
+                continue  # A past tense sounds like a noun: "ralou", "ralo".
             if similarity == 1 or (
                 not is_exact
                 and similarity >= MIN_LEXICON_SIMILARITY
@@ -154,7 +157,8 @@ def _split_word(token: Token, vocabularies: Sequence[Vocabulary], lexicon: Lexic
 def _is_word_pair(first: Token, second: Token, vocabularies: Sequence[Vocabulary]) -> bool:
     """Accept two words of one name ("oilchange", "dioleo"), or anything before a model."""
     if Tag.MODEL in second.tags and len(second.text) >= MIN_DISTINCTIVE_LENGTH:
-        return len(first.text) > MIN_PART_LENGTH
+        is_owned = any(vocabulary.has_term(second.text) for vocabulary in vocabularies)
+        return len(first.text) > MIN_PART_LENGTH and (is_owned or first.text.endswith("s"))
     words = [second] if Tag.OF in first.tags else [first, second]
     if any(word.has_any(FUNCTION_TAGS) for word in words):
         return False

@@ -10,7 +10,12 @@ from itertools import islice
 from typing import Generic, Protocol, TypeVar
 
 from ai_fill.pipeline.context import Locale
-from ai_fill.pipeline.text.language.phonetics import compare_sounds, encode_coarsely, encode_sound
+from ai_fill.pipeline.text.language.phonetics import (
+    compare_word_to_term,
+    encode_coarsely,
+    encode_sound,
+    list_pronunciations,
+)
 
 MIN_SOUND_LENGTH = 3
 MIN_FUZZY_LENGTH = 4
@@ -42,7 +47,11 @@ class _Layer(Generic[RecordT]):
         self.terms_by_sound: dict[str, list[str]] = {}
         self.terms_by_prefix: dict[str, list[str]] = {}
         for term in filter(str.isalpha, postings):
-            for key in _list_sound_keys(encode_sound(term, locale)):
+            for key in {
+                key
+                for sound in list_pronunciations(term, locale)
+                for key in _list_sound_keys(sound)
+            }:
                 self.terms_by_sound.setdefault(key, []).append(term)
             for prefix in {term[:length] for length in ABBREVIATION_LENGTHS} - {term}:
                 self.terms_by_prefix.setdefault(prefix, []).append(term)
@@ -95,7 +104,7 @@ class TermIndex(Generic[RecordT]):
             for layer, _ in self.layers
             for term in layer.terms_by_sound.get(key, ())
         }
-        pairs = ((compare_sounds(sound, encode_sound(term, self.locale)), term) for term in terms)
+        pairs = ((compare_word_to_term(word, term, self.locale), term) for term in terms)
         return sorted(pairs, reverse=True)
 
 

@@ -106,7 +106,9 @@ def _list_implicit_indexes(tokens: Tokens, spans: list[Span]) -> Iterator[int]:
     for span in spans:
         if span.is_cue(Tag.GENERIC_DEVICE, Tag.DESCRIPTOR, Tag.DEVICE, Tag.MODEL_VARIANT):
             yield from range(max(span.start - 1, 0), min(span.end + 2, len(tokens)))
-        elif span.is_cue(Tag.PART) or (is_correction and span.is_cue(Tag.COMMON)):
+        elif span.is_cue(Tag.PART, Tag.PART_OR_DEVICE) or (
+            is_correction and span.is_cue(Tag.COMMON)
+        ):
             yield from span.indexes
         elif (
             span.kind is Kind.ITEM and span.has_any(WORK_TAGS) and Tag.INSTALLATION not in span.tags
@@ -134,7 +136,8 @@ def _contradicts_asset(utterance: Utterance, indexes: list[int], owned: OwnedAss
             if set(edge.terms).issubset(owned.terms):
                 unmatched_indexes.difference_update(range(index, edge.end))
     only_said = {_classify_word(utterance.tokens[index]) for index in unmatched_indexes}
-    only_label = {_classify_word(token) for token in label if token.name_term not in said_terms}
+    sentence_terms = _collect_terms(utterance, range(len(utterance.tokens)))
+    only_label = {_classify_word(token) for token in label if token.name_term not in sentence_terms}
     shared = {_classify_word(token) for token in label if token.name_term in said_terms}
     conflicts = (only_said & only_label) - {None}
     if shared & {_LabelPart.MODEL, _LabelPart.NUMBER}:

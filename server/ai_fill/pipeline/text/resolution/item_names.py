@@ -47,7 +47,9 @@ def _write_phrase(utterance: Utterance, span: Span, *, has_model: bool) -> str:
     action = lexicon.action_nouns.get(first.text) or utterance.get_text(span.start, span.start + 1)
     target = write_tokens(utterance, _find_object_start(utterance, span), span.end)
     if not target:
-        return action
+        return (
+            write_tokens(utterance, span.start, span.end) if first.text.endswith("ing") else action
+        )
     if Tag.GENERIC_ACTION in first.tags and is_verb and not has_model:
         return target
     if lexicon.is_head_final:

@@ -58,8 +58,10 @@ def _weigh_mention(mention: Mention) -> float:
     is_priced = mention.price is not None and (
         mention.price.role is AmountRole.MONEY or span.has_any(NOUN_TAGS) or span.match is not None
     )
+    is_changed = Tag.CHANGE in mention.cues_before and bool(mention.amount_spans)
     is_requested = (
-        bool(mention.cues_before & {Tag.ADD, Tag.CHANGE, Tag.NEED})
+        is_changed
+        or bool(mention.cues_before & {Tag.ADD, Tag.NEED})
         or mention.intent is not Intent.INCLUDE
     )
     if (span.match and not (span.match.is_loose and Tag.PART in span.tags)) or span.is_word:

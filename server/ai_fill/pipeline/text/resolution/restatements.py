@@ -29,6 +29,7 @@ def find_restated_line(
         other.amount_spans or Tag.STAY in other.cues_before for other in subjects
     ):
         return Target()
+    cues = cues.union(*(subject.cues_before for subject in subjects))
     # In Portuguese "é" and "e" sound alike, so the copula counts only after the line's own name.
     is_stated = Tag.COPULA in mention.cues_before and (
         subjects or Tag.COORDINATOR not in mention.cues_before

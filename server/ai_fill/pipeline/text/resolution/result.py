@@ -35,7 +35,8 @@ def build_result(
     failures = [
         mention
         for mention in changes.unresolved
-        if mention.intent is not Intent.EXCLUDE or (utterance.draft.items and not operations)
+        if mention.span.kind is not Kind.AMOUNT
+        and (mention.intent is not Intent.EXCLUDE or (utterance.draft.items and not operations))
     ]
     if (
         failures

@@ -110,9 +110,7 @@ def _is_other_part(
     if mention.price is None:
         return Tag.PRICE_PENDING in mention.cues_after
     spoken_cents = mention.price.value * 100
-    prices = (
-        entry.source.price_cents for entry in entries if isinstance(entry.source, CatalogItem)
-    )
+    prices = (entry.price_cents for entry in entries)
     return all(abs(spoken_cents - cents) > cents * MAX_PRICE_DEVIATION for cents in prices)
 
 

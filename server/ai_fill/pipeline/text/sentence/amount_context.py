@@ -20,6 +20,7 @@ _QUANTITY_LEAD_TAGS = frozenset(
     {Tag.OF, Tag.FILLER, Tag.MORE, Tag.FEWER, Tag.MODIFIER, Tag.CONTAINER}
 )
 _PRICE_LEAD_TAGS = LINK_TAGS | {Tag.REPLACEMENT_LINK, Tag.EACH, Tag.LINE_TOTAL}
+_FIELD_LABEL_TAGS = (Tag.PRICE_MARKER, Tag.QUANTITY_LABEL, Tag.EACH)
 _CLAUSE_OPENING_TAGS = (Tag.CONJUNCTION, Tag.WITH, Tag.MORE, Tag.ADD, Tag.NEED)
 
 
@@ -89,7 +90,13 @@ def _find_previous(spans: list[Span], index: int, mentions: Mentions) -> Mention
     for position in range(index - 1, max(index - MAX_SPANS_FROM_ITEM - 2, -1), -1):
         if spans[position] in mentions:
             return mentions[spans[position]]
-        if _opens_other_subject(spans, position):
+        # A written line that starts with other words is about something else: "Taxi 30".
+        opens_line = (
+            spans[position].boundary is Boundary.LINE
+            and spans[position].is_word
+            and not spans[position].is_cue(*_FIELD_LABEL_TAGS)
+        )
+        if opens_line or _opens_other_subject(spans, position):
             break
     return None
 

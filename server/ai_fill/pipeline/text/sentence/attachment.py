@@ -13,9 +13,12 @@ from ai_fill.pipeline.text.sentence.units import can_be_measured_in, is_measured
 from ai_fill.pipeline.text.spans.span import AmountRole, Kind, Span
 from ai_fill.pipeline.text.utterance import Utterance
 
+HOURS_PER_DAY = 24
+MAX_PRICE_REDUCTION = 4
 MAX_QUANTITY = 2000
 MAX_PLURAL_COUNT = 500
 MAX_SINGULAR_COUNT = 9
+MAX_CONTESTED_COUNT = 4
 
 _EDIT_TAGS = frozenset(
     {
@@ -77,7 +80,9 @@ def _belongs_to_no_item(context: AmountContext) -> bool:
 def _is_unnamed_edit(utterance: Utterance, spans: list[Span], context: AmountContext) -> bool:
     has_cue = not _EDIT_TAGS.isdisjoint(context.cues_before | context.word_after.tags)
     return (
-        has_cue and bool(utterance.draft.items) and not any(span.is_unknown_word for span in spans)
+        has_cue
+        and bool(utterance.draft.items)
+        and not any(span.is_unknown_word or span.is_cue(Tag.PART) for span in spans)
     )
 
 
@@ -92,9 +97,19 @@ def _is_leading_quantity(utterance: Utterance, context: AmountContext, mention: 
     if context.is_marked_as_price and not mention.replaces:
         return is_plural and amount.value <= MAX_SINGULAR_COUNT
     if context.is_previous_waiting:
-        return amount.value <= (MAX_COUNT if is_plural else MAX_SINGULAR_COUNT)
+        if is_plural and _is_far_below_catalog_price(context):
+            return True
+        needs_price = context.previous and context.previous.span.match is None
+        max_singular_count = MAX_CONTESTED_COUNT if needs_price else MAX_SINGULAR_COUNT
+        return amount.value <= (MAX_COUNT if is_plural else max_singular_count)
     can_be_many = is_plural and not context.word_after.is_cue(Tag.OF)
     return amount.value <= (MAX_PLURAL_COUNT if can_be_many else MAX_COUNT)
+
+
+def _is_far_below_catalog_price(context: AmountContext) -> bool:
+    match = context.previous.span.match if context.previous else None
+    prices = [entry.price_cents for entry in match.likely_entries] if match else [0]
+    return context.amount.value * 100 * MAX_PRICE_REDUCTION < min(prices)
 
 
 def _measures_previous_item(utterance: Utterance, context: AmountContext) -> bool:
@@ -162,6 +177,8 @@ def _is_in_remark(utterance: Utterance, context: AmountContext, mention: Mention
     if Tag.INDEFINITE in context.span.tags:
         ends_phrase = context.word_after.is_cue(Tag.ADVERB, Tag.CONJUNCTION, Tag.MORE, Tag.FEWER)
         return context.word_after is not NO_SPAN and not ends_phrase
+    if Tag.SCHEDULE in context.cues_before and context.amount.value <= HOURS_PER_DAY:
+        return True
     has_cue = context.is_marked_as_price or context.cues_before & {
         Tag.PRICE_MARKER,
         Tag.CHANGE,

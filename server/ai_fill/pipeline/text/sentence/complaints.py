@@ -28,7 +28,8 @@ def is_in_complaint(utterance: Utterance, spans: list[Span], index: int) -> bool
     predicate = find_first(
         (span for span in later if Tag.INDEFINITE not in span.tags), _PREDICATE_LEAD_TAGS
     )
-    if predicate.is_cue(Tag.SYMPTOM):
+    is_negated_verb = predicate.is_cue(Tag.NO) and find_first(later).is_unlisted
+    if predicate.is_cue(Tag.SYMPTOM) or is_negated_verb:
         return True
     previous = find_first(scan_backward(spans, index), (Tag.ARTICLE,))
     if previous.is_cue(Tag.LOCATIVE, Tag.OF):
@@ -50,10 +51,14 @@ def has_later_request(spans: list[Span], index: int) -> bool:
     for position, span in enumerate(scan_forward(spans, index, Boundary.SENTENCE), index + 1):
         if span.kind is Kind.ITEM:
             return False
-        if span.is_cue(Tag.GENERIC_ACTION) or (
+        if span.is_cue(Tag.GENERIC_ACTION, Tag.ADD) or (
             span.amount and span.amount.role is AmountRole.MONEY
         ):
-            return find_first(scan_forward(spans, position), LINK_TAGS).kind is not Kind.ITEM
+            later = (other for other in scan_forward(spans, position) if not other.is_count)
+            return (
+                find_first(later, LINK_TAGS | {Tag.ANOTHER, Tag.UNIT, Tag.MORE, Tag.ALSO}).kind
+                is not Kind.ITEM
+            )
     return False
 
 

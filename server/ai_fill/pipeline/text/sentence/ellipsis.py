@@ -54,14 +54,20 @@ def _is_fragment(utterance: Utterance, spans: list[Span], index: int) -> bool:
         is_determined = previous.is_cue(Tag.OF, Tag.ARTICLE) and not previous.is_cue(
             Tag.PRICE_MARKER
         )
-        return (
-            is_determined and span.has_role(AmountRole.UNKNOWN) and following.kind is not Kind.ITEM
+        can_be_size = span.has_role(AmountRole.UNKNOWN) or bool(
+            span.amount and Tag.SIZE_UNIT in span.amount.unit_tags
         )
+        return is_determined and can_be_size and following.kind is not Kind.ITEM
     lacks_head = span.match is not None and not span.match.has_head
     is_word = span.is_unknown_word or span.is_cue(
         Tag.MODIFIER, Tag.PART, Tag.DESCRIPTOR, Tag.DEVICE
     )
-    if not (lacks_head or is_word or span.kind is Kind.SIZE or span.tags == {Tag.MAKE}):
+    if not (
+        lacks_head
+        or is_word
+        or span.kind is Kind.SIZE
+        or (span.tags == {Tag.MAKE} and _is_contrasted(spans, index))
+    ):
         return False
     if utterance.lexicon.is_head_final:
         return not _is_content(following)

@@ -64,11 +64,15 @@ def _is_equipment(utterance: Utterance, spans: list[Span], index: int, last_inde
         following.is_cue(Tag.OF)
         and find_first(scan_forward(spans, last_index), (Tag.OF, Tag.TITLE)).kind is Kind.CUSTOMER
     )
-    has_job = any(map(_is_noun, spans[last_index + 1 :])) and not following.is_cue(Tag.COORDINATOR)
+    has_job = any(
+        _is_noun(span) or span.is_cue(Tag.SYMPTOM) for span in spans[last_index + 1 :]
+    ) and not following.is_cue(Tag.COORDINATOR)
     if _is_owned(utterance, spans, noun):
         return noun.match is None or (has_job and (has_owner or has_brand))
     others = (*spans[:index], *spans[last_index + 1 :])
-    if utterance.line_of_work != "equipment" or any(span.kind is Kind.ASSET for span in others):
+    if (utterance.line_of_work != "equipment" and (noun.match or not has_owner)) or any(
+        span.kind is Kind.ASSET for span in others
+    ):
         return False
     has_customer = any(span.kind is Kind.CUSTOMER for span in others)
     return has_job and has_brand and (has_owner or (has_customer and noun.match is None))

@@ -62,7 +62,13 @@ def _find_objects(spans: list[Span], index: int, mentions: Mentions) -> list[Men
     cue = spans[index]
     later = (span for span in scan_forward(spans, index) if span.kind is not Kind.AMOUNT)
     first = find_first(later, _OBJECT_LEAD_TAGS)
-    objects = [mentions[first]] if first in mentions else []
+    # "Drop the labor to 200" changes a price.
+    has_new_value = (
+        find_first(later).is_cue(Tag.RECIPIENT)
+        and first in mentions
+        and get_next(spans, spans.index(first) + 1).kind is Kind.AMOUNT
+    )
+    objects = [mentions[first]] if first in mentions and not has_new_value else []
     while objects and cue.is_cue(Tag.REMOVE, Tag.EXCLUDE):
         rest = scan_forward(spans, spans.index(objects[-1].span), Boundary.PHRASE)
         following = find_first(rest, (Tag.ARTICLE, Tag.COORDINATOR, Tag.OF))
@@ -110,8 +116,13 @@ def _is_trailing_particle(utterance: Utterance, spans: list[Span], index: int) -
 
 def _has_other_object(spans: list[Span], index: int) -> bool:
     following = find_first(scan_forward(spans, index), _OBJECT_LEAD_TAGS)
+    if spans[index].is_cue(Tag.PRICE_MARKER):
+        # "O filtro sai" removes it, but "o filtro sai por 30" prices it.
+        return get_next(spans, index) is not NO_SPAN and not get_next(spans, index).is_cue(
+            Tag.CONJUNCTION
+        )
     is_noun = following.is_unknown_word or following.is_cue(Tag.DISCOUNT, Tag.PART, Tag.SYMPTOM)
-    return (is_noun or following.kind is Kind.AMOUNT) and not spans[index].is_cue(
+    return (is_noun or following.kind in (Kind.AMOUNT, Kind.ITEM)) and not spans[index].is_cue(
         Tag.EXCLUDE_PREVIOUS
     )
 

@@ -27,9 +27,15 @@ class Continuation:
 def opens_phrase(utterance: Utterance, previous: Span, span: Span, following: Span) -> bool:
     if not utterance.lexicon.is_head_final:
         return is_noun(span) or is_unlisted_noun(utterance, span)
+    if is_device(span):
+        # "Dryer vent cleaning" names no asset, unlike "Beth's dryer, vent cleaning".
+        has_owner = previous.kind in (Kind.CUSTOMER, Kind.ASSET) or previous.is_cue(Tag.POSSESSIVE)
+        return is_noun(following) and not has_owner
+    if span.is_word and span.tags == {Tag.SYMPTOM}:
+        return previous.is_count and following.is_cue(Tag.PART)  # "Four drip pans"
     if span.is_word and span.tags == {Tag.COMMON}:
-        # Between an article and a new part, any word is a modifier: "the floor mats".
-        return previous.is_cue(Tag.ARTICLE) and following.is_cue(Tag.PART)
+        # Between a determiner and a new part, any word is a modifier: "the floor mats".
+        return (previous.is_cue(Tag.ARTICLE) or previous.is_count) and following.is_cue(Tag.PART)
     return is_noun(span) or _is_qualifier(utterance, span)
 
 
@@ -41,7 +47,8 @@ def continues_phrase(utterance: Utterance, continuation: Continuation) -> bool:
     if continuation.links:
         return _is_complement(utterance, continuation)
     span = continuation.span
-    return _is_qualifier(utterance, span) or _is_brand(span) or _is_clipped_name(continuation)
+    is_part_brand = _is_brand(span) and any(map(is_noun, continuation.phrase))
+    return _is_qualifier(utterance, span) or is_part_brand or _is_clipped_name(continuation)
 
 
 def is_noun(span: Span) -> bool:
@@ -94,13 +101,16 @@ def _is_object(utterance: Utterance, continuation: Continuation) -> bool:
     # "Alinhamento" is a whole item, so only a preposition gives it an object.
     is_whole_service = Tag.SERVICE in action.tags and Tag.VERB not in action.tags
     is_whole_name = action.match is not None and action.match.is_complete and span.kind is Kind.ITEM
-    if is_whole_service or is_whole_name:
+    if not (is_whole_service or is_whole_name) or not links:
+        return not (is_whole_service or is_whole_name)
+    if utterance.lexicon.is_head_final:
+        # Such a word can still be an English verb: "rekey three locks".
         return (
-            bool(links)
-            and links[0].is_cue(Tag.OF, Tag.LOCATIVE)
-            and not utterance.lexicon.is_head_final
+            action.match is None
+            and utterance.tokens[action.start].text in utterance.lexicon.action_nouns
+            and not links[0].is_cue(Tag.LOCATIVE)
         )
-    return True
+    return links[0].is_cue(Tag.OF, Tag.LOCATIVE)
 
 
 def _is_complement(utterance: Utterance, continuation: Continuation) -> bool:

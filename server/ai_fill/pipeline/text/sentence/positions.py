@@ -1,9 +1,10 @@
 """Recognizes an unlisted model or name by its position beside the other one."""
 
+from collections.abc import Iterator
 from dataclasses import replace
 
 from ai_fill.pipeline.text.language.morphology import has_verb_ending
-from ai_fill.pipeline.text.language.tags import Tag
+from ai_fill.pipeline.text.language.tags import NOUN_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import Boundary
 from ai_fill.pipeline.text.sentence.navigation import (
     NO_SPAN,
@@ -39,7 +40,7 @@ def infer_parties_by_position(utterance: Utterance, spans: list[Span]) -> list[S
                 or _is_recipient(utterance, spans, index)
             )
         ):
-            spans[index] = replace(span, kind=Kind.CUSTOMER, tags=frozenset(), score=1)
+            _convert_to_customer(utterance, spans, index)
         kinds.add(spans[index].kind)
     return spans
 
@@ -56,7 +57,13 @@ def _is_asset_position(utterance: Utterance, spans: list[Span], index: int) -> b
     """Detect "<model> do João" and "João, <model>,"."""
     following = get_next(spans, index)
     if following.is_cue(Tag.OF):
-        return find_first(scan_forward(spans, index), (Tag.OF, Tag.TITLE)).kind is Kind.CUSTOMER
+        owner = find_first(scan_forward(spans, index), (Tag.OF, Tag.TITLE))
+        return owner.kind is Kind.CUSTOMER or _precedes_unlisted_owner(utterance, spans, index)
+    if _find_first_listed(scan_forward(spans, index, Boundary.PHRASE)).kind in (
+        Kind.PLATE,
+        Kind.SERIAL,
+    ):
+        return True
     is_capitalized = utterance.tokens[spans[index].start].is_capitalized
     earlier = scan_backward(spans, index)
     if find_first(earlier).has_any((Tag.INDEFINITE, Tag.ARTICLE)) and find_first(
@@ -71,6 +78,20 @@ def _is_asset_position(utterance: Utterance, spans: list[Span], index: int) -> b
     is_name = following is NO_SPAN and is_capitalized and not is_priced
     return previous.kind in (Kind.CUSTOMER, Kind.PHONE) and (
         spans[index].kind is Kind.SIZE or is_name
+    )
+
+
+def _precedes_unlisted_owner(utterance: Utterance, spans: list[Span], index: int) -> bool:
+    """Tell "<model> do <name>, correia 90" from "<part> do <part> 90"."""
+    later = scan_forward(spans, index, Boundary.PHRASE)
+    has_owner = find_first(later).is_cue(Tag.OF_THE) and _is_unlisted(utterance, find_first(later))
+    has_job = any(span.kind is Kind.ITEM or span.is_cue(*NOUN_TAGS) for span in spans[index:])
+    return has_owner and has_job and _find_first_listed(later).kind is not Kind.AMOUNT
+
+
+def _find_first_listed(spans: Iterator[Span]) -> Span:
+    return find_first(
+        span for span in spans if not span.is_unknown_word and span.kind is not Kind.SIZE
     )
 
 
@@ -108,3 +129,17 @@ def _convert_to_asset(utterance: Utterance, spans: list[Span], index: int) -> No
     spans[index : spans.index(last) + 1] = [
         replace(span, kind=Kind.ASSET, end=last.end, tags=frozenset({Tag.MODEL}))
     ]
+
+
+def _convert_to_customer(utterance: Utterance, spans: list[Span], index: int) -> None:
+    following = get_next(spans, index)
+    has_surname = (
+        following.is_word
+        and _is_unlisted(utterance, following)
+        and get_next(spans, index + 1).kind is not Kind.AMOUNT
+    )
+    last_index = index + has_surname
+    name = replace(
+        spans[index], kind=Kind.CUSTOMER, end=spans[last_index].end, tags=frozenset(), score=1
+    )
+    spans[index : last_index + 1] = [name]

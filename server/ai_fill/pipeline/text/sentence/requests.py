@@ -76,10 +76,12 @@ def _is_unlisted_request(utterance: Utterance, spans: list[Span], index: int) ->
     earlier = scan_backward(spans, index)
     previous = find_first(earlier, _DETERMINER_TAGS)
     if previous.amount and Tag.INDEFINITE not in previous.tags:
-        is_measured = previous.amount.role is not AmountRole.UNKNOWN and spans[index - 1].is_cue(
-            Tag.OF
-        )
-        return is_measured or utterance.is_plural(span.start, span.end)
+        is_measured = previous.amount.role in (AmountRole.QUANTITY, AmountRole.MONEY) and spans[
+            index - 1
+        ].is_cue(Tag.OF)
+        return (is_measured or utterance.is_plural(span.start, span.end)) and not find_first(
+            earlier
+        ).is_cue(Tag.SYMPTOM)
     command = find_first(earlier) if previous.amount else previous
     is_commanded = command.is_cue(*_REQUEST_TAGS) and not utterance.tokens[span.start].may_be_verb
     return is_commanded or _ends_item_list(spans, index)

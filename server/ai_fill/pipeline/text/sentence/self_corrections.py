@@ -23,6 +23,7 @@ _NEGATABLE_KINDS = (Kind.AMOUNT, Kind.CUSTOMER, Kind.ASSET, Kind.PLATE, Kind.PHO
 def apply_self_corrections(utterance: Utterance, spans: list[Span]) -> list[Span]:
     """Move each repair to the position of the span that it retracts."""
     spans = list(spans)
+    _resolve_double_negation(utterance, spans)
     for index in range(len(spans)):
         if spans[index].is_cue(Tag.SELF_CORRECTION, Tag.NO) or _is_unpunctuated_correction(
             utterance, spans, index
@@ -31,6 +32,17 @@ def apply_self_corrections(utterance: Utterance, spans: list[Span]) -> list[Span
         if spans[index].is_cue(Tag.EXCLUDE_NEXT, Tag.INSTEAD_OF):
             _drop_negated_value(spans, index)
     return spans
+
+
+def _resolve_double_negation(utterance: Utterance, spans: list[Span]) -> None:
+    """Read "não é o Gol não é o Uno" as "não é o Gol não, é o Uno"."""
+    cues = [
+        index
+        for index, span in enumerate(spans)
+        if span.is_cue(Tag.EXCLUDE_NEXT) and Tag.NO in utterance.tokens[span.start].tags
+    ]
+    if len(cues) > 1 and not spans[cues[-1]].boundary:
+        spans[cues[-1]] = convert_to_filler(spans[cues[-1]], Tag.COPULA)
 
 
 def _is_unpunctuated_correction(utterance: Utterance, spans: list[Span], index: int) -> bool:

@@ -32,6 +32,8 @@ def find_asset_heads(utterance: Utterance, start: int) -> Iterator[Head]:
     yield from _find_listed_heads(utterance, start)
     if token.is_number:
         yield from _find_number_heads(utterance.tokens, start)
+    if _is_owned_series(utterance, start):
+        yield start + 2, Tag.MODEL
     if _is_model_by_position(utterance, start):
         yield start + 1, Tag.MODEL if token.tags else Tag.ASSET_LABEL
     for edge in utterance.asset_lattice[start]:
@@ -45,21 +47,39 @@ def follows_owner(tokens: Tokens, start: int) -> bool:
 
 
 def is_beside_owner(tokens: Tokens, start: int, end: int) -> bool:
+    precedes_unlisted_name = (
+        Tag.AMBIGUOUS_MODEL in tokens[start].tags
+        and Tag.OF_THE in tokens.get_continuation(end).tags
+        and tokens.get(end + 1).is_unknown
+    )
     has_link = Tag.OF in tokens.get_continuation(end).tags
-    return follows_owner(tokens, start) or (has_link and tokens.get(end + 1).has_any(_OWNER_TAGS))
+    return (
+        follows_owner(tokens, start)
+        or (has_link and tokens.get(end + 1).has_any(_OWNER_TAGS))
+        or precedes_unlisted_name
+    )
 
 
 def _find_listed_heads(utterance: Utterance, start: int) -> Iterator[Head]:
     tokens = utterance.tokens
     for end, tags in list_readings(tokens, start, utterance.lexicon):
-        # In a car, the air conditioner is a part.
-        can_be_device = utterance.line_of_work != "automotive" or tokens.get(end).has_any(
-            BRAND_TAGS
-        )
         if tags & BRAND_TAGS:
             yield end, Tag.MODEL if Tag.MODEL in tags else Tag.MAKE
-        elif Tag.DEVICE in tags and can_be_device:
+        elif Tag.DEVICE in tags and _can_be_device(utterance, start, end):
             yield end, Tag.DEVICE
+
+
+def _can_be_device(utterance: Utterance, start: int, end: int) -> bool:
+    """In a car the air conditioner is a part, and in "caiu na piscina" the pool is a place."""
+    tokens = utterance.tokens
+    is_place = (
+        Tag.LOCATIVE in tokens.get(start - 1).tags
+        and Tag.SYMPTOM in tokens.get(start - 2).tags
+        and utterance.line_of_work == "electronics"
+    )
+    return tokens.get(end).has_any(BRAND_TAGS) or not (
+        is_place or utterance.line_of_work == "automotive"
+    )
 
 
 def _find_number_heads(tokens: Tokens, start: int) -> Iterator[Head]:
@@ -79,18 +99,53 @@ def _find_number_heads(tokens: Tokens, start: int) -> Iterator[Head]:
         yield start + 2, Tag.MODEL
 
 
+def _is_owned_series(utterance: Utterance, start: int) -> bool:
+    """Detect a phone of the workspace that is named by its code alone: "meu A34"."""
+    letter, number = utterance.tokens[start], utterance.tokens.get_continuation(start + 1)
+    is_code = (
+        letter.is_letter
+        and number.is_number
+        and (number.is_attached or letter.is_code_letter)
+        and not letter.is_attached
+    )
+    return (
+        is_code
+        and utterance.line_of_work == "electronics"
+        and bool(utterance.index.assets.find_records((letter.text, number.term)))
+    )
+
+
 def _classify_workspace_word(utterance: Utterance, start: int, edge: Edge) -> Tag | None:
     """Classify a word of the workspace's labels that is unlisted or misheard: "sivic"."""
     token, term = utterance.tokens[start], edge.terms[0]
     has_owner = is_beside_owner(utterance.tokens, start, edge.end)
     if len(term) < MIN_WORD_LENGTH or not term.isalpha() or (edge.needs_support and not has_owner):
         return None
+    if (
+        edge.end > start + 1
+        and not has_owner
+        and Tag.MODEL not in utterance.lexicon.get_word_tags(term)
+        and all(
+            word.has_any(FUNCTION_TAGS | {Tag.COMMON})
+            for word in utterance.tokens[start : edge.end]
+        )
+    ):
+        return None
     term_tags = utterance.lexicon.get_word_tags(term)
     # Words that sound like the term only together lose their own meanings.
     heard_tags = token.tags if edge.end == start + 1 else frozenset()
     if term != token.text and term_tags & CLASS_TAGS and not heard_tags & (TRADE_TAGS | CLASS_TAGS):
         return min(term_tags & CLASS_TAGS)
-    can_be_model = not term_tags or Tag.AMBIGUOUS_MODEL in term_tags
+    if (
+        Tag.AMBIGUOUS_MODEL in heard_tags
+        and start
+        and utterance.customer_lattice[start - 1]
+        and not utterance.item_lattice[start]
+    ):
+        return Tag.AMBIGUOUS_MODEL
+    can_be_model = (
+        not term_tags or (has_owner and term_tags <= NAME_TAGS) or Tag.AMBIGUOUS_MODEL in term_tags
+    )
     if (can_be_model and heard_tags <= {Tag.AMBIGUOUS_MODEL}) or (
         has_owner and heard_tags & NAME_TAGS
     ):

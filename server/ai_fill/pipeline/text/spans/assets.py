@@ -76,6 +76,10 @@ def _extend_label(utterance: Utterance, start: int) -> int:
 def _find_device_end(utterance: Utterance, start: int) -> int | None:
     if utterance.line_of_work == "automotive" or start >= len(utterance.tokens):
         return None
+    if Tag.PART_OR_DEVICE in utterance.tokens[start].tags and not utterance.tokens.get_continuation(
+        start + 1
+    ).has_any(NOUN_TAGS):
+        return start + 1
     readings = list_readings(utterance.tokens, start, utterance.lexicon)
     return max((end for end, tags in readings if Tag.DEVICE in tags), default=None)
 
@@ -92,6 +96,8 @@ def _is_unlisted_model(utterance: Utterance, index: int) -> bool:
         or word.is_number
         or not (previous.is_unknown or previous.has_any(CLASS_TAGS))
     ):
+        return False
+    if utterance.index.customers.has_term(word.text) and not utterance.asset_lattice[index]:
         return False
     is_item_word = bool(utterance.item_lattice[index])
     if not word.tags <= {Tag.SURNAME, Tag.AMBIGUOUS_MODEL}:

@@ -6,6 +6,7 @@ from ai_fill.pipeline.text.language.tags import FUNCTION_TAGS, NAME_TAGS, TRADE_
 from ai_fill.pipeline.text.language.tokens import Token, Tokens
 from ai_fill.pipeline.text.matching.entries import CustomerEntry
 from ai_fill.pipeline.text.matching.item_match import prefer_matching
+from ai_fill.pipeline.text.matching.phonetic_edges import PHONETIC_FACTOR
 from ai_fill.pipeline.text.matching.search import Path, find_paths
 from ai_fill.pipeline.text.spans.name_context import (
     find_labeled_indexes,
@@ -20,6 +21,7 @@ from ai_fill.pipeline.text.utterance import Utterance
 # A known first name beats a new one, and loses to the same name with another surname.
 KNOWN_NAME_FACTOR = 1.2
 NEW_NAME_WORD_SCORE = 0.75
+GUESSED_NAME_FACTOR = 0.6
 LONG_NAME_BONUS = 0.45
 CONTEXT_BONUS = 0.4
 PARTICLE_SCORE = 0.05
@@ -45,9 +47,23 @@ def _find_known_names(utterance: Utterance, labels: Labels) -> Iterator[Span]:
     )
     for path in paths:
         has_context = path.start in labels or has_name_context(tokens, path.start, path.end)
-        if _is_name(tokens, path, has_context) and (entries := _rank_customers(path)):
+        is_owner = (
+            Tag.OF_THE in tokens.get_preceding(path.start).tags
+            and Tag.FIRST_NAME in tokens[path.start].tags
+        )
+        # A word of the catalog is not a misheard name.
+        is_item = any(
+            word.text not in path.terms and word.is_unknown and utterance.items.has_term(word.term)
+            for word in tokens[path.start : path.end]
+        )
+        if (
+            not is_item
+            and _is_name(tokens, path, has_context or is_owner)
+            and (entries := _rank_customers(path))
+        ):
+            is_guess = path.gain < PHONETIC_FACTOR and not has_context
             score = (
-                KNOWN_NAME_FACTOR * path.gain
+                (GUESSED_NAME_FACTOR if is_guess else KNOWN_NAME_FACTOR) * path.gain
                 + LONG_NAME_BONUS * (len(path.terms) - 1)
                 + CONTEXT_BONUS * has_context
             )

@@ -24,8 +24,23 @@ def has_valid_bounds(utterance: Utterance, path: Path[ItemEntry]) -> bool:
 
 def _starts_with_function_word(tokens: Tokens, path: Path[ItemEntry]) -> bool:
     first, second = tokens[path.start], tokens.get(path.start + 1)
-    is_code = first.is_letter and (second.is_attached or second.is_letter)
-    return first.has_any(FUNCTION_TAGS) and not is_code and not _is_syllable(first, path)
+    is_spelled_letter = (
+        second.is_number
+        and len(path.terms[0]) == 1
+        and not first.is_letter
+        and first.term not in path.terms
+        and Tag.SIZE_LINK not in first.tags
+    )
+    is_code = is_spelled_letter or (first.is_letter and (second.is_attached or second.is_letter))
+    is_prefix = (
+        len(path.terms) > 1 and Tag.RECIPIENT in first.tags and _opens_name(path)
+    )  # "Para-lama"
+    return (
+        first.has_any(FUNCTION_TAGS)
+        and not is_prefix
+        and not is_code
+        and not _is_syllable(first, path)
+    )
 
 
 def _is_syllable(word: Token, path: Path[ItemEntry]) -> bool:
@@ -60,7 +75,7 @@ def _starts_with_count(utterance: Utterance, path: Path[ItemEntry]) -> bool:
         return True
     if not first.is_number or second.is_number or second.is_letter or second.has_any(SIZE_TAGS):
         return False
-    if any(next(iter(entry.terms)) == path.terms[0] for entry in path.records):
+    if _opens_name(path):
         return False
     is_count = is_integer_between(first, 1, MAX_LIKELY_COUNT) and tokens[path.end - 1].is_plural
     return is_count or not utterance.lexicon.is_head_final
@@ -92,3 +107,7 @@ def _contains_price(tokens: Tokens, path: Path[ItemEntry]) -> bool:
         and index + 2 == path.end
         for index in range(path.start + 1, path.end - 1)
     )
+
+
+def _opens_name(path: Path[ItemEntry]) -> bool:
+    return any(next(iter(entry.terms)) == path.terms[0] for entry in path.records)

@@ -13,6 +13,7 @@ from ai_fill.pipeline.text.language.tags import (
     NAME_TAGS,
     NOUN_TAGS,
     SIZE_TAGS,
+    TRADE_TAGS,
     WORK_TAGS,
     Tag,
 )
@@ -27,6 +28,8 @@ from ai_fill.pipeline.text.utterance import Utterance
 COVERAGE_BONUS = 0.8
 # Exceeds what a second match gains in coverage, so one long name beats two short ones.
 SPAN_PENALTY = 0.85
+# The "para" of "para-lama" counts as a word, although it is spelled as a preposition.
+PREFIX_BONUS = 0.95
 HEAD_BONUS = 0.02
 INVERSION_PENALTY = 0.15
 MAX_RIVAL_GAP = 0.25
@@ -51,10 +54,17 @@ def find_item_spans(utterance: Utterance) -> Iterator[Span]:
         match = ItemMatch(path.terms, path.records)
         if (
             has_valid_bounds(utterance, path)
-            and _respects_punctuation(tokens, path, match)
+            and _has_valid_order(tokens, path, match)
             and _identifies_item(match, _list_words(tokens, path), path.gain)
         ):
-            score = path.gain + max(_score_entry(match, entry) for entry in match.entries)
+            has_prefix = (
+                Tag.RECIPIENT in tokens[path.start].tags and tokens[path.start].term in path.terms
+            )
+            score = (
+                PREFIX_BONUS * has_prefix
+                + path.gain
+                + max(_score_entry(match, entry) for entry in match.entries)
+            )
             rivals[path.start, path.end].append(_ScoredPath(score, path, match))
     for scored_paths in rivals.values():
         yield _build_span(tokens, sorted(scored_paths, key=lambda scored: -scored.score))
@@ -130,7 +140,7 @@ def _identifies_item(match: ItemMatch, words: list[Token], gain: float) -> bool:
         # A line on the order can be named by any of its nouns: "o gás é 300".
         return match.is_on_draft
     is_distinctive = words[0].tags <= NAME_TAGS or words[0].has_any(WORK_TAGS) or len(words) > 1
-    return bool(nouns) and is_distinctive
+    return is_distinctive and (bool(nouns) or (words[0].is_unknown and not words[0].is_letter))
 
 
 def _is_code(terms: tuple[str, ...], words: list[Token]) -> bool:
@@ -156,9 +166,16 @@ def _is_inverted(match: ItemMatch, entry: ItemEntry) -> bool:
     return any(first > second for first, second in pairwise(positions))
 
 
-def _respects_punctuation(tokens: Tokens, path: Path[ItemEntry], match: ItemMatch) -> bool:
-    """Only the words of a name in their own order outweigh punctuation between them."""
-    if not any(token.boundary for token in tokens[path.start + 1 : path.end]):
+def _has_valid_order(tokens: Tokens, path: Path[ItemEntry], match: ItemMatch) -> bool:
+    """Require the name's own word order across punctuation, or to end with an everyday word."""
+    has_punctuation = any(token.boundary for token in tokens[path.start + 1 : path.end])
+    last = tokens[path.end - 1]
+    ends_with_common_word = (
+        Tag.COMMON in last.tags and not last.has_any(TRADE_TAGS) and not last.is_number
+    )
+    if not has_punctuation and not (
+        ends_with_common_word and match.has_head and not match.is_complete
+    ):
         return True
     return any(
         match.covers_head(entry) and not _is_inverted(match, entry) for entry in match.entries

@@ -38,7 +38,12 @@ def find_person_ends(utterance: Utterance, start: int, *, is_labeled: bool) -> I
     has_title = Tag.TITLE in tokens[start].tags
     is_announced = has_title or is_labeled
     first = tokens.get_continuation(start + 1) if has_title else tokens[start]
-    if not _can_open_name(first) or follows_first_name(tokens, start):
+    if _owns_listed_asset(tokens, start) and not follows_first_name(tokens, start):
+        yield start + 1
+    is_label_word = (
+        first.is_unknown and not is_announced and utterance.index.assets.has_term(first.text)
+    )
+    if is_label_word or not _can_open_name(first) or follows_first_name(tokens, start):
         return
     if first.may_be_verb and not (is_announced or is_owner_position(tokens, start, start + 1)):
         return
@@ -74,6 +79,18 @@ def is_possessive_name(token: Token, lexicon: Lexicon) -> bool:
     return Tag.FIRST_NAME in lexicon.get_word_tags(token.text[:-1])
 
 
+def _owns_listed_asset(tokens: Tokens, index: int) -> bool:
+    """Detect a nickname that is also a word: "Rusty's Kubota"."""
+    is_possessive = Tag.POSSESSIVE in tokens.get(index + 1).tags and tokens.get(index + 2).has_any(
+        BRAND_TAGS
+    )
+    is_common_noun = (
+        tokens[index].has_any(FUNCTION_TAGS | LABEL_TAGS | {Tag.COMMON})
+        or Tag.ARTICLE in tokens.get(index - 1).tags
+    )
+    return is_possessive and not is_common_noun
+
+
 def _can_open_name(token: Token) -> bool:
     is_unlisted_word = token.is_unknown and token.text.isalpha() and not token.is_letter
     return (is_unlisted_word or token.has_any(NAME_TAGS)) and not token.is_attached
@@ -85,6 +102,8 @@ def _is_unannounced_name(utterance: Utterance, start: int, end: int) -> bool:
     if is_owner_position(tokens, start, end):
         is_thing = first.is_unknown and Tag.ARTICLE in previous.tags
         return not (is_thing and Tag.POSSESSIVE in tokens.get(end).tags)
+    if utterance.items.has_term(first.term) and first.term == first.text and end == start + 1:
+        return False
     if Tag.FIRST_NAME in first.tags or is_possessive_name(first, utterance.lexicon):
         return _is_used_as_first_name(tokens, start, end)
     is_modifier = previous.has_any(TRADE_TAGS | ASSET_TAGS) and Tag.RECIPIENT not in previous.tags
@@ -111,12 +130,17 @@ def _is_unlisted_name(utterance: Utterance, start: int, end: int) -> bool:
         return is_proper_noun or Tag.FIRST_NAME not in tokens[start + 1].tags
     if start == 0:
         is_heading = end > 1 and tokens[1].is_capitalized and bool(following.boundary)
-        return is_heading or following.has_any(ASSET_TAGS)
+        # Two unlisted words before a count or a request are a full name.
+        precedes_job = (
+            is_integer_between(following, 1, MAX_COUNT) and not tokens.get(end + 1).is_number
+        ) or following.has_any((Tag.NEED, Tag.ACTION, Tag.SERVICE, Tag.INDEFINITE, Tag.BRING))
+        return is_heading or following.has_any(ASSET_TAGS) or (end > 1 and precedes_job)
     if utterance.lexicon.locale == "en":
-        return first.is_capitalized and Tag.RECIPIENT in previous.tags
+        is_full_name = end > start + 1 and not tokens.get_continuation(end).has_any(NOUN_TAGS)
+        return (first.is_capitalized or is_full_name) and Tag.RECIPIENT in previous.tags
     # Portuguese puts an article before a name: "pro Deivid", "a Zuleica".
     if Tag.RECIPIENT in previous.tags:
-        return first.is_capitalized or not tokens.get(start - 2).has_any(TRADE_TAGS)
+        return first.is_capitalized or end > start + 1 or Tag.PART not in tokens.get(start - 2).tags
     return first.is_capitalized and previous.has_any((Tag.OF_THE, Tag.ARTICLE))
 
 
@@ -138,10 +162,23 @@ def _is_surname(utterance: Utterance, index: int) -> bool:
         return word.is_capitalized or not word.has_any(NOUN_TAGS | BRAND_TAGS)
     if Tag.POSSESSIVE in following.tags:
         return word.is_capitalized or word.is_unknown
+    is_catalog_word = any(not edge.needs_support for edge in utterance.item_lattice[index])
     if utterance.get_text(index, index + 1).istitle():
-        return word.tags <= _SURNAME_LIKE_TAGS
+        # So is the name of a part, when it ends the phrase: "Lia Quadros,".
+        is_final_part = (
+            word.tags == {Tag.PART}
+            and not is_catalog_word
+            and tokens.get(index + 1).text
+            and not following.text
+        )
+        return word.tags <= _SURNAME_LIKE_TAGS or bool(is_final_part)
+    if is_catalog_word:
+        return False
     changes_case = previous.is_capitalized and not previous.boundary and not word.is_capitalized
-    is_name_whole = changes_case or Tag.SURNAME in previous.tags
+    has_surname = Tag.FIRST_NAME not in previous.tags and has_no_other_meaning(
+        tokens.get_preceding(index - 1)
+    )
+    is_name_whole = changes_case or has_surname
     return word.is_unknown and not (is_name_whole or word.may_be_verb or _opens_item(tokens, index))
 
 
@@ -149,7 +186,9 @@ def _opens_item(tokens: Tokens, index: int) -> bool:
     """Detect an unlisted part by the price or the complement after it."""
     following = tokens.get_continuation(index + 1)
     if is_integer_between(following, MAX_COUNT + 1, MAX_LIKELY_PRICE):
-        return not tokens.get(index + 2).is_number
+        return not tokens.get(index + 2).is_number and not tokens.has_recent(
+            index, MAX_NAME_TOKENS, NOUN_TAGS
+        )
     return Tag.OF in following.tags and Tag.OF_THE not in following.tags
 
 

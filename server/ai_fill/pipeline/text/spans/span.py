@@ -76,6 +76,11 @@ class Span:
         return self.is_word and not self.tags
 
     @property
+    def is_unlisted(self) -> bool:
+        """Tell whether this is an unknown word, or a new item that has only unknown words."""
+        return self.kind in (Kind.WORD, Kind.ITEM) and not self.tags and self.match is None
+
+    @property
     def is_count(self) -> bool:
         """Tell whether this is an amount that is more likely a quantity than a price."""
         if self.kind is not Kind.AMOUNT or self.amount is None:

@@ -11,6 +11,9 @@ CUE_WORD_SCORE = 0.8
 # Lower than a catalog match of the same words.
 TRADE_WORD_SCORE = 0.45
 
+# Other detectors read these phrases.
+_CONTEXT_ONLY_TAGS = frozenset({Tag.CUSTOMER_LABEL, Tag.MAKE, Tag.MODEL})
+
 
 def find_word_spans(utterance: Utterance) -> Iterator[Span]:
     tokens = utterance.tokens
@@ -22,7 +25,7 @@ def find_word_spans(utterance: Utterance) -> Iterator[Span]:
             tags=token.tags,
         )
         for end, tags in find_phrases(tokens, start, utterance.lexicon):
-            if tags != {Tag.CUSTOMER_LABEL} and _fits_context(utterance, start, end, tags):
+            if not tags <= _CONTEXT_ONLY_TAGS and _fits_context(utterance, start, end, tags):
                 word_score = (
                     TRADE_WORD_SCORE if tags & {*TRADE_TAGS, Tag.DEVICE} else CUE_WORD_SCORE
                 )
