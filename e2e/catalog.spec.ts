@@ -5,7 +5,7 @@ import { startAsGuest, startInDemoShop } from './support/startApp';
 
 async function addUnpricedItem(page: Page, name: string) {
   await pressButton(page, 'New item');
-  await page.getByLabel('Name').fill(name);
+  await page.getByRole('textbox', { name: 'Name' }).fill(name);
   await pressButton(page, 'Save');
   await expect(page.getByRole('dialog')).toBeHidden();
 }

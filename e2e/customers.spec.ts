@@ -6,7 +6,7 @@ test('a phone typed without its ninth digit is completed and opens WhatsApp', as
   await startAsGuest(page);
   await pressButton(page, 'Customers');
   await pressButton(page, 'New customer');
-  await page.getByLabel('Name').fill('Beatriz Nogueira');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Beatriz Nogueira');
   await page.getByLabel('Phone').fill('11 9123-4567');
 
   await pressButton(page, /^Missing a 9/);

@@ -1,5 +1,5 @@
 import { expect, pressButton, test } from './support/fixtures';
-import { getVisibleText, openOrder, searchAndOpenOrder } from './support/orders';
+import { getVisibleText, openOrder, openOrderByNumber } from './support/orders';
 import { startInDemoShop } from './support/startApp';
 
 test("Home's buttons take an order from approval to collection", async ({ page }) => {
@@ -17,7 +17,7 @@ test("Home's buttons take an order from approval to collection", async ({ page }
 test('a double tap takes one step', async ({ page, t }) => {
   await page.clock.install();
   await startInDemoShop(page);
-  await searchAndOpenOrder(page, t, 'Padaria Trigo Bom');
+  await openOrderByNumber(page, t, 9);
   await page.clock.pauseAt(Date.now() + 60_000);
   const finishButton = page.getByRole('button', { name: 'Finish job' });
 
@@ -30,7 +30,7 @@ test('a double tap takes one step', async ({ page, t }) => {
 
 test('cancelling a paid order asks first and then shows the refund', async ({ page, t }) => {
   await startInDemoShop(page);
-  await searchAndOpenOrder(page, t, 'Roberto Tanaka');
+  await openOrderByNumber(page, t, 8);
 
   await pressButton(page, 'More options');
   await pressButton(page, /^Cancel order/);
@@ -54,7 +54,7 @@ test('a deleted order leaves Home', async ({ page, t }) => {
 
 test('a technician without permissions sees no balance and cannot delete', async ({ page, t }) => {
   await startInDemoShop(page, { role: 'technician', technicianPermissions: [] });
-  await searchAndOpenOrder(page, t, 'Roberto Tanaka');
+  await openOrderByNumber(page, t, 8);
 
   await expect(getVisibleText(page, 'Balance')).toBeHidden();
   await pressButton(page, 'More options');

@@ -1,5 +1,5 @@
 import { pressButton, test } from '../support/fixtures';
-import { searchAndOpenOrder } from '../support/orders';
+import { openOrderByNumber } from '../support/orders';
 import { startAsGuest, startInDemoShop } from '../support/startApp';
 
 test('the first customer', async ({ page, t, capture }) => {
@@ -7,7 +7,7 @@ test('the first customer', async ({ page, t, capture }) => {
   await pressButton(page, t('customers:title'));
   await capture('customers-empty');
   await pressButton(page, t('customers:empty.action'));
-  await page.getByLabel(t('customers:fields.name')).fill('Beatriz Nogueira');
+  await page.getByRole('textbox', { name: t('customers:fields.name') }).fill('Beatriz Nogueira');
   await page.getByLabel(t('customers:fields.address')).fill('Rua das Acácias, 120, Campinas');
   await pressButton(page, t('actions.save'));
   await page.getByText(t('customers:history.empty')).waitFor();
@@ -26,14 +26,14 @@ test("a shop's customers", async ({ page, t, capture }) => {
   await capture('customers-no-results');
 
   await pressButton(page, t('customers:empty.action'));
-  await page.getByLabel(t('customers:fields.name')).fill('Ana Souza');
+  await page.getByRole('textbox', { name: t('customers:fields.name') }).fill('Ana Souza');
   await page.getByLabel(t('customers:fields.phone')).fill('11 9123-4567');
   await capture('customer-form');
 });
 
 test('a customer who owes', async ({ page, t, capture }) => {
   await startInDemoShop(page);
-  await searchAndOpenOrder(page, t, 'Roberto Tanaka');
+  await openOrderByNumber(page, t, 8);
   await pressButton(page, /Roberto Tanaka/);
   await capture('customer');
   await pressButton(page, /GHE7B41/);

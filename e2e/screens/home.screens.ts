@@ -8,6 +8,15 @@ test('Home on first use', async ({ page, t, capture }) => {
   await capture('home-first-use');
 });
 
+test('Home during the first pull', async ({ page, t, capture }) => {
+  await startInDemoShop(page, { isEmpty: true });
+  // The request is never answered.
+  await page.route('**/sync', () => undefined);
+  await page.reload();
+  await page.getByRole('progressbar', { name: t('states.loading') }).waitFor();
+  await capture('home-loading');
+});
+
 test('Home with orders', async ({ page, t, capture }) => {
   await startInDemoShop(page, { plan: 'pro' });
   await page.getByText('Ana Souza').hover();

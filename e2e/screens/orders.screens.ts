@@ -1,5 +1,11 @@
 import { pressButton, test } from '../support/fixtures';
-import { getVisibleText, openOrder, searchAndOpenOrder, overrideFirstPull, pushOrderMutation } from '../support/orders';
+import {
+  getVisibleText,
+  openOrder,
+  openOrderByNumber,
+  overrideFirstPull,
+  pushOrderMutation,
+} from '../support/orders';
 import { startInDemoShop } from '../support/startApp';
 
 test('a quote', async ({ page, t, capture }) => {
@@ -15,7 +21,7 @@ test('a quote', async ({ page, t, capture }) => {
 
 test('an order in progress, then cancelled', async ({ page, t, capture }) => {
   await startInDemoShop(page, { plan: 'pro' });
-  await searchAndOpenOrder(page, t, 'Roberto Tanaka');
+  await openOrderByNumber(page, t, 8);
   await capture('order-in-progress');
   await page.mouse.wheel(0, 3000);
   await capture('order-history');
@@ -46,13 +52,13 @@ test('a rejected quote', async ({ page, t, capture }) => {
 
 test('a paid and rated order', async ({ page, t, capture }) => {
   await startInDemoShop(page, { plan: 'starter' });
-  await searchAndOpenOrder(page, t, 'Fernanda Lima');
+  await openOrderByNumber(page, t, 5);
   await capture('order-rated');
 });
 
 test('an order changed on another phone', async ({ page, t, capture }) => {
   const { owner } = await startInDemoShop(page, { plan: 'starter' });
-  await searchAndOpenOrder(page, t, 'Padaria Trigo Bom');
+  await openOrderByNumber(page, t, 9);
   await page.context().setOffline(true);
   await pressButton(page, t('orders:nextStep.start.label'));
   await capture('order-unsent');

@@ -1,5 +1,5 @@
 import { pressButton, test } from '../support/fixtures';
-import { searchAndOpenOrder } from '../support/orders';
+import { openOrderByNumber } from '../support/orders';
 import { openSettingsRow } from '../support/settings';
 import { startAsGuest, startInDemoShop } from '../support/startApp';
 
@@ -17,7 +17,7 @@ test('no stages yet', async ({ page, t, capture }) => {
 
 test('stages in use', async ({ page, t, capture }) => {
   await startInDemoShop(page, { plan: 'pro' });
-  await searchAndOpenOrder(page, t, 'Roberto Tanaka');
+  await openOrderByNumber(page, t, 8);
   await page.getByRole('button', { name: t('stages:stage') }).click();
   await capture('stages-move-order');
   await pressButton(page, t('stages:manage'));

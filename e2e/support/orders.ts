@@ -9,16 +9,17 @@ export function getVisibleText(page: Page, text: string | RegExp) {
   return page.getByText(text, { exact: true }).filter({ visible: true });
 }
 
-/** Opens the first order of `customerName` that Home lists. */
+/** Opens the open order of `customerName`, which must be among Home's rendered rows. */
 export async function openOrder(page: Page, t: TFunction, customerName: string) {
   await page.getByRole('button', { name: customerName }).first().click();
   await expect(page.getByRole('button', { name: t('orders:menu') })).toBeVisible();
 }
 
-/** Opens the newest order of `customerName` by search, so it may be closed or far down the list. */
-export async function searchAndOpenOrder(page: Page, t: TFunction, customerName: string) {
-  await page.getByRole('searchbox').fill(customerName);
-  await openOrder(page, t, customerName);
+/** Opens an order by search, so it may be closed or far down the list. */
+export async function openOrderByNumber(page: Page, t: TFunction, number: number) {
+  await page.getByRole('searchbox').fill(`#${number}`);
+  await page.getByText(`${t('orders:number', { number })} ·`).click();
+  await expect(page.getByRole('button', { name: t('orders:menu') })).toBeVisible();
 }
 
 /** Pushes a mutation of the order numbered `orderNumber`, as another phone with `session` would. */

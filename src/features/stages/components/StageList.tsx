@@ -37,7 +37,7 @@ export function StageList(): ReactNode {
         </View>
       ) : (
         <Text variant="secondary" color="text-muted" className="px-1">
-          {t('introduction')}
+          {t('introduction')} {t('editHint')}
         </Text>
       )}
       <ListCard>

@@ -55,7 +55,7 @@ export function SummaryCard({ order }: { order: Order }): ReactNode {
   return (
     <ListCard>
       <View className="p-4">
-        <View className="flex-row flex-wrap items-center gap-1.5">
+        <View className="flex-row flex-wrap-reverse items-center gap-1.5">
           <Text variant="secondary" color="text-muted" className="grow">
             {t('total')}
           </Text>
