@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
-import { randomUUID } from 'node:crypto';
 
 import { API_URL } from './environment';
 

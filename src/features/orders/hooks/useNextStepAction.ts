@@ -1,13 +1,15 @@
 import type { IconName } from '@/components/ui/Icon';
 import { getNextStep, type NextStep } from '@/domain/orderStatus';
 import type { Order } from '@/domain/records';
+import { useIsLinkSyncing } from '@/features/documents/hooks/useLinkAction';
+import { useSendLink } from '@/features/documents/hooks/useSendLink';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-import { useSendQuote } from './useSendQuote';
 import { useStatusTransition } from './useStatusTransition';
 
 interface StepAction {
   icon: IconName;
+  loading?: boolean;
   onPress: () => void;
 }
 
@@ -16,11 +18,16 @@ export function useNextStepAction(
   order: Order,
 ): (StepAction & { step: NextStep; disabled: boolean }) | null {
   const navigation = useAppNavigation();
-  const sendQuote = useSendQuote();
+  const { sendLink } = useSendLink();
+  const isLinkSyncing = useIsLinkSyncing(order.id);
   const { isLocked, transitionOrder } = useStatusTransition();
 
   const actions: Record<NextStep, StepAction> = {
-    send_quote: { icon: 'paper-plane-outline', onPress: () => sendQuote(order.id) },
+    send_quote: {
+      icon: 'paper-plane-outline',
+      loading: isLinkSyncing,
+      onPress: () => sendLink(order.id),
+    },
     await_approval: {
       icon: 'thumbs-up-outline',
       onPress: () => transitionOrder(order, 'approved'),

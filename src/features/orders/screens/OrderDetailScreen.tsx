@@ -5,6 +5,8 @@ import { ScrollScreen } from '@/components/ui/Screen';
 import { getNextStep } from '@/domain/orderStatus';
 import { OrderAttachmentsSection } from '@/features/attachments/components/OrderAttachmentsSection';
 import { OrderChecklistSection } from '@/features/checklists/components/OrderChecklistSection';
+import { LinkSection } from '@/features/documents/components/LinkSection';
+import { SignatureSection } from '@/features/documents/components/SignatureSection';
 import { SavedOrderNotices } from '@/features/order-editor/components/SavedOrderNotices';
 import { useRecord } from '@/store/hooks';
 
@@ -49,6 +51,8 @@ export function OrderDetailScreen({ route }: StaticScreenProps<{ orderId: string
       <NotesSection order={order} />
       <OrderAttachmentsSection orderId={orderId} />
       <OrderChecklistSection orderId={orderId} />
+      <SignatureSection order={order} />
+      <LinkSection order={order} />
       <HistorySection orderId={orderId} />
     </ScrollScreen>
   );
