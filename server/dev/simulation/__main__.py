@@ -43,10 +43,13 @@ def serve_simulation() -> None:
         command = [sys.executable, "-m", "uvicorn", "config.asgi:django_application"]
         command += ["--fd", str(listener.fileno()), "--log-level", "error"]
         while True:
-            with subprocess.Popen(command, env=environment, pass_fds=[listener.fileno()]) as server:
+            server = subprocess.Popen(command, env=environment, pass_fds=[listener.fileno()])
+            try:
                 print(f"http://127.0.0.1:{listener.getsockname()[1]}", flush=True)
                 line = sys.stdin.readline()
+            finally:
                 server.kill()
+                server.wait()
             if not line:
                 return
             run_database_command(line.strip(), f"{directory}/backup", environment)
