@@ -1,0 +1,5 @@
+import { usePermission } from '@/store/hooks';
+
+export function useHasFinancePermission(): boolean {
+  return usePermission('finance');
+}
