@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { useHasFinancePermission } from '@/features/finance/hooks/useHasFinancePermission';
+import { FinancialScreen } from '@/features/finance/screens/FinancialScreen';
 import { HomeScreen } from '@/features/home/screens/HomeScreen';
 
 import { TabBar } from './TabBar';
@@ -9,5 +11,6 @@ export const MainTabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
   screens: {
     Home: HomeScreen,
+    Financial: { if: useHasFinancePermission, screen: FinancialScreen },
   },
 });

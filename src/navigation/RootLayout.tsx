@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 
 import { SendPrompts } from '@/features/documents/components/SendPrompts';
+import { PaymentSheetHost } from '@/features/finance/components/sheets/PaymentSheetHost';
 import { ShareIntakeSheet } from '@/features/share-intake/components/ShareIntakeSheet';
 
 /** What stays mounted on every screen, inside the navigation container. */
@@ -9,6 +10,7 @@ export function RootLayout({ children }: { children: ReactNode }): ReactNode {
   return (
     <BottomSheetModalProvider>
       {children}
+      <PaymentSheetHost />
       <SendPrompts />
       <ShareIntakeSheet />
     </BottomSheetModalProvider>

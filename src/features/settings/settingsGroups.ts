@@ -22,6 +22,7 @@ export const SETTINGS_GROUPS = [
     rows: [
       { route: 'BusinessProfile', icon: 'storefront-outline', isOwnerOnly: true, feature: null },
       { route: 'Team', icon: 'people-outline', isOwnerOnly: true, feature: null },
+      { route: 'PixKey', icon: 'qr-code-outline', isOwnerOnly: true, feature: 'payment_requests' },
     ],
   },
   {
