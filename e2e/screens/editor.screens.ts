@@ -3,6 +3,7 @@ import {
   getRow,
   submitText,
   takePhoto,
+  waitForCameraFrame,
   waitForFill,
   waitForSheetsToClose,
 } from '../support/editor';
@@ -14,7 +15,9 @@ const SENTENCES = {
   'pt-BR': {
     job: 'Civic da Ana, troca de óleo, 4 litros de óleo sintético e filtro de óleo, barulho na suspensão',
     correction: 'troca de óleo é 100, tira o filtro, desconto de 20',
-    ambiguous: 'Marcos, freio',
+    ambiguous: 'Marcos, troca de óleo',
+    similarItems: 'filtro de óleo 38 e filtro de ar 55',
+    ambiguousItem: 'filtro',
     firstJob: 'Onix do Paulo placa RIO2A18, troca de óleo 120 e alinhamento',
     unknownItem: 'tira o amortecedor',
     item: 'Troca de óleo',
@@ -22,7 +25,9 @@ const SENTENCES = {
   'en-US': {
     job: "Ana's Civic, oil change, 4 liters of synthetic oil and oil filter, noise in the suspension",
     correction: 'oil change is 100, remove the filter, discount of 20',
-    ambiguous: 'Marcos, wheel',
+    ambiguous: 'Marcos, oil change',
+    similarItems: 'oil filter 38 and air filter 55',
+    ambiguousItem: 'filter',
     firstJob: "Paulo's Onix plate RIO2A18, oil change 120 and alignment",
     unknownItem: 'remove the shock absorber',
     item: 'Oil change',
@@ -117,6 +122,17 @@ test.describe('a guest', () => {
     await capture('editor-discard');
   });
 
+  test('an ambiguous item', async ({ page, t, locale, capture }) => {
+    await fillFromText(page, t, SENTENCES[locale].similarItems);
+    await pressButton(page, t('actions.save'));
+    await pressButton(page, t('editor:catalogSuggestion.add'));
+    await pressButton(page, t('actions.back'));
+    await pressButton(page, t('orders:newOrder.label'));
+    await fillFromText(page, t, SENTENCES[locale].ambiguousItem);
+    await page.getByText(t('editor:ambiguous.question')).waitFor();
+    await capture('editor-ambiguous-item');
+  });
+
   test('a denied camera', async ({ page, t, capture }) => {
     await pressButton(page, t('aiFill:actions.camera'));
     await page.getByText(t('attachments:camera.deniedTitle')).waitFor();
@@ -158,13 +174,12 @@ test.describe('the demo shop', () => {
   test('ambiguous matches', async ({ page, t, locale, capture }) => {
     await fillFromText(page, t, SENTENCES[locale].ambiguous);
     await capture('editor-ambiguous');
-    await getRow(page, 'Marcos Andrade').click();
-    await capture('editor-ambiguous-item');
   });
 
   test('the camera', async ({ page, t, capture, setCameraScene }) => {
     await setCameraScene(drawPlate('QPM4F72'));
     await pressButton(page, t('aiFill:actions.camera'));
+    await waitForCameraFrame(page);
     await capture('editor-camera');
     await takePhoto(page, t);
     await capture('editor-camera-retake');
@@ -187,6 +202,15 @@ test.describe('the demo shop', () => {
     await getRow(page, SENTENCES[locale].item).click();
     await capture('editor-catalog');
   });
+});
+
+test('a technician without the price permission', async ({ page, t, locale, capture }) => {
+  await startInDemoShop(page, { role: 'technician', technicianPermissions: [] });
+  await page.getByText('Carlos Menezes').waitFor();
+  await pressButton(page, t('orders:newOrder.label'));
+  await fillFromText(page, t, `${SENTENCES[locale].item} 150`);
+  await getRow(page, SENTENCES[locale].item).click();
+  await capture('editor-price-locked');
 });
 
 test('an approved order with a payment', async ({ page, t, capture }) => {

@@ -34,11 +34,15 @@ export async function fillFromMicrophone(page: Page, t: TFunction) {
   await waitForFill(page, t);
 }
 
-export async function takePhoto(page: Page, t: TFunction) {
-  // In a browser, expo-camera reports that it is ready before its first frame.
+/** In a browser, expo-camera reports that it is ready before its first frame. */
+export async function waitForCameraFrame(page: Page) {
   await page.waitForFunction(
     () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
   );
+}
+
+export async function takePhoto(page: Page, t: TFunction) {
+  await waitForCameraFrame(page);
   await pressButton(page, t('attachments:camera.shutter'));
 }
 

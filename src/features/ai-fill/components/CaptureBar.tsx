@@ -77,7 +77,7 @@ interface ProcessingBarProps {
 /** Takes the place of the capture bar while a fill is in flight. */
 export function ProcessingBar({ captureType, onCancel }: ProcessingBarProps): ReactNode {
   const { t } = useTranslation(['aiFill', 'common']);
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const textProps = {
     variant: 'secondary',
     weight: 'semibold',
@@ -90,8 +90,16 @@ export function ProcessingBar({ captureType, onCancel }: ProcessingBarProps): Re
       <Text {...textProps} role="status" aria-live="polite" color="ai" className="flex-1">
         {t(`processing.${captureType}`)}
       </Text>
-      <Touchable className="h-full justify-center px-4" onPress={onCancel}>
-        <Text {...textProps}>{t('common:actions.cancel')}</Text>
+      <Touchable
+        aria-label={t('common:actions.cancel')}
+        className="h-full justify-center px-4"
+        onPress={onCancel}
+      >
+        {isLargeText ? (
+          <Icon name="close" size={26} color="text" />
+        ) : (
+          <Text {...textProps}>{t('common:actions.cancel')}</Text>
+        )}
       </Touchable>
     </TintedView>
   );

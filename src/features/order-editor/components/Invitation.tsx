@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { TintedView } from '@/components/ui/TintedView';
 import { GuestNotice } from '@/features/ai-fill/components/GuestNotice';
@@ -28,15 +29,17 @@ export function Invitation(): ReactNode {
           {t(`invitation.message.${lineOfWork}`)}
         </Text>
       </View>
-      <TintedView tone="ai" className="flex-row items-center gap-3 rounded-2xl rounded-bl p-3.5">
-        <View aria-hidden className="flex-row items-center gap-0.5">
-          {WAVEFORM_BAR_HEIGHTS.map((height) => (
-            <View key={height} className="w-[3px] rounded-full bg-ai" style={{ height }} />
-          ))}
-        </View>
-        <Text weight="medium" color="ai" className="flex-1">
-          “{example}”
-        </Text>
+      <TintedView tone="ai" className="rounded-2xl rounded-bl p-3.5">
+        <Row>
+          <View aria-hidden className="flex-row items-center gap-0.5">
+            {WAVEFORM_BAR_HEIGHTS.map((height) => (
+              <View key={height} className="w-[3px] rounded-full bg-ai" style={{ height }} />
+            ))}
+          </View>
+          <Text weight="medium" color="ai" className="shrink grow">
+            “{example}”
+          </Text>
+        </Row>
       </TintedView>
       <GuestNotice />
     </Card>

@@ -38,7 +38,7 @@ function AddedNoteField({ editor, note }: { editor: Editor; note: AddedNote }): 
 
   return (
     <AiHighlight index={aiFilledIndex}>
-      <View className="flex-row px-3">
+      <View className="flex-row items-start gap-2 px-3">
         <TextInput
           aria-label={t('notes.added')}
           multiline
@@ -46,14 +46,18 @@ function AddedNoteField({ editor, note }: { editor: Editor; note: AddedNote }): 
           value={note.text}
           onChangeText={(text) => replaceNote({ ...note, text })}
         />
+        {aiFilledIndex !== undefined && (
+          <View className="pt-3">
+            <AiChip />
+          </View>
+        )}
       </View>
-      <View className="flex-row flex-wrap items-center border-b border-border pl-3">
-        {aiFilledIndex !== undefined && <AiChip />}
+      <View className="-mt-2 flex-row items-center justify-between border-b border-border">
         <Button
           label={t(`notes.moveTo.${otherVisibility}`)}
-          variant="plain"
+          variant="ghost"
           size="small"
-          className="ml-auto"
+          className="shrink"
           onPress={() => replaceNote({ ...note, visibility: otherVisibility })}
         />
         <IconButton icon="trash-outline" label={t('notes.remove')} onPress={removeNote} />

@@ -100,7 +100,7 @@ export function CatalogPickerSheet({
   return (
     <Sheet
       fullHeight
-      title={t('items.add')}
+      title={t('picker.title')}
       footer={
         <Button
           label={t('picker.done', { total: formatMoney(calculateTotal(items, discountCents)) })}
