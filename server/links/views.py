@@ -64,6 +64,8 @@ class ActionView(LinkView):
 
     form_class: type[Form]
     service: Callable[..., object]
+    # The section that shows the result, when it is not at the top of the page.
+    fragment = ""
 
     def get(self, request: HttpRequest) -> HttpResponse:
         return self.redirect_to_page()
@@ -80,7 +82,8 @@ class ActionView(LinkView):
         return self.redirect_to_page()
 
     def redirect_to_page(self) -> HttpResponse:
-        return HttpResponseRedirect(get_link_path(self.order), status=HTTPStatus.SEE_OTHER)
+        url = get_link_path(self.order) + self.fragment
+        return HttpResponseRedirect(url, status=HTTPStatus.SEE_OTHER)
 
     def render_refusal(self, code: str, status: int) -> HttpResponse:
         # A concurrent write may be the cause of the refusal, so `self.order` is stale.
@@ -108,6 +111,7 @@ class RejectionView(ActionView):
 class RatingView(ActionView):
     form_class = RatingForm
     service = staticmethod(rate_order)
+    fragment = "#rating"
 
 
 class PaymentReportView(ActionView):

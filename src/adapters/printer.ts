@@ -1,6 +1,8 @@
 import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 
+import { A4_POINTS, PAGE_MARGIN_POINTS } from './pageFormat';
+
 export interface Printer {
   /** Renders `html` on A4 pages, and returns the URI of a temporary file named `fileName`. */
   createPdf(html: string, fileName: string): Promise<string>;
@@ -8,10 +10,6 @@ export interface Printer {
   printPdf(uri: string): Promise<void>;
 }
 
-/** Android takes its margins from the document's `@page` rule, and iOS from the print options. */
-export const PAGE_MARGIN_POINTS = 36;
-
-const A4_POINTS = { width: 595, height: 842 };
 const IOS_CANCELLATION_CODE = 'ERR_PRINT_INCOMPLETE';
 
 function isCancellation(error: unknown): boolean {

@@ -79,6 +79,7 @@ TEXTS = {
         "copy": "Copy Pix code",
         "copied": "Code copied",
         "report": "I paid",
+        "reported_title": "Payment reported",
         "reported": "You told us you paid. We will check and confirm it here.",
         "show_code": "Show the code again",
         "confirmed": "Payment confirmed",

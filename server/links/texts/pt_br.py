@@ -8,7 +8,7 @@ TEXTS = {
         },
         "quote": {
             "title": "Seu orçamento está pronto",
-            "message": "Confira os detalhes e aprove por aqui mesmo.",
+            "message": "Confira os detalhes e aprove por aqui.",
         },
         "rejected": {
             "title": "Orçamento recusado",
@@ -79,6 +79,7 @@ TEXTS = {
         "copy": "Copiar código Pix",
         "copied": "Código copiado",
         "report": "Já paguei",
+        "reported_title": "Pagamento informado",
         "reported": "Você avisou que pagou. Vamos conferir e confirmar por aqui.",
         "show_code": "Ver o código de novo",
         "confirmed": "Pagamento confirmado",

@@ -3,17 +3,12 @@ import { twMerge } from 'tailwind-merge';
 
 import { Text } from './Text';
 import { TintedView } from './TintedView';
+import { getInitials } from './getInitials';
 
 const SIZES = {
   medium: { className: 'h-10 w-10', text: 'secondary' },
   large: { className: 'h-16 w-16', text: 'title' },
 } as const;
-
-export function getInitials(name: string): string {
-  const letters = name.split(/\s+/).flatMap((word) => /[\p{L}\d]/u.exec(word) ?? []);
-  const [first = '', ...rest] = letters;
-  return (first + (rest.at(-1) ?? '')).toUpperCase();
-}
 
 interface AvatarProps {
   name: string;

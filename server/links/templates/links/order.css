@@ -11,7 +11,7 @@ h2.label { margin: 8px 4px; }
 .summary h1 { margin-bottom: 4px; }
 .amount { font-size: 2rem; font-weight: 700; line-height: 1.25; letter-spacing: -.025em; }
 .symbol { display: block; width: 48px; height: 48px; margin-bottom: 12px; padding: 11px; border-radius: 50%; fill: none; stroke: currentColor; stroke-width: 2.5; stroke-linecap: round; stroke-linejoin: round; }
-.steps { display: flex; gap: 4px; font-size: min(.75rem, 3.5vw); color: var(--text-muted); }
+.steps { display: flex; gap: 4px; font-size: min(.75rem, 3.3vw); color: var(--text-muted); }
 .steps li { flex: 1; }
 .steps li::before { content: ""; display: block; height: 6px; margin-bottom: 6px; border-radius: 3px; background: var(--neutral-fill); }
 .steps .reached::before { background: var(--primary); }

@@ -1,6 +1,6 @@
 /** The parts that the order's PDF and the receipt share. */
 
-import { getInitials } from '@/components/ui/Avatar';
+import { getInitials } from '@/components/ui/getInitials';
 import { formatPhone, getPhoneCountry } from '@/domain/phone';
 import { hasFeature } from '@/domain/plans';
 import { formatPlate } from '@/domain/plate';
@@ -125,16 +125,18 @@ export function renderDocument(context: OrderContext, parts: DocumentParts): str
         ${DOCUMENT_STYLES}
       </head>
       <body>
-        <header>
-          ${renderBusiness(context, parts.logoUri)}
-          <div class="reference">
-            <h1>${parts.title}</h1>
-            <strong>${parts.reference}</strong>
-            <small>${formatDate(parts.date)}</small>
-          </div>
-        </header>
-        ${parts.sections}
-        ${!hasOwnBrand && html`<footer><small>${t('document.madeWith')}</small></footer>`}
+        <main>
+          <header>
+            ${renderBusiness(context, parts.logoUri)}
+            <div class="reference">
+              <h1>${parts.title}</h1>
+              <strong>${parts.reference}</strong>
+              <small>${formatDate(parts.date)}</small>
+            </div>
+          </header>
+          ${parts.sections}
+          ${!hasOwnBrand && html`<footer><small>${t('document.madeWith')}</small></footer>`}
+        </main>
       </body>
     </html>`.source;
 }

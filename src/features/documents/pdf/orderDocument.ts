@@ -17,11 +17,11 @@ function renderParagraph(title: string, text: string): MarkupValue {
   `;
 }
 
-/** A quote that is not sent yet counts its validity from today. */
+/** Each sending renews the validity, so it counts from today. */
 function formatValidity(context: OrderContext): string {
-  const { order, workspace, currentTime, formatDate } = context;
+  const { workspace, currentTime, formatDate } = context;
   if (getDocumentKind(context) !== 'quote' || workspace.quoteValidityDays === 0) return '';
-  return formatDate(addDays(order.sentAt ?? currentTime, workspace.quoteValidityDays), 'PPP');
+  return formatDate(addDays(currentTime, workspace.quoteValidityDays), 'PPP');
 }
 
 function renderTerms(context: OrderContext): Markup {
@@ -98,6 +98,8 @@ export function renderOrderDocument(
   const { t, order } = context;
   const kind = getDocumentKind(context);
   const notes = renderParagraph(t('document.notes'), order.customerNotes);
+  const checklist = renderChecklist(context);
+  const signatures = renderSignatures(context);
 
   return renderDocument(context, {
     title: t(`kinds.${kind}`),
@@ -108,9 +110,10 @@ export function renderOrderDocument(
       order.status === 'cancelled' && renderWarning(t('document.cancelled')),
       renderParties(context),
       notes && html`<section>${notes}</section>`,
-      kind !== 'dropOff' && [renderItemTables(context), renderTerms(context)],
-      renderChecklist(context),
-      renderSignatures(context),
+      // The signatures follow what is agreed to: the condition at drop-off, or else the amounts.
+      kind === 'dropOff'
+        ? [checklist, signatures]
+        : [renderItemTables(context), renderTerms(context), signatures, checklist],
       renderPhotos(context, photoUris),
     ],
   });

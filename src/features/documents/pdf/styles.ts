@@ -1,4 +1,4 @@
-import { PAGE_MARGIN_POINTS } from '@/adapters/printer';
+import { PAGE_MARGIN_POINTS } from '@/adapters/pageFormat';
 import { COLORS } from '@/theme/tokens';
 
 import { html } from './markup';
@@ -8,14 +8,17 @@ const colors = COLORS.light;
 /** Photos are inline blocks, which every print engine moves whole to the next page. */
 // prettier-ignore
 export const DOCUMENT_STYLES = html`<style>
-  @page { size: A4; margin: ${PAGE_MARGIN_POINTS}pt; }
+  @page {
+    size: A4; margin: ${PAGE_MARGIN_POINTS}pt;
+    @bottom-right { content: counter(page) ' / ' counter(pages); color: ${colors['text-muted']}; font: 10px sans-serif; }
+  }
   * { box-sizing: border-box; margin: 0; padding: 0; }
   body {
     color: ${colors.text}; font: 13px/1.45 -apple-system, Roboto, Arial, sans-serif;
     overflow-wrap: anywhere; -webkit-print-color-adjust: exact; -webkit-text-size-adjust: none;
   }
   @media screen {
-    body { margin: 8px 28px 28px; padding: 40px; border: 1px solid ${colors.border}; border-radius: 12px; background: ${colors.surface}; }
+    main { margin: 8px 28px 28px; padding: 40px; border: 1px solid ${colors.border}; border-radius: 12px; background: ${colors.surface}; }
   }
   section { margin-top: 22px; }
   h2, th { color: ${colors['text-muted']}; font-size: 10px; font-weight: 600; letter-spacing: .06em; text-align: left; text-transform: uppercase; }
@@ -51,7 +54,7 @@ export const DOCUMENT_STYLES = html`<style>
   .badge { padding: 2px 9px; border-radius: 99px; background: ${colors['neutral-fill']}; font-size: 11px; font-weight: 600; }
   .ok { background: ${colors['success-fill']}; color: ${colors.success}; }
   .fail { background: ${colors['danger-fill']}; color: ${colors.danger}; }
-  .photo { display: inline-block; width: 32.4%; height: 190px; margin-bottom: 9px; border-radius: 8px; background: ${colors.background}; object-fit: contain; vertical-align: top; }
+  .photo { display: inline-block; width: 32.4%; height: 172px; margin-bottom: 9px; border-radius: 8px; background: ${colors.background}; object-fit: contain; vertical-align: top; }
   .photo + .photo { margin-left: 1.3%; }
 
   .signature { max-width: 340px; margin: 0 auto; padding: 0 16px; text-align: center; }

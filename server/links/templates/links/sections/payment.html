@@ -1,11 +1,11 @@
 {% if payment.is_pending %}
   <section class="card stack centered">
     <div>
-      <h2>{{ texts.payment.title }}</h2>
+      <h2>{% if payment.is_reported %}{{ texts.payment.reported_title }}{% else %}{{ texts.payment.title }}{% endif %}</h2>
       <p class="amount">{{ payment.amount }}</p>
     </div>
     {% if payment.is_reported %}
-      <p class="notice ok" role="status">{{ texts.payment.reported }}</p>
+      <p class="muted">{{ texts.payment.reported }}</p>
       <details>
         <summary>{{ texts.payment.show_code }}</summary>
         {% include "links/sections/pix_code.html" %}

@@ -1,5 +1,5 @@
 {% if rating %}
-  <section class="card stack centered">
+  <section id="rating" class="card stack centered">
     <h2>{{ texts.rating.received }}</h2>
     <div class="stars" role="img" aria-label="{{ rating }} {{ texts.rating.out_of_five }}">
       {% for value in rating_values %}<span{% if value > rating %} class="empty"{% endif %}></span>{% endfor %}
