@@ -562,6 +562,129 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /export:
+    get:
+      operationId: export_retrieve
+      description: Returns everything in the workspace, on every plan.
+      parameters:
+      - in: query
+        name: content
+        schema:
+          enum:
+          - all
+          - records
+          type: string
+          x-spec-enum-id: 0ecb9f2a89bc44c4
+          default: all
+          minLength: 1
+        description: '`records` leaves out photos and files.'
+      - in: query
+        name: locale
+        schema:
+          enum:
+          - pt-BR
+          - en
+          type: string
+          x-spec-enum-id: 55ff5da32e41a2a0
+          minLength: 1
+        required: true
+      tags:
+      - export
+      security:
+      - memberToken: []
+      responses:
+        '200':
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /finance/query:
+    post:
+      operationId: finance_query_create
+      description: Answers a typed or spoken question about the workspace's money.
+        Changes no data.
+      tags:
+      - finance
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/FinanceQuestionRequest'
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FinanceQuestionRequest'
+        required: true
+      security:
+      - memberToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FinanceQueryResult'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /health:
     get:
       operationId: health_retrieve
@@ -695,6 +818,111 @@ paths:
                 $ref: '#/components/schemas/Error'
           description: ''
         '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /reports/financial:
+    post:
+      operationId: reports_financial_create
+      description: Returns the period's summary, payments, orders and items, and today's
+        receivables.
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FinancialReportRequest'
+        required: true
+      security:
+      - memberToken: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /reports/orders:
+    post:
+      operationId: reports_orders_create
+      description: Returns the selected orders, with their items and payments.
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderReportRequest'
+        required: true
+      security:
+      - memberToken: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
           content:
             application/json:
               schema:
@@ -2536,6 +2764,243 @@ components:
       - sourceText
       title: UpdateItem
       type: object
+    FinanceAnswer:
+      type: object
+      properties:
+        query:
+          $ref: '#/components/schemas/FinanceQuery'
+        amountCents:
+          type: integer
+        orderCount:
+          type: integer
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/FinanceAnswerRow'
+        hasMoreRows:
+          type: boolean
+        orders:
+          type: array
+          items:
+            $ref: '#/components/schemas/FinanceAnswerOrder'
+          description: At most 100 of `orderCount`.
+      required:
+      - amountCents
+      - hasMoreRows
+      - orderCount
+      - orders
+      - query
+      - rows
+    FinanceAnswerOrder:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+        customerName:
+          type: string
+          nullable: true
+        amountCents:
+          type: integer
+        time:
+          type: string
+          format: date-time
+      required:
+      - amountCents
+      - customerName
+      - id
+      - number
+      - time
+    FinanceAnswerRow:
+      type: object
+      properties:
+        key:
+          type: string
+          nullable: true
+          description: A person's id, a method, an item, or a period's first day.
+        name:
+          type: string
+          nullable: true
+        amountCents:
+          type: integer
+        orderCount:
+          type: integer
+        quantity:
+          type: string
+          format: decimal
+          nullable: true
+        since:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - amountCents
+      - key
+      - name
+      - orderCount
+      - quantity
+      - since
+    FinancePerson:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        role:
+          enum:
+          - customer
+          - technician
+          type: string
+          x-spec-enum-id: 684fdc003637e774
+        phone:
+          type: string
+          nullable: true
+      required:
+      - id
+      - name
+      - phone
+      - role
+    FinanceQuery:
+      type: object
+      description: The question as it was understood.
+      properties:
+        metric:
+          enum:
+          - debts
+          - received
+          - sales
+          - top_items
+          - average_ticket
+          - open_quotes
+          type: string
+          x-spec-enum-id: de6d6da73d5d2f6d
+        period:
+          $ref: '#/components/schemas/Period'
+        person:
+          allOf:
+          - $ref: '#/components/schemas/FinancePerson'
+          nullable: true
+        methods:
+          type: array
+          items:
+            enum:
+            - cash
+            - card
+            - transfer
+            - pix
+            - link
+            type: string
+            x-spec-enum-id: e25f212c2111fe8c
+        itemType:
+          enum:
+          - service
+          - part
+          - null
+          type: string
+          x-spec-enum-id: 0e6e3c331d9bd32b
+          nullable: true
+        grouping:
+          enum:
+          - customer
+          - technician
+          - method
+          - month
+          - week
+          - day
+          - item
+          - null
+          type: string
+          x-spec-enum-id: 1b127b38452b43b5
+          nullable: true
+        ordering:
+          enum:
+          - amount
+          - quantity
+          - oldest
+          - newest
+          type: string
+          x-spec-enum-id: 4415a7807ba7f420
+      required:
+      - grouping
+      - itemType
+      - methods
+      - metric
+      - ordering
+      - period
+      - person
+    FinanceQueryResult:
+      type: object
+      properties:
+        outcome:
+          enum:
+          - answered
+          - ambiguous_name
+          - unrecognized
+          type: string
+          x-spec-enum-id: bd30ec40581b3c99
+        question:
+          type: string
+          description: The text, or the transcript of the audio.
+        answer:
+          allOf:
+          - $ref: '#/components/schemas/FinanceAnswer'
+          nullable: true
+        candidates:
+          type: array
+          items:
+            $ref: '#/components/schemas/FinancePerson'
+        unknownWords:
+          type: array
+          items:
+            type: string
+      required:
+      - answer
+      - candidates
+      - outcome
+      - question
+      - unknownWords
+    FinanceQuestionRequest:
+      type: object
+      description: Exactly one of `text` and `audio`.
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 300
+        audio:
+          type: string
+          format: binary
+        locale:
+          enum:
+          - pt-BR
+          - en
+          type: string
+          x-spec-enum-id: 55ff5da32e41a2a0
+        personId:
+          type: string
+          minLength: 1
+          description: One of the `candidates` of an earlier result.
+          maxLength: 36
+      required:
+      - locale
+    FinancialReportRequest:
+      type: object
+      properties:
+        locale:
+          enum:
+          - pt-BR
+          - en
+          type: string
+          x-spec-enum-id: 55ff5da32e41a2a0
+        period:
+          $ref: '#/components/schemas/PeriodRequest'
+      required:
+      - locale
+      - period
     GuestToken:
       type: object
       properties:
@@ -3425,6 +3890,25 @@ components:
           maxLength: 20000
       required:
       - id
+    OrderReportRequest:
+      type: object
+      properties:
+        locale:
+          enum:
+          - pt-BR
+          - en
+          type: string
+          x-spec-enum-id: 55ff5da32e41a2a0
+        orderIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 20000
+          minItems: 1
+      required:
+      - locale
+      - orderIds
     PatchedMemberAccessRequest:
       type: object
       properties:
@@ -3574,6 +4058,38 @@ components:
       - reportedPaidAt
       - status
       - version
+    Period:
+      type: object
+      description: Days in the workspace's time zone. Both ends are included; null
+        leaves one open.
+      properties:
+        start:
+          type: string
+          format: date
+          nullable: true
+        end:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - end
+      - start
+    PeriodRequest:
+      type: object
+      description: Days in the workspace's time zone. Both ends are included; null
+        leaves one open.
+      properties:
+        start:
+          type: string
+          format: date
+          nullable: true
+        end:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - end
+      - start
     RecordPaymentMutationRequest:
       type: object
       properties:

@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from reports import views
+
+urlpatterns = [
+    path("finance/query", views.FinanceQueryView.as_view()),
+    path("reports/financial", views.FinancialReportView.as_view()),
+    path("reports/orders", views.OrderReportView.as_view()),
+    path("export", views.ExportView.as_view()),
+]
