@@ -6,6 +6,7 @@ import { SERVER_PORT } from '../serverPort';
 import { FakeDateTimePicker } from './DateTimePicker.fake';
 import { FakeHtmlView } from './HtmlView.fake';
 import { fakeConnectivity } from './connectivity.fake';
+import { fakeDownloads } from './downloads.fake';
 import { fakeExternalApps } from './externalApps.fake';
 import { createFakeFileStorage } from './fileStorage.fake';
 import { fakeIncomingShares } from './incomingShares.fake';
@@ -24,6 +25,7 @@ export async function createBrowserAdapters(): Promise<Adapters> {
   return {
     apiUrl: window.apiUrl ?? `http://localhost:${SERVER_PORT}`,
     connectivity: fakeConnectivity,
+    downloads: fakeDownloads,
     externalApps: fakeExternalApps,
     fileStorage: await createFakeFileStorage(),
     imageProcessor: deviceImageProcessor,

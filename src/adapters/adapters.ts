@@ -3,6 +3,7 @@ import { createContext, use, type ComponentType } from 'react';
 import type { DateTimePickerProps } from './DateTimePicker';
 import type { HtmlViewProps } from './HtmlView';
 import type { Connectivity } from './connectivity';
+import type { Downloads } from './downloads';
 import type { ExternalApps } from './externalApps';
 import type { FileStorage } from './fileStorage';
 import type { ImageProcessor } from './imageProcessor';
@@ -16,6 +17,7 @@ import type { SecureStorage } from './secureStorage';
 export interface Adapters {
   apiUrl: string;
   connectivity: Connectivity;
+  downloads: Downloads;
   externalApps: ExternalApps;
   fileStorage: FileStorage;
   imageProcessor: ImageProcessor;

@@ -2,6 +2,7 @@ import { DeviceDateTimePicker } from './DateTimePicker';
 import { DeviceHtmlView } from './HtmlView';
 import type { Adapters } from './adapters';
 import { deviceConnectivity } from './connectivity';
+import { deviceDownloads } from './downloads';
 import { deviceExternalApps } from './externalApps';
 import { deviceFileStorage } from './fileStorage';
 import { deviceImageProcessor } from './imageProcessor';
@@ -14,6 +15,7 @@ import { deviceSecureStorage } from './secureStorage';
 /** The real adapters that every phone entry point shares. All of them run in Expo Go. */
 export const deviceAdapters: Omit<Adapters, 'apiUrl'> = {
   connectivity: deviceConnectivity,
+  downloads: deviceDownloads,
   externalApps: deviceExternalApps,
   fileStorage: deviceFileStorage,
   imageProcessor: deviceImageProcessor,

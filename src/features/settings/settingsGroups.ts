@@ -38,6 +38,10 @@ export const SETTINGS_GROUPS = [
     ],
   },
   {
+    titleKey: 'groups.data',
+    rows: [{ route: 'Export', icon: 'download-outline', isOwnerOnly: true, feature: null }],
+  },
+  {
     titleKey: 'groups.phone',
     rows: [
       { route: 'Appearance', icon: 'contrast-outline', isOwnerOnly: false, feature: null },

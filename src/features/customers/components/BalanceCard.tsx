@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { listReceivables } from '@/domain/balance';
 import type { Order } from '@/domain/records';
+import { ReceivableActions } from '@/features/finance/components/ReceivableActions';
 import { useFormatters } from '@/locales/FormatProvider';
 import { usePermission } from '@/store/hooks';
 
@@ -42,6 +43,7 @@ export function BalanceCard({ orders }: { orders: readonly Order[] }): ReactNode
           {paidText}
         </Text>
       ) : null}
+      <ReceivableActions receivable={receivable} />
     </Card>
   );
 }

@@ -4,14 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/common/EmptyState';
 import { useCollapseOnScroll } from '@/components/ui/FloatingButton';
 import { TabHeader } from '@/components/ui/Header';
+import { HeaderButton } from '@/components/ui/HeaderButton';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { NewOrderButton } from '@/features/orders/components/NewOrderButton';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useIsHistoryLoaded } from '@/store/hooks';
 
 import { RejectedPaymentNotices, ReportedRequestNotices } from '../components/PaymentNotices';
 import { MonthlyChart } from '../components/overview/MonthlyChart';
 import { ReceivablesSection, RecentPaymentsSection } from '../components/overview/OverviewLists';
+import { QuestionLauncher } from '../components/overview/QuestionLauncher';
 import { ReceivableCard } from '../components/overview/ReceivableCard';
 import { useFinancialSummary } from '../hooks/useFinancialSummary';
 
@@ -27,6 +30,7 @@ function FinancialOverview(): ReactNode {
   return (
     <>
       <ReceivableCard summary={summary} />
+      <QuestionLauncher />
       <ReceivablesSection receivables={summary.receivables} />
       <MonthlyChart months={summary.months} />
       <RecentPaymentsSection payments={summary.recentPayments} />
@@ -35,13 +39,26 @@ function FinancialOverview(): ReactNode {
 }
 
 export function FinancialScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'reports']);
+  const navigation = useAppNavigation();
   const { isCollapsed, onScroll } = useCollapseOnScroll();
   const isHistoryLoaded = useIsHistoryLoaded();
 
   return (
     <ScrollScreen
-      header={<TabHeader title={t('tabs.financial')} />}
+      header={
+        <TabHeader
+          title={t('tabs.financial')}
+          actions={
+            <HeaderButton
+              label={t('reports:report.open')}
+              icon="grid-outline"
+              variant="outline"
+              onPress={() => navigation.navigate('Reports')}
+            />
+          }
+        />
+      }
       floatingButton={<NewOrderButton collapsed={isCollapsed} />}
       onScroll={onScroll}
     >

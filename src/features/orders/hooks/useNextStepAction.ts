@@ -3,7 +3,7 @@ import { getNextStep, type NextStep } from '@/domain/orderStatus';
 import type { Order } from '@/domain/records';
 import { useIsLinkSyncing } from '@/features/documents/hooks/useLinkAction';
 import { useSendLink } from '@/features/documents/hooks/useSendLink';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { openPaymentSheet } from '@/features/finance/paymentSheetState';
 
 import { useStatusTransition } from './useStatusTransition';
 
@@ -17,7 +17,6 @@ interface StepAction {
 export function useNextStepAction(
   order: Order,
 ): (StepAction & { step: NextStep; disabled: boolean }) | null {
-  const navigation = useAppNavigation();
   const { sendLink } = useSendLink();
   const isLinkSyncing = useIsLinkSyncing(order.id);
   const { isLocked, transitionOrder } = useStatusTransition();
@@ -34,10 +33,7 @@ export function useNextStepAction(
     },
     start: { icon: 'play-outline', onPress: () => transitionOrder(order, 'in_progress') },
     finish: { icon: 'checkmark', onPress: () => transitionOrder(order, 'completed') },
-    collect: {
-      icon: 'cash-outline',
-      onPress: () => navigation.navigate('OrderDetail', { orderId: order.id }),
-    },
+    collect: { icon: 'cash-outline', onPress: () => openPaymentSheet([order]) },
   };
   const step = getNextStep(order);
   return step && { step, disabled: isLocked, ...actions[step] };

@@ -7,6 +7,8 @@ import { OrderAttachmentsSection } from '@/features/attachments/components/Order
 import { OrderChecklistSection } from '@/features/checklists/components/OrderChecklistSection';
 import { LinkSection } from '@/features/documents/components/LinkSection';
 import { SignatureSection } from '@/features/documents/components/SignatureSection';
+import { OrderPaymentsSection } from '@/features/finance/components/OrderPaymentsSection';
+import { ReportedRequestNotices } from '@/features/finance/components/PaymentNotices';
 import { SavedOrderNotices } from '@/features/order-editor/components/SavedOrderNotices';
 import { useRecord } from '@/store/hooks';
 
@@ -36,18 +38,19 @@ export function OrderDetailScreen({ route }: StaticScreenProps<{ orderId: string
   return (
     <ScrollScreen
       header={<OrderHeader order={order} />}
-      // The action of `collect` opens this screen.
-      footer={step && step !== 'collect' && <NextStepButton order={order} />}
+      footer={step && <NextStepButton order={order} />}
     >
       <RejectedMutationNotice orderId={orderId} />
       <SavedOrderNotices orderId={orderId} />
       <RejectedQuoteNotice order={order} />
       <RefundNotice order={order} />
+      <ReportedRequestNotices orderId={orderId} />
       <SummaryCard order={order} />
       <OrderActions order={order} />
       <PartiesCard order={order} />
       <RatingSection order={order} />
       <ItemsSection order={order} />
+      <OrderPaymentsSection order={order} />
       <NotesSection order={order} />
       <OrderAttachmentsSection orderId={orderId} />
       <OrderChecklistSection orderId={orderId} />

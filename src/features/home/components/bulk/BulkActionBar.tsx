@@ -6,7 +6,8 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useSheetState } from '@/components/ui/useSheetState';
-import { useStore } from '@/store/hooks';
+import { useShareReport } from '@/features/reports/hooks/useShareReport';
+import { usePermission, useStore } from '@/store/hooks';
 import { SHADOWS } from '@/theme/tokens';
 
 import { BulkChangeSheet, type BulkRequest } from './BulkChangeSheet';
@@ -37,6 +38,21 @@ function BarButton({ icon, label, ...props }: BarButtonProps): ReactNode {
   );
 }
 
+function ExportButton({ orderIds }: { orderIds: string[] }): ReactNode {
+  const { t } = useTranslation('reports');
+  const { mutate, isPending } = useShareReport();
+  if (!usePermission('finance')) return null;
+
+  return (
+    <BarButton
+      icon={isPending ? 'hourglass-outline' : 'share-outline'}
+      label={t('selection.action')}
+      disabled={orderIds.length === 0 || isPending}
+      onPress={() => mutate({ type: 'orders', orderIds, name: t('selection.fileName') })}
+    />
+  );
+}
+
 /** The floating actions of selection mode. Their results stay open after the selection ends. */
 export function BulkActionBar({ selection }: { selection: OrderSelection }): ReactNode {
   const { t } = useTranslation('home');
@@ -62,6 +78,7 @@ export function BulkActionBar({ selection }: { selection: OrderSelection }): Rea
               onPress={() => sheet.open({ field, orders })}
             />
           ))}
+          <ExportButton orderIds={orders.map(({ id }) => id)} />
         </View>
       )}
       {sheet.value && (

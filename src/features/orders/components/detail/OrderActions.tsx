@@ -7,6 +7,7 @@ import type { Order } from '@/domain/records';
 import { useIsLinkSyncing } from '@/features/documents/hooks/useLinkAction';
 import { useOpenPdf } from '@/features/documents/hooks/useOpenPdf';
 import { useSendLink } from '@/features/documents/hooks/useSendLink';
+import { getCompletionAction } from '@/features/finance/completionAction';
 
 import { useStatusTransition } from '../../hooks/useStatusTransition';
 
@@ -39,6 +40,7 @@ export function OrderActions({ order }: { order: Order }): ReactNode {
           label: t('documents:pdf.open'),
           onPress: () => openPdf(order.id),
         },
+        getCompletionAction(order),
       ]}
     />
   );

@@ -1,0 +1,93 @@
+/** Words an answer's query, so that the user can check how the question was understood. */
+
+import { format } from 'date-fns/format';
+import { isFirstDayOfMonth } from 'date-fns/isFirstDayOfMonth';
+import { isLastDayOfMonth } from 'date-fns/isLastDayOfMonth';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { parseISO } from 'date-fns/parseISO';
+import { t } from 'i18next';
+
+import type { Formatters } from '@/locales/formatters';
+
+import type { FinanceAnswerRow, FinanceQuery, Period } from './financeQuery';
+
+const METHODS = ['pix', 'cash', 'card', 'transfer', 'link'] as const;
+
+/** A `YYYY-MM-DD` day is not an instant, so no time zone applies to it. */
+function formatDay(day: string, { dateLocale }: Formatters, pattern = 'P'): string {
+  return format(parseISO(day), pattern, { locale: dateLocale });
+}
+
+function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+function formatMonthOfDay(day: string, formatters: Formatters): string {
+  return capitalize(formatDay(day, formatters, t('finance:monthPattern')));
+}
+
+function isWholeMonth(start: Date, end: Date): boolean {
+  return isSameMonth(start, end) && isFirstDayOfMonth(start) && isLastDayOfMonth(end);
+}
+
+export function describePeriod({ start, end }: Period, formatters: Formatters): string {
+  const days = {
+    start: start && formatDay(start, formatters),
+    end: end && formatDay(end, formatters),
+  };
+  if (!start) return end ? t('reports:period.until', days) : t('reports:period.allTime');
+  if (!end) return t('reports:period.since', days);
+  if (start === end) return formatDay(start, formatters, 'PPP');
+  if (isWholeMonth(parseISO(start), parseISO(end))) return formatMonthOfDay(start, formatters);
+  return t('reports:period.range', days);
+}
+
+function describeQueryPeriod({ metric, period }: FinanceQuery, formatters: Formatters): string {
+  const description = describePeriod(period, formatters);
+  if (metric !== 'debts' && metric !== 'open_quotes') return description;
+  if (!period.start && !period.end) return t('reports:period.current');
+  return t(`reports:period.${metric}`, { period: description });
+}
+
+export function describeQuery({ metric, itemType, grouping, ordering }: FinanceQuery): string {
+  const subject = t(itemType ? `reports:itemTypes.${itemType}` : `reports:metrics.${metric}`);
+  if (!grouping) return subject;
+  const isByQuantity = ordering === 'quantity';
+  return `${subject}, ${t(`reports:groupings.${isByQuantity ? 'quantity' : grouping}`)}`;
+}
+
+/** The period, the person and the payment methods that the answer is limited to. */
+export function listQueryFilters(query: FinanceQuery, formatters: Formatters): string[] {
+  const { person, methods } = query;
+  return [
+    describeQueryPeriod(query, formatters),
+    ...(person ? [`${t(`reports:roles.${person.role}`)}: ${person.name}`] : []),
+    ...methods.map((method) => t(`finance:methods.${method}`)),
+  ];
+}
+
+export function formatRowTitle(
+  { key, name }: FinanceAnswerRow,
+  { grouping }: FinanceQuery,
+  formatters: Formatters,
+): string {
+  if (key === null) return t(grouping === 'customer' ? 'orders:noCustomer' : 'reports:unassigned');
+  if (grouping === 'month') return formatMonthOfDay(key, formatters);
+  if (grouping === 'week') return t('reports:period.week', { start: formatDay(key, formatters) });
+  if (grouping === 'day') return formatDay(key, formatters);
+  const method = METHODS.find((candidate) => grouping === 'method' && candidate === key);
+  return method ? t(`finance:methods.${method}`) : (name ?? key);
+}
+
+export function formatRowDetail(
+  { orderCount, quantity, since }: FinanceAnswerRow,
+  { metric }: FinanceQuery,
+  { formatDate, formatQuantity }: Formatters,
+): string {
+  const parts = [
+    quantity && t('reports:answer.quantity', { quantity: formatQuantity(quantity) }),
+    t('finance:orderCount', { count: orderCount }),
+    metric === 'debts' && since && t('reports:answer.since', { date: formatDate(since) }),
+  ];
+  return parts.filter(Boolean).join(' · ');
+}

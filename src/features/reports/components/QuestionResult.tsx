@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Banner } from '@/components/ui/Banner';
+import { ListCard } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { formatPhone, getPhoneCountry } from '@/domain/phone';
+import { useWorkspace } from '@/store/hooks';
+
+import { AnswerCard } from './AnswerCard';
+import { AnswerOrders } from './AnswerOrders';
+import type { FinancePerson, FinanceQueryResult, Question } from '../financeQuery';
+
+interface CandidateListProps {
+  candidates: FinancePerson[];
+  onChoose: (personId: string) => void;
+}
+
+function CandidateList({ candidates, onChoose }: CandidateListProps): ReactNode {
+  const { t } = useTranslation('reports');
+  const country = getPhoneCountry(useWorkspace().currency);
+
+  return (
+    <Section title={t('question.candidates', { count: candidates.length })}>
+      <ListCard>
+        {candidates.map(({ id, name, role, phone }) => (
+          <ListRow
+            key={id}
+            leading={<Avatar name={name} />}
+            title={name}
+            subtitle={phone ? formatPhone(phone, country) : t(`roles.${role}`)}
+            onPress={() => onChoose(id)}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+function UnrecognizedNotice({ result }: { result: FinanceQueryResult }): ReactNode {
+  const { t } = useTranslation('reports');
+  const words = result.unknownWords.join(', ');
+  const textCause = words ? 'unknownWords' : 'unsupported';
+  const cause = result.question ? textCause : 'silence';
+
+  return (
+    <Banner
+      tone="warning"
+      icon="help-circle"
+      title={t(`unrecognized.${cause}.title`, { words })}
+      message={t(`unrecognized.${cause}.message`)}
+    />
+  );
+}
+
+interface QuestionResultProps {
+  result: FinanceQueryResult;
+  onAsk: (question: Question) => void;
+  onEdit: (text: string) => void;
+}
+
+export function QuestionResult({ result, onAsk, onEdit }: QuestionResultProps): ReactNode {
+  const { t } = useTranslation('reports');
+  const { question: text, outcome, answer, candidates } = result;
+
+  return (
+    <>
+      {text ? (
+        <Touchable
+          accessibilityHint={t('question.edit')}
+          className="min-h-12 max-w-[90%] flex-row items-center gap-2.5 self-end rounded-2xl rounded-br-md bg-inverse px-4 py-2.5"
+          onPress={() => onEdit(text)}
+        >
+          <Text color="on-inverse" className="shrink">
+            {text}
+          </Text>
+          <Icon name="pencil" size={14} color="on-inverse" />
+        </Touchable>
+      ) : null}
+      {outcome === 'unrecognized' && <UnrecognizedNotice result={result} />}
+      {outcome === 'ambiguous_name' && (
+        <CandidateList candidates={candidates} onChoose={(personId) => onAsk({ text, personId })} />
+      )}
+      {answer && <AnswerCard answer={answer} />}
+      {answer && <AnswerOrders answer={answer} />}
+    </>
+  );
+}
