@@ -562,6 +562,184 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /billing/app-store/notifications:
+    post:
+      operationId: billing_app_store_notifications_create
+      description: Receives App Store Server Notifications, version 2.
+      tags:
+      - billing
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppStoreNotificationRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /billing/google-play/notifications:
+    post:
+      operationId: billing_google_play_notifications_create
+      description: Receives real-time developer notifications, by authenticated Pub/Sub
+        push.
+      tags:
+      - billing
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PubSubPushRequest'
+        required: true
+      responses:
+        '200':
+          description: No response body
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /billing/plan:
+    get:
+      operationId: billing_plan_retrieve
+      description: Returns the workspace's plan, and the subscription behind it.
+      tags:
+      - billing
+      security:
+      - memberToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlanStatus'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /billing/purchases:
+    post:
+      operationId: billing_purchases_create
+      description: Verifies a purchase with its store and binds it to the workspace.
+        Safe to repeat.
+      tags:
+      - billing
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PurchaseRequest'
+        required: true
+      security:
+      - memberToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlanStatus'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /export:
     get:
       operationId: export_retrieve
@@ -1242,6 +1420,15 @@ components:
             maxLength: 200
       required:
       - id
+    AppStoreNotificationRequest:
+      type: object
+      properties:
+        signedPayload:
+          type: string
+          minLength: 1
+          maxLength: 100000
+      required:
+      - signedPayload
     Appointment:
       type: object
       properties:
@@ -4090,6 +4277,70 @@ components:
       required:
       - end
       - start
+    PlanStatus:
+      type: object
+      properties:
+        plan:
+          enum:
+          - free
+          - starter
+          - pro
+          - business
+          type: string
+          x-spec-enum-id: a3f6e866c71d49fe
+        period:
+          enum:
+          - month
+          - year
+          type: string
+          x-spec-enum-id: 4a1e723512a11e3d
+        accountToken:
+          type: string
+          format: uuid
+          description: Sent to the store with a purchase.
+        subscription:
+          allOf:
+          - $ref: '#/components/schemas/Subscription'
+          nullable: true
+      required:
+      - accountToken
+      - period
+      - plan
+      - subscription
+    PubSubMessageRequest:
+      type: object
+      properties:
+        data:
+          type: string
+          minLength: 1
+          description: A developer notification, as base64 of JSON.
+          maxLength: 100000
+      required:
+      - data
+    PubSubPushRequest:
+      type: object
+      properties:
+        message:
+          $ref: '#/components/schemas/PubSubMessageRequest'
+      required:
+      - message
+    PurchaseRequest:
+      type: object
+      properties:
+        store:
+          enum:
+          - app_store
+          - google_play
+          type: string
+          x-spec-enum-id: 7e854c3f22e14822
+        token:
+          type: string
+          minLength: 1
+          description: Apple's signed transaction, or Google's purchase token.
+          maxLength: 100000
+      required:
+      - store
+      - token
     RecordPaymentMutationRequest:
       type: object
       properties:
@@ -5464,6 +5715,53 @@ components:
           minimum: -2147483648
       required:
       - id
+    Subscription:
+      type: object
+      properties:
+        store:
+          enum:
+          - app_store
+          - google_play
+          type: string
+          x-spec-enum-id: 7e854c3f22e14822
+        status:
+          enum:
+          - pending
+          - active
+          - grace
+          - suspended
+          - ended
+          type: string
+          x-spec-enum-id: dd5ec526ef7ecdcd
+        plan:
+          enum:
+          - free
+          - starter
+          - pro
+          - business
+          type: string
+          x-spec-enum-id: a3f6e866c71d49fe
+        renewalPlan:
+          enum:
+          - free
+          - starter
+          - pro
+          - business
+          - null
+          type: string
+          x-spec-enum-id: a3f6e866c71d49fe
+          nullable: true
+          description: Null when renewal is turned off.
+        expiresAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - expiresAt
+      - plan
+      - renewalPlan
+      - status
+      - store
     SyncCursor:
       type: object
       properties:

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from dev.billing.views import FakePricesView, FakePurchasesView
+
+urlpatterns = [
+    path("billing/prices", FakePricesView.as_view()),
+    path("billing/purchases", FakePurchasesView.as_view()),
+]

@@ -1,0 +1,3 @@
+from tests.routes import Rule
+
+ACCESS_RULES = {"legal/": Rule.PUBLIC}
