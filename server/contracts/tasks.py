@@ -1,0 +1,4 @@
+from contracts.recurring_orders import create_contract_orders
+from core.periodic import register_periodic_job
+
+register_periodic_job(create_contract_orders)
