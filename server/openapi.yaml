@@ -874,6 +874,58 @@ paths:
       responses:
         '204':
           description: No response body
+  /imports:
+    post:
+      operationId: imports_create
+      description: Imports customers or catalog items from CSV or XLSX. A repeat changes
+        nothing.
+      tags:
+      - imports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportUploadRequest'
+        required: true
+      security:
+      - memberToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportReport'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /media:
     post:
       operationId: media_create
@@ -3195,6 +3247,164 @@ components:
           type: string
       required:
       - token
+    ImportChange:
+      type: object
+      properties:
+        row:
+          type: integer
+        outcome:
+          enum:
+          - created
+          - updated
+          type: string
+          x-spec-enum-id: 8ba0c1533a20d4b5
+        name:
+          type: string
+        phone:
+          type: string
+          nullable: true
+        assetLabel:
+          type: string
+        plate:
+          type: string
+          nullable: true
+        itemType:
+          enum:
+          - service
+          - part
+          - null
+          type: string
+          x-spec-enum-id: 0e6e3c331d9bd32b
+          nullable: true
+        priceCents:
+          type: integer
+          nullable: true
+        previousPriceCents:
+          type: integer
+          nullable: true
+      required:
+      - assetLabel
+      - itemType
+      - name
+      - outcome
+      - phone
+      - plate
+      - previousPriceCents
+      - priceCents
+      - row
+    ImportColumn:
+      type: object
+      properties:
+        title:
+          type: string
+        field:
+          enum:
+          - name
+          - surname
+          - phone
+          - email
+          - tax_id
+          - address
+          - notes
+          - asset
+          - plate
+          - serial
+          - type
+          - price
+          - unit
+          - null
+          type: string
+          x-spec-enum-id: 9dc67dbf19aab113
+          nullable: true
+          description: Null when ignored.
+      required:
+      - field
+      - title
+    ImportReport:
+      type: object
+      description: The four counts are of rows, and add up to the file's data rows.
+      properties:
+        sheetName:
+          type: string
+          nullable: true
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportColumn'
+        createdCount:
+          type: integer
+        updatedCount:
+          type: integer
+        unchangedCount:
+          type: integer
+        errorCount:
+          type: integer
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportChange'
+          description: The first 20.
+        rowErrors:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportRowError'
+          description: The first 200.
+      required:
+      - changes
+      - columns
+      - createdCount
+      - errorCount
+      - rowErrors
+      - sheetName
+      - unchangedCount
+      - updatedCount
+    ImportRowError:
+      type: object
+      properties:
+        row:
+          type: integer
+        code:
+          enum:
+          - missing_name
+          - too_long
+          - extra_cells
+          - formula_error
+          - scientific_notation
+          - invalid_phone
+          - invalid_email
+          - invalid_tax_id
+          - invalid_price
+          - ambiguous_price
+          - invalid_type
+          - conflicting_item
+          - conflicting_owner
+          type: string
+          x-spec-enum-id: 85c3776c797c6039
+        value:
+          type: string
+      required:
+      - code
+      - row
+      - value
+    ImportUploadRequest:
+      type: object
+      properties:
+        kind:
+          enum:
+          - customers
+          - catalog
+          type: string
+          x-spec-enum-id: 2a8db59a2fced738
+        file:
+          type: string
+          format: binary
+        dryRun:
+          type: boolean
+          default: false
+          description: Report without saving.
+      required:
+      - file
+      - kind
     InvitationRequest:
       type: object
       properties:

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from imports.views import ImportView
+
+urlpatterns = [path("imports", ImportView.as_view())]
