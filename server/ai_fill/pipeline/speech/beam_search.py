@@ -17,8 +17,9 @@ BEAM_SCORE_MARGIN = 5.0
 LIKELY_TOKEN_COUNT = 60
 # Tokens further than this below the best one add nothing to the softmax's denominator.
 LIKELY_TOKEN_LOGIT_MARGIN = 9.0
+END_TOKEN_LOGIT_MARGIN = 1.5
 # The most that a token is expected to add to a beam's bonus by starting or continuing a phrase.
-MAX_FIRST_TOKEN_BONUS = 2.0
+MAX_FIRST_TOKEN_BONUS = 3.5
 MAX_TOKEN_BONUS = 6.0
 # Characters by which a beam may exceed the unbiased transcript before it loses bonus.
 LENGTH_TOLERANCE = 3
@@ -53,9 +54,10 @@ def search_beams(
         logits = compute_logits(
             [beam.token_ids[-1] for beam in active], [beam.parent_row for beam in active]
         )
-        if step == 0:
-            # The model sometimes prefers an empty transcript for clear speech.
-            logits[:, END_TOKEN_ID] = -np.inf
+        # A short transcript is more probable than a long one, so a beam may end only where the
+        # model favors it, and never before its first token.
+        is_end_likely = logits[:, END_TOKEN_ID] > logits.max(axis=1) - END_TOKEN_LOGIT_MARGIN
+        logits[~is_end_likely | (step == 0), END_TOKEN_ID] = -np.inf
         candidates = [*finished, *_extend_beams(active, logits, bias)]
         active, finished = _select_beams(candidates)
         if not active:

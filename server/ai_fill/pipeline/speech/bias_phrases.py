@@ -21,6 +21,7 @@ DRAFT_LINE_EXTRA_BONUS = 3.0
 KNOWN_OWNER_BONUS = 8.0
 FREQUENT_FIRST_WORD_BONUS = 6.5
 RARE_FIRST_WORD_BONUS = 3.5
+ARTICLE_BONUS = 1.5
 # In a workspace with more customers, a list of first names only displaces its own.
 MAX_NEW_WORKSPACE_CUSTOMER_COUNT = 10
 
@@ -81,13 +82,13 @@ def _load_trade_phrase_set() -> PhraseSet:
 
 @cache
 def _load_opening_phrase_set() -> PhraseSet:
-    rare_words = _list_lexicon_phrases(Tag.FIRST_NAME, Tag.ARTICLE, Tag.INDEFINITE)
     frequent_words = [
         *FREQUENT_FIRST_NAMES_PATH.read_text(encoding="utf-8").split(),
         *_list_lexicon_phrases(Tag.MAKE, Tag.DESCRIPTOR),
     ]
     bonus_by_word = {
-        **dict.fromkeys(rare_words, RARE_FIRST_WORD_BONUS),
+        **dict.fromkeys(_list_lexicon_phrases(Tag.ARTICLE, Tag.INDEFINITE), ARTICLE_BONUS),
+        **dict.fromkeys(_list_lexicon_phrases(Tag.FIRST_NAME), RARE_FIRST_WORD_BONUS),
         **dict.fromkeys(frequent_words, FREQUENT_FIRST_WORD_BONUS),
     }
     bonus_by_possessive = {f"{word}s": bonus for word, bonus in bonus_by_word.items()}

@@ -16,7 +16,7 @@ class Segmentation(NamedTuple):
     """Complete, non-overlapping phrases and the sum of their bonuses."""
 
     bonus: float = 0.0
-    keys: tuple[str, ...] = ()
+    joined_keys: str = ""
 
 
 # Each phrase prefix that ends the text, with the best segmentation of the text before it.
@@ -44,7 +44,9 @@ class PhraseBias:
         self.tokenizer = tokenizer
         self._phrase_sets = phrase_sets
         self._bonus_by_prefix: dict[str, PrefixBonus] = {}
-        self._token_ids_by_prefix: dict[str, list[int]] = {"": [], START_ANCHOR: []}
+        # A phrase of a large set starts only with a token that the model finds likely.
+        keys = (key for phrases in phrase_sets for key in phrases.list_keys_if_few())
+        self._token_ids_by_prefix = {"": tokenizer.find_leading_tokens(keys), START_ANCHOR: []}
 
     def append_token(self, state: BiasState, token: Token) -> BiasState:
         """Extends the partial matches. Call `end_word` first if `token` is a word boundary."""
@@ -59,9 +61,9 @@ class PhraseBias:
         best = state.best_segmentation
         for key, preceding in state.partial_matches:
             bonus = preceding.bonus + self._get_bonus(key).complete
-            # A phrase is rewarded once, so the bonus cannot sustain a repetition loop.
-            if bonus > best.bonus and key not in preceding.keys:
-                best = Segmentation(bonus, (*preceding.keys, key))
+            # No part of a rewarded phrase is rewarded again, so repetition gains nothing.
+            if bonus > best.bonus and f" {key} " not in preceding.joined_keys:
+                best = Segmentation(bonus, f"{preceding.joined_keys} {key} ")
         continued = self._extend_matches(state.partial_matches, " ", best)
         return BiasState(continued.bonus, best, (*continued.partial_matches, ("", best)), True)
 

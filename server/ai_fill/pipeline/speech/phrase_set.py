@@ -16,6 +16,7 @@ MAX_PHRASE_BONUS = 16.0
 FULL_BONUS_PHRASE_COUNT = 200
 MIN_LETTER_COUNT = 3
 MAX_COMPLETION_COUNT = 24
+MAX_SMALL_SET_KEY_COUNT = 60
 
 # Precedes a key that matches only at the start of a segment.
 START_ANCHOR = "^"
@@ -40,6 +41,9 @@ class PhraseSet:
             return []
         end = min(bisect_left(self._sorted_keys, f"{prefix}~"), start + MAX_COMPLETION_COUNT)
         return [(key, self._bonus_by_key[key]) for key in self._sorted_keys[start:end]]
+
+    def list_keys_if_few(self) -> list[str]:
+        return self._sorted_keys if len(self._sorted_keys) <= MAX_SMALL_SET_KEY_COUNT else []
 
 
 def split_words(text: str) -> list[str]:

@@ -83,5 +83,12 @@ def test_hypotheses_that_differ_only_in_case_are_merged():
     assert decode_texts({"<s>": {" Oil": 0.6, " oil": 0.4}}, []) == ["Oil"]
 
 
+def test_unlikely_early_end_does_not_drop_uncertain_speech():
+    prices = {f" {price}": 1 / 9 for price in range(1, 10)}
+    transitions = {"<s>": {" Oil": 1}, " Oil": {END: 0.15, " is": 0.85}, " is": prices}
+
+    assert decode_texts(transitions, [])[0].startswith("Oil is")
+
+
 def test_transcript_cannot_end_before_its_first_word():
     assert decode_texts({"<s>": {END: 1, " Oil": 1e-6}}, []) == ["Oil"]
