@@ -19,6 +19,7 @@ from workspaces.models import Workspace
 XLSX_MIME = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 HEADER_FORMAT = {"bold": True, "font_color": "#FFFFFF", "bg_color": "#0F172A"}
 FILTER_BUTTON_WIDTH = 4
+FETCH_ROW_COUNT = 2000
 
 
 class CellType(Enum):
@@ -82,7 +83,7 @@ class WorkbookWriter:
 
         rows = table.records.values_list(*(column.source for column in table.columns))
         row_index = 0
-        for row_index, values in enumerate(rows.iterator(), start=1):
+        for row_index, values in enumerate(rows.iterator(FETCH_ROW_COUNT), start=1):
             for index, value in enumerate(values):
                 self._write_cell(sheet, row_index, index, value, table.columns[index].cell_type)
         sheet.freeze_panes(1, 0)

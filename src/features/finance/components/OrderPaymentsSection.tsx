@@ -15,9 +15,9 @@ import { useRejectedPayments } from '@/sync/hooks';
 
 import { PaymentRow } from './PaymentRow';
 import { PendingRequestCard } from './PendingRequestCard';
-import { PaymentDetailSheet } from './sheets/PaymentDetailSheet';
 import { PIX_CURRENCY } from '../paymentMethods';
 import { openPaymentSheet } from '../paymentSheetState';
+import { PaymentDetailSheet } from './sheets/PaymentDetailSheet';
 
 /** Without the finance permission an order has no balance and no payments, so this is empty. */
 export function OrderPaymentsSection({ order }: { order: Order }): ReactNode {

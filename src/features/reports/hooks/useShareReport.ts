@@ -16,7 +16,7 @@ type ReportRequest = { name: string } & (
 );
 
 /** Syncs, has the server write the spreadsheet, and opens the share sheet. It shows its errors. */
-export function useShareReport(): UseMutationResult<void, Error, ReportRequest> {
+export function useShareReport(): UseMutationResult<void, unknown, ReportRequest> {
   const dataLayer = useDataLayer();
   const { downloads, externalApps } = useAdapters();
   const { locale } = useFormatters();
