@@ -1,1 +1,5 @@
-export const plansRoutes = {};
+import { PlansScreen } from './screens/PlansScreen';
+
+export const plansRoutes = {
+  Plans: PlansScreen,
+};

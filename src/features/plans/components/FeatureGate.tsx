@@ -7,6 +7,8 @@ import { getMinimumPlan, type Feature } from '@/domain/plans';
 import type { Plan } from '@/domain/records';
 import { useFeature } from '@/store/hooks';
 
+import { useUpgradeAction } from '../hooks/useUpgradeAction';
+
 interface PlanLockedStateProps {
   plan: Plan;
   message: string;
@@ -17,11 +19,12 @@ interface PlanLockedStateProps {
 export function PlanLockedState({ plan, message, compact }: PlanLockedStateProps): ReactNode {
   const { t } = useTranslation('plans');
   const title = t('locked.title', { plan: t(`names.${plan}`) });
+  const action = useUpgradeAction(plan);
 
   return compact ? (
-    <Banner tone="primary" icon="lock-closed" title={title} message={message} />
+    <Banner tone="primary" icon="lock-closed" title={title} message={message} actions={[action]} />
   ) : (
-    <EmptyState icon="lock-closed" title={title} message={message} />
+    <EmptyState icon="lock-closed" title={title} message={message} action={action} />
   );
 }
 

@@ -1,0 +1,75 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PAID_PLANS, type Offer } from '@/adapters/billing';
+import { ErrorBanner } from '@/components/common/ErrorBanner';
+import { StackHeader } from '@/components/ui/Header';
+import { ScrollScreen } from '@/components/ui/Screen';
+import type { Plan } from '@/domain/records';
+import { useCurrentMember, useMonthlyUsage, useWorkspace } from '@/store/hooks';
+
+import { CurrentPlanCard } from '../components/CurrentPlanCard';
+import { OfferPicker } from '../components/OfferPicker';
+import { PaymentNotice } from '../components/PaymentNotice';
+import { PlanFeatures } from '../components/PlanFeatures';
+import { PurchaseFooter } from '../components/PurchaseFooter';
+import { PurchaseResult } from '../components/PurchaseResult';
+import { SubscriptionSection } from '../components/SubscriptionSection';
+import { usePrices, useSubscription } from '../hooks/useBilling';
+import { usePurchase } from '../hooks/usePlanActions';
+import { suggestUpgrade } from '../offers';
+
+type PlansScreenProps = StaticScreenProps<{ plan?: Plan } | undefined>;
+
+function useInitialOffer(requestedPlan: Plan | undefined): Offer {
+  const workspace = useWorkspace();
+  const suggestedPlan = suggestUpgrade(workspace.plan, useMonthlyUsage().orderCount);
+
+  return {
+    plan: PAID_PLANS.find((plan) => plan === requestedPlan) ?? suggestedPlan ?? 'business',
+    period: workspace.billingPeriod,
+  };
+}
+
+export function PlansScreen({ route }: PlansScreenProps): ReactNode {
+  const { t } = useTranslation('plans');
+  const isOwner = useCurrentMember().role === 'owner';
+  const subscription = useSubscription();
+  const prices = usePrices();
+  const purchase = usePurchase();
+  const [offer, setOffer] = useState(useInitialOffer(route.params?.plan));
+
+  if (purchase.isSuccess && purchase.data !== 'cancelled') {
+    return <PurchaseResult plan={purchase.variables.plan} outcome={purchase.data} />;
+  }
+
+  function selectOffer(selectedOffer: Offer): void {
+    if (purchase.isPending) return;
+    purchase.reset();
+    setOffer(selectedOffer);
+  }
+
+  return (
+    <ScrollScreen
+      header={<StackHeader title={t('title')} />}
+      footer={
+        <>
+          {purchase.isError && <ErrorBanner error={purchase.error} />}
+          <PurchaseFooter
+            offer={offer}
+            subscription={subscription}
+            isPurchasing={purchase.isPending}
+            onPurchase={() => purchase.mutate(offer)}
+          />
+        </>
+      }
+    >
+      {subscription && <PaymentNotice {...subscription} />}
+      <CurrentPlanCard subscription={subscription} />
+      <OfferPicker prices={prices.data ?? []} value={offer} onChange={selectOffer} />
+      <PlanFeatures plan={offer.plan} />
+      {isOwner && <SubscriptionSection subscription={subscription} />}
+    </ScrollScreen>
+  );
+}
