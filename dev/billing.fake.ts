@@ -1,4 +1,9 @@
-import { fetchPlanStatus, type Billing, type Price, type PurchaseOutcome } from '@/adapters/billing';
+import {
+  fetchPlanStatus,
+  type Billing,
+  type Price,
+  type PurchaseOutcome,
+} from '@/adapters/billing';
 import type { ApiClient } from '@/api/client';
 
 /** Grants any plan at once, through routes that only the development server has. */

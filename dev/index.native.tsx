@@ -6,6 +6,7 @@ import Constants from 'expo-constants';
 import { App } from '@/App';
 import { deviceAdapters } from '@/adapters/deviceAdapters';
 
+import { createFakeBilling } from './billing.fake';
 import { SERVER_PORT } from './serverPort';
 
 // The server runs on the machine that serves this bundle.
@@ -14,6 +15,7 @@ const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://${metroHost}:${SERVER_
 const adapters = {
   ...deviceAdapters,
   apiUrl,
+  createBilling: createFakeBilling,
   // Expo Go has no share extension, and on iOS reading the shared payloads throws without one.
   incomingShares: { subscribe: () => () => undefined },
   // The local provider cannot redeem a code from the real Apple sheet.

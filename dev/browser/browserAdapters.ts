@@ -2,6 +2,7 @@ import type { Adapters } from '@/adapters/adapters';
 import { deviceImageProcessor } from '@/adapters/imageProcessor';
 import { deviceKeyValueStorage } from '@/adapters/keyValueStorage';
 
+import { createFakeBilling } from '../billing.fake';
 import { SERVER_PORT } from '../serverPort';
 import { FakeDateTimePicker } from './DateTimePicker.fake';
 import { FakeHtmlView } from './HtmlView.fake';
@@ -26,6 +27,7 @@ export async function createBrowserAdapters(): Promise<Adapters> {
     apiUrl: window.apiUrl ?? `http://localhost:${SERVER_PORT}`,
     connectivity: fakeConnectivity,
     downloads: fakeDownloads,
+    createBilling: createFakeBilling,
     externalApps: fakeExternalApps,
     fileStorage: await createFakeFileStorage(),
     imageProcessor: deviceImageProcessor,

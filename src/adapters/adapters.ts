@@ -1,7 +1,10 @@
 import { createContext, use, type ComponentType } from 'react';
 
+import type { ApiClient } from '@/api/client';
+
 import type { DateTimePickerProps } from './DateTimePicker';
 import type { HtmlViewProps } from './HtmlView';
+import type { Billing } from './billing';
 import type { Connectivity } from './connectivity';
 import type { Downloads } from './downloads';
 import type { ExternalApps } from './externalApps';
@@ -18,6 +21,7 @@ export interface Adapters {
   apiUrl: string;
   connectivity: Connectivity;
   downloads: Downloads;
+  createBilling: (apiClient: ApiClient) => Billing;
   externalApps: ExternalApps;
   fileStorage: FileStorage;
   imageProcessor: ImageProcessor;

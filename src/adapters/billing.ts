@@ -2,13 +2,12 @@ import { ApiError } from '@/api/ApiError';
 import type { ApiClient } from '@/api/client';
 import type { components } from '@/api/schema';
 import { PLANS } from '@/domain/plans';
-import type { Plan } from '@/domain/records';
+import type { BillingPeriod, Plan } from '@/domain/records';
 
 import type { StoreClient, StoreName, StoreProduct, StoreTransaction } from './storeClient';
 
 export type PlanStatus = components['schemas']['PlanStatus'];
 export type Subscription = components['schemas']['Subscription'];
-export type BillingPeriod = PlanStatus['period'];
 export type PaidPlan = Exclude<Plan, 'free'>;
 
 export interface Offer {
@@ -79,7 +78,9 @@ export class StoreBilling implements Billing {
 
     return OFFERS.flatMap((offer) => {
       const product = products.find(({ id }) => id === formatProductId(offer));
-      return product ? { ...offer, displayPrice: product.displayPrice, amount: product.amount } : [];
+      return product
+        ? { ...offer, displayPrice: product.displayPrice, amount: product.amount }
+        : [];
     });
   }
 

@@ -13,7 +13,7 @@ import { deviceProviderAuthorization } from './providerAuthorization';
 import { deviceSecureStorage } from './secureStorage';
 
 /** The real adapters that every phone entry point shares. All of them run in Expo Go. */
-export const deviceAdapters: Omit<Adapters, 'apiUrl'> = {
+export const deviceAdapters: Omit<Adapters, 'apiUrl' | 'createBilling'> = {
   connectivity: deviceConnectivity,
   downloads: deviceDownloads,
   externalApps: deviceExternalApps,

@@ -18,8 +18,7 @@ export interface StoreTransaction {
 }
 
 export type StorePurchaseResult =
-  | ({ status: 'purchased' } & StoreTransaction)
-  | { status: 'pending' | 'cancelled' };
+  ({ status: 'purchased' } & StoreTransaction) | { status: 'pending' | 'cancelled' };
 
 /** The native module in modules/in-app-billing: StoreKit 2 on iOS, Play Billing on Android. */
 export interface StoreClient {

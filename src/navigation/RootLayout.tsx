@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 
 import { SendPrompts } from '@/features/documents/components/SendPrompts';
 import { PaymentSheetHost } from '@/features/finance/components/sheets/PaymentSheetHost';
+import { LimitWarningSheet } from '@/features/plans/components/LimitWarningSheet';
+import { PurchaseWatcher } from '@/features/plans/components/PurchaseWatcher';
 import { ShareIntakeSheet } from '@/features/share-intake/components/ShareIntakeSheet';
 
 /** What stays mounted on every screen, inside the navigation container. */
@@ -10,7 +12,9 @@ export function RootLayout({ children }: { children: ReactNode }): ReactNode {
   return (
     <BottomSheetModalProvider>
       {children}
+      <LimitWarningSheet />
       <PaymentSheetHost />
+      <PurchaseWatcher />
       <SendPrompts />
       <ShareIntakeSheet />
     </BottomSheetModalProvider>

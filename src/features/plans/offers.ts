@@ -21,7 +21,8 @@ export function getPlanChange(
   offer: Offer,
 ): PlanChange {
   if (current.plan === 'free') return 'subscribe';
-  if (current.plan === offer.plan) return current.billingPeriod === offer.period ? 'none' : 'period';
+  if (current.plan === offer.plan)
+    return current.billingPeriod === offer.period ? 'none' : 'period';
   return PLANS.indexOf(offer.plan) > PLANS.indexOf(current.plan) ? 'upgrade' : 'downgrade';
 }
 

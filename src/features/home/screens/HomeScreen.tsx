@@ -8,6 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { UnsavedDraftBanner } from '@/features/order-editor/components/UnsavedDraftBanner';
 import { NewOrderButton } from '@/features/orders/components/NewOrderButton';
 import { FeatureGate } from '@/features/plans/components/FeatureGate';
+import { UsageBanner } from '@/features/plans/components/UsageBanner';
 import { SyncBanner } from '@/features/sync/components/SyncBanner';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useDerivedValue, useFeature, useStoreSelector } from '@/store/hooks';
@@ -64,6 +65,7 @@ export function HomeScreen(): ReactNode {
           <View className="gap-3 px-4">
             <SyncBanner />
             <UnsavedDraftBanner />
+            <UsageBanner />
             {hasOrders && (
               <HomeFilters
                 filter={filter}

@@ -1,3 +1,4 @@
+import { useLimitWarning } from '@/features/plans/hooks/useLimitWarning';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 interface NewOrderOptions {
@@ -9,6 +10,7 @@ interface NewOrderOptions {
 /** Returns the function that opens the editor on a new order. Every way to start one calls it. */
 export function useStartOrder(): (options?: NewOrderOptions) => void {
   const navigation = useAppNavigation();
+  const runAfterLimitWarning = useLimitWarning();
 
-  return (options) => navigation.navigate('OrderEditor', options);
+  return (options) => runAfterLimitWarning(() => navigation.navigate('OrderEditor', options));
 }

@@ -24,7 +24,11 @@ function RenewalBadge({ plan, renewalPlan, expiresAt }: Subscription): ReactNode
   );
 }
 
-export function CurrentPlanCard({ subscription }: { subscription: Subscription | null }): ReactNode {
+export function CurrentPlanCard({
+  subscription,
+}: {
+  subscription: Subscription | null;
+}): ReactNode {
   const { t } = useTranslation('plans');
   const { plan } = useWorkspace();
 

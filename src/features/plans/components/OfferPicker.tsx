@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PAID_PLANS, type BillingPeriod, type Offer, type Price } from '@/adapters/billing';
+import { PAID_PLANS, type Offer, type Price } from '@/adapters/billing';
 import { Badge } from '@/components/ui/Badge';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import type { BillingPeriod } from '@/domain/records';
 import { useWorkspace } from '@/store/hooks';
 
 import { countFreeMonths, findPrice, getPlanChange } from '../offers';

@@ -27,7 +27,9 @@ export function PaymentNotice({ status, store, plan, expiresAt }: Subscription):
       icon="card"
       title={t(`payment.${status}.title`)}
       message={t(`payment.${status}.message`, values)}
-      actions={[{ label: t('payment.openStore', values), onPress: () => openManagementPage(store) }]}
+      actions={[
+        { label: t('payment.openStore', values), onPress: () => openManagementPage(store) },
+      ]}
     />
   );
 }

@@ -43,10 +43,15 @@ export function PurchaseFooter({
   if (subscription && subscription.store !== store) {
     return <Banner tone="info" icon="storefront" title={t(`blocked.${subscription.store}`)} />;
   }
+  // A new purchase would run beside the unpaid one once that is paid.
+  if (subscription?.status === 'pending' || subscription?.status === 'suspended') {
+    return <Banner tone="neutral" icon="card" title={t('blocked.unpaid')} />;
+  }
   if (change === 'none') {
     return <Banner tone="success" icon="checkmark-circle" title={t('blocked.current')} />;
   }
-  if (!price && prices.isFetching) return <Button size="large" label={t('loadingPrices')} loading />;
+  if (!price && prices.isFetching)
+    return <Button size="large" label={t('loadingPrices')} loading />;
   if (!price) {
     const error = prices.error ?? { code: 'store_unavailable' };
     return <ErrorBanner error={error} onRetry={prices.refetch} />;
@@ -65,7 +70,12 @@ export function PurchaseFooter({
         loading={isPurchasing}
         onPress={onPurchase}
       />
-      <Text variant="caption" color="text-muted" maxScale={MAX_CAPTION_SCALE} className="text-center">
+      <Text
+        variant="caption"
+        color="text-muted"
+        maxScale={MAX_CAPTION_SCALE}
+        className="text-center"
+      >
         {t(`change.${change}.terms`, values)}
       </Text>
     </>

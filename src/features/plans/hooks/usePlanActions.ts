@@ -41,7 +41,7 @@ export function usePurchase(): UseMutationResult<PurchaseOutcome, Error, Offer> 
   });
 }
 
-export function useRestore(): UseMutationResult<PlanStatus | null, Error, void> {
+export function useRestore(): UseMutationResult<PlanStatus | null, unknown, void> {
   const { t } = useTranslation('plans');
   const billing = useBilling();
   const requireAccount = useRequireAccount();
