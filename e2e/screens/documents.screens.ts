@@ -57,6 +57,7 @@ test('the questions before sending', async ({ page, t, capture }) => {
   await pressButton(page, t('documents:pdf.open'));
   await pressButton(page, t('documents:missingPrice.continue'));
   await expect(page.locator('iframe')).toBeVisible();
+  await expect(page.getByRole('status')).toBeHidden();
   await capture('pdf-missing-photo');
 });
 
@@ -80,6 +81,7 @@ test('the signature and the PDF', async ({ page, t, capture }, { project }) => {
   await capture('signature');
   await pressButton(page, t('documents:signature.approve'));
   await page.getByText(t('documents:link.view')).scrollIntoViewIfNeeded();
+  await expect(page.getByRole('status')).toBeHidden();
   await capture('order-signature-and-link');
   await pressButton(page, new RegExp(`^${t('documents:link.replace')}`));
   await capture('link-replacement');

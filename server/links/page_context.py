@@ -1,6 +1,7 @@
 """The link page's values. Templates get no model, so they cannot show an internal field."""
 
 from datetime import timedelta
+from functools import lru_cache
 from typing import Any
 
 import segno
@@ -23,6 +24,7 @@ from workspaces.plans import Feature
 Context = dict[str, Any]
 
 QR_PIXELS_PER_MODULE = 8
+QR_CACHE_SIZE = 1024
 
 
 def get_link_path(order: Order) -> str:
@@ -201,5 +203,11 @@ def _build_payment(order: Order, formatter: Formatter) -> Context | None:
         "is_reported": request.reported_paid_at is not None,
         "request_id": request.id,
         "br_code": br_code,
-        "qr_code_uri": segno.make_qr(br_code, error="M").png_data_uri(scale=QR_PIXELS_PER_MODULE),
+        "qr_code_uri": _render_qr_code(br_code),
     }
+
+
+# Encoding takes longer than the rest of the page, which a customer opens several times.
+@lru_cache(maxsize=QR_CACHE_SIZE)
+def _render_qr_code(content: str) -> str:
+    return segno.make_qr(content, error="M").png_data_uri(scale=QR_PIXELS_PER_MODULE)

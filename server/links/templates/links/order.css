@@ -1,4 +1,4 @@
-html { scroll-padding-bottom: 96px; }
+html { scroll-padding: 16px 0 96px; }
 body { max-width: 32rem; margin: auto; padding: 0 16px 32px; }
 header { display: flex; align-items: center; gap: 12px; padding: 20px 0 16px; }
 header strong { display: block; font-size: 1.125rem; line-height: 1.3; letter-spacing: -.01em; }

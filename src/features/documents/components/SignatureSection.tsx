@@ -4,8 +4,9 @@ import { View } from 'react-native';
 
 import { AddRow } from '@/components/ui/AddRow';
 import { ListCard } from '@/components/ui/Card';
-import { ListRow } from '@/components/ui/ListRow';
+import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
 import type { Order } from '@/domain/records';
 import { useFormatters } from '@/locales/FormatProvider';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -23,15 +24,17 @@ export function SignatureSection({ order }: { order: Order }): ReactNode {
     <Section title={t('signature.title')}>
       <ListCard>
         {order.signedAt ? (
-          <ListRow
-            leading={
-              <View className="h-16 w-24 rounded-xl border border-border bg-white">
-                <SignatureDrawing path={order.signaturePath} />
-              </View>
-            }
-            title={order.signerName}
-            subtitle={formatDate(order.signedAt, 'Pp')}
-          />
+          <Row className="px-4 py-3">
+            <View className="h-16 w-24 rounded-xl border border-border bg-white">
+              <SignatureDrawing path={order.signaturePath} />
+            </View>
+            <View className="shrink grow">
+              <Text weight="medium">{order.signerName}</Text>
+              <Text variant="secondary" color="text-muted">
+                {formatDate(order.signedAt, 'Pp')}
+              </Text>
+            </View>
+          </Row>
         ) : null}
         {canSign && (
           <AddRow
