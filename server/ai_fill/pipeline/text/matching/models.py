@@ -3,7 +3,7 @@
 import re
 from collections.abc import Iterable
 from dataclasses import dataclass
-from itertools import pairwise
+from itertools import pairwise, takewhile
 
 from ai_fill.pipeline.text.language.lexicon import Lexicon
 from ai_fill.pipeline.text.language.numbers import is_integer_between
@@ -14,8 +14,10 @@ MODEL_YEARS = (1950, 2050)
 MAX_CODE_LETTERS = 3
 MAX_COUNT = 6
 MAX_COUNTED_WORDS = 3
+MAX_PLATE_TOKENS = 4
 MAX_LABEL_TOKENS = 10
 
+BRAZILIAN_PLATE = re.compile(r"[A-Z]{3}\d[A-Z\d]\d\d")
 _ENGINE_SIZE = re.compile(r"\d\.\d")
 
 
@@ -95,7 +97,17 @@ def _continues_label(tokens: Tokens, index: int) -> bool:
     if token.has_any(FUNCTION_TAGS):
         is_series = previous.has_any((Tag.MAKE, Tag.AMBIGUOUS_MODEL)) or following.is_attached
         return is_code and is_series and following.is_number
-    return is_code or (Tag.SIZE_UNIT in token.tags and previous.is_number)
+    return (is_code and not opens_plate(tokens, index)) or (
+        Tag.SIZE_UNIT in token.tags and previous.is_number
+    )
+
+
+def opens_plate(tokens: Tokens, index: int) -> bool:
+    attached = takewhile(
+        lambda token: token.is_attached, tokens[index + 1 : index + MAX_PLATE_TOKENS]
+    )
+    code = "".join(token.text for token in (tokens[index], *attached))
+    return BRAZILIAN_PLATE.fullmatch(code.upper()) is not None
 
 
 def _is_model_number(tokens: Tokens, index: int) -> bool:

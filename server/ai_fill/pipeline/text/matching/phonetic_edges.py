@@ -4,9 +4,7 @@ from collections.abc import Iterable, Iterator
 
 from ai_fill.pipeline.context import Locale
 from ai_fill.pipeline.text.language.morphology import stem_noun
-from ai_fill.pipeline.text.language.phonetics import (
-    compare_word_to_term,
-)
+from ai_fill.pipeline.text.language.phonetics import compare_word_to_term
 from ai_fill.pipeline.text.language.tags import FUNCTION_TAGS, NAME_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import Token, Tokens
 from ai_fill.pipeline.text.matching.edge import MAX_ALTERNATIVES, Edge
@@ -16,6 +14,7 @@ PHONETIC_FACTOR = 0.9
 JOINED_WORD_GAIN = 0.5
 GUESSED_WORD_GAIN = 0.2
 MIN_SIMILARITY = 0.82
+MIN_NAME_VARIANT_SIMILARITY = 0.93
 MIN_JOINED_SIMILARITY = 0.84
 MIN_LISTED_JOINED_SIMILARITY = 0.94
 MIN_SUPPORTED_JOINED_SIMILARITY = 0.79
@@ -55,6 +54,8 @@ def _is_misspelling(token: Token, similarity: float, is_stemmed: bool) -> bool:
     """A word of the language stands for itself, unless it is a homophone."""
     if token.is_unknown or (is_stemmed and token.tags == {Tag.SURNAME}):
         return similarity >= (MIN_SIMILARITY if len(token.text) > MIN_GUESS_LENGTH else 1)
+    if not is_stemmed and Tag.FIRST_NAME in token.tags:
+        return similarity >= MIN_NAME_VARIANT_SIMILARITY
     is_other_class = token.has_any(NAME_TAGS) if is_stemmed else Tag.COMMON in token.tags
     return similarity == 1 and not is_other_class
 

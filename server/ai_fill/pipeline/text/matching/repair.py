@@ -123,16 +123,19 @@ def _sounds_indexed(token: Token, vocabularies: Sequence[Vocabulary]) -> bool:
 
 
 def _respell_word(token: Token, lexicon: Lexicon) -> list[Token]:
-    is_exact = len(token.text) < MIN_INEXACT_LENGTH or has_verb_ending(token.text, lexicon.locale)
+    can_be_inexact = len(token.text) >= MIN_INEXACT_LENGTH and not has_verb_ending(
+        token.text, lexicon.locale
+    )
     for spelling in (token.text, token.term):
         for similarity, word in build_spelling_index(lexicon).find_similar_terms(spelling)[:1]:
-            if token.text.endswith("ou") and word not in lexicon.action_nouns:
-                continue  # A past tense sounds like a noun: "ralou", "ralo".
-            if similarity == 1 or (
-                not is_exact
+            is_close = (
+                can_be_inexact
                 and similarity >= MIN_LEXICON_SIMILARITY
                 and abs(len(word) - len(spelling)) <= 1
-            ):
+            )
+            # A Portuguese past tense sounds like a noun: "ralou", "ralo".
+            is_other_word = token.text.endswith("ou") and word not in lexicon.action_nouns
+            if (similarity == 1 or is_close) and not is_other_word:
                 return [rewrite_token(token, word, lexicon)]
     return []
 

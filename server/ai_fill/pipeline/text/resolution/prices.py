@@ -1,8 +1,10 @@
 """Turns a mention's amounts into a quantity and a unit price."""
 
+import math
 from dataclasses import dataclass
 from decimal import ROUND_HALF_UP, Decimal
 
+from ai_fill.pipeline.text.language.numbers import HALF
 from ai_fill.pipeline.text.language.tags import Tag
 from ai_fill.pipeline.text.language.tokens import format_number
 from ai_fill.pipeline.text.sentence.mentions import Mention
@@ -13,8 +15,10 @@ from ai_fill.pipeline.text.utterance import Utterance
 # A bare number after an item is its quantity when it is this small, or far below its price.
 MAX_BARE_QUANTITY = 8
 MAX_RELATIVE_QUANTITY = 24
-MAX_BARE_PRICE_RATIO = 5
 MIN_PRICE_RATIO = Decimal("0.4")
+BARE_PRICE_RATIOS = (0.2, 20)
+
+_STATEMENT_TAGS = frozenset({Tag.COPULA, Tag.RECIPIENT, Tag.CHANGE})
 
 
 @dataclass(frozen=True)
@@ -35,24 +39,28 @@ def read_spoken_values(
     if price is None or price.is_doubtful:
         return SpokenValues(count, 0 if mention.is_free else None)
     divisor = (count or known_quantity or 1) if mention.is_line_total else 1
-    readings = [
-        convert_to_cents(value / divisor)
-        for value in (price.value, price.alternative)
-        if value is not None
-    ]
+    readings = [convert_to_cents(value / divisor) for value in price.readings]
     if known_price_cents > 0:
-        readings.sort(
-            key=lambda cents: max(cents, known_price_cents) / max(min(cents, known_price_cents), 1)
+        is_stated = price.role is AmountRole.MONEY or not _STATEMENT_TAGS.isdisjoint(
+            mention.cues_after
         )
-        # A bare number this far from the known price is more likely a size or a mishearing.
-        is_plausible = (
-            1 / MAX_BARE_PRICE_RATIO < readings[0] / known_price_cents < MAX_BARE_PRICE_RATIO * 4
+        return SpokenValues(
+            count, _choose_nearest_price(readings, known_price_cents, is_stated=is_stated)
         )
-        if price.role is AmountRole.UNKNOWN and readings[0] and not is_plausible:
-            return SpokenValues(count, None)
-    elif Tag.MAJOR_JOB in utterance.tokens[mention.span.end - 1].tags:
-        readings.sort(reverse=True)  # "Transmission, twenty two fifty"
-    return SpokenValues(count, readings[0])
+    # "Transmission, twenty two fifty" is not 22.50.
+    is_major_job = Tag.MAJOR_JOB in utterance.tokens[mention.span.end - 1].tags
+    return SpokenValues(count, max(readings) if is_major_job else readings[0])
+
+
+def _choose_nearest_price(readings: list[int], known_cents: int, *, is_stated: bool) -> int | None:
+    """Return None for a bare number so far from `known_cents` that it is more likely a size."""
+    cents = min(readings, key=lambda reading: abs(math.log((reading or 1) / known_cents)))
+    lowest_ratio, highest_ratio = BARE_PRICE_RATIOS
+    return (
+        cents
+        if is_stated or not cents or lowest_ratio < cents / known_cents < highest_ratio
+        else None
+    )
 
 
 def convert_to_cents(value: Decimal) -> int:
@@ -66,24 +74,14 @@ def round_half_up(value: Decimal) -> int:
 def _is_quantity(
     utterance: Utterance, mention: Mention, amount: Amount, known_price_cents: int
 ) -> bool:
-    if (
-        amount.role is not AmountRole.UNKNOWN
-        or amount.alternative
-        or amount.is_doubtful
-        or not amount.value
-        or amount.value * 2 % 1
-    ):
+    is_bare = amount.role is AmountRole.UNKNOWN and not (amount.alternative or amount.is_doubtful)
+    if not is_bare or not amount.value or amount.value % HALF:
         return False
     is_plural = utterance.is_plural(mention.span.start, mention.span.end)
-    if amount.value > (
-        MAX_RELATIVE_QUANTITY if is_plural and known_price_cents else MAX_BARE_QUANTITY
-    ):
-        return False
-    return (
-        not known_price_cents
-        or amount.value * 100 < known_price_cents * MIN_PRICE_RATIO
-        or (is_plural and amount.value <= MAX_BARE_QUANTITY)
-    )
+    is_far_below_price = amount.value * 100 < known_price_cents * MIN_PRICE_RATIO
+    if amount.value <= MAX_BARE_QUANTITY:
+        return is_plural or is_far_below_price or not known_price_cents
+    return amount.value <= MAX_RELATIVE_QUANTITY and is_plural and is_far_below_price
 
 
 def _convert_quantity(utterance: Utterance, mention: Mention, quantity: Amount) -> Decimal:

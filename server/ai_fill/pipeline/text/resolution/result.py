@@ -4,13 +4,13 @@ from decimal import Decimal
 
 from ai_fill.pipeline.operations import FillResult, Operation, SetDiscount
 from ai_fill.pipeline.text.language.tags import Tag
-from ai_fill.pipeline.text.resolution.lines import resolve_lines
+from ai_fill.pipeline.text.resolution.lines import LineChanges, resolve_lines
 from ai_fill.pipeline.text.resolution.notes import collect_notes
 from ai_fill.pipeline.text.resolution.parties import Parties, resolve_parties
 from ai_fill.pipeline.text.resolution.prices import convert_to_cents, round_half_up
 from ai_fill.pipeline.text.resolution.relevance import describes_job
 from ai_fill.pipeline.text.sentence.discounts import Discount
-from ai_fill.pipeline.text.sentence.mentions import Intent, Mention, Mentions
+from ai_fill.pipeline.text.sentence.mentions import Intent, Mentions
 from ai_fill.pipeline.text.spans.span import AmountRole, Kind, Span
 from ai_fill.pipeline.text.utterance import Utterance
 
@@ -20,67 +20,75 @@ MAX_PERCENT = Decimal(100)
 def build_result(
     utterance: Utterance, spans: list[Span], mentions: Mentions, discount: Discount | None
 ) -> FillResult:
+    unrecognized = FillResult(outcome="unrecognized_input", transcript=utterance.text)
     if discount is None and not describes_job(spans, mentions):
-        return FillResult(outcome="unrecognized_input", transcript=utterance.text)
+        return unrecognized
     parties = resolve_parties(utterance, spans)
     changes = resolve_lines(utterance, spans, mentions, parties.asset_label)
-    set_discount = (
-        _resolve_discount(utterance, discount, changes.calculate_subtotal()) if discount else None
-    )
+    used_spans = _list_used_spans(spans, mentions, parties, changes)
     operations: list[Operation] = [
-        operation
-        for operation in (parties.customer, parties.asset, *changes.operations, set_discount)
-        if operation
+        *(party for party in (parties.customer, parties.asset) if party),
+        *changes.operations,
     ]
-    failures = [
-        mention
-        for mention in changes.unresolved
-        if mention.span.kind is not Kind.AMOUNT
-        and (mention.intent is not Intent.EXCLUDE or (utterance.draft.items and not operations))
-    ]
-    if (
-        failures
-        and not changes.operations
-        and not set_discount
-        and (utterance.draft.items or not operations)
+    if discount and (
+        set_discount := _resolve_discount(utterance, discount, changes.calculate_subtotal())
     ):
+        operations.append(set_discount)
+        used_spans.update(discount.spans)
+    elif _is_failed_correction(utterance, changes, has_parties=bool(operations)):
         return FillResult(outcome="item_not_found", transcript=utterance.text)
 
-    resolved = [mention for mention in mentions.values() if mention not in changes.unresolved]
-    used = _list_used_spans(spans, resolved, parties) | set(
-        discount.spans if discount and set_discount else ()
-    )
-    notes = collect_notes(utterance, spans, used)
-    is_note_only = notes and any(span.has_any((Tag.SYMPTOM, Tag.PASSCODE_LABEL)) for span in spans)
-    if not operations and not is_note_only:
-        return FillResult(outcome="unrecognized_input", transcript=utterance.text)
-    return FillResult(outcome="parsed", transcript=utterance.text, operations=(*operations, *notes))
+    if operations or any(span.has_any((Tag.SYMPTOM, Tag.PASSCODE_LABEL)) for span in spans):
+        operations.extend(collect_notes(utterance, spans, used_spans))
+    if not operations:
+        return unrecognized
+    return FillResult(outcome="parsed", transcript=utterance.text, operations=tuple(operations))
+
+
+def _is_failed_correction(utterance: Utterance, changes: LineChanges, *, has_parties: bool) -> bool:
+    intents = {
+        mention.intent for mention in changes.unresolved if mention.span.kind is not Kind.AMOUNT
+    }
+    if changes.operations or not intents:
+        return False
+    has_lines = bool(utterance.draft.items)
+    # "Gol da Rita, sem filtro" describes a job, whereas "tira o filtro" expects a line.
+    if intents == {Intent.EXCLUDE}:
+        return has_lines and not has_parties
+    return has_lines or not has_parties
 
 
 def _resolve_discount(
     utterance: Utterance, discount: Discount, subtotal_cents: int
 ) -> SetDiscount | None:
-    amount = discount.amount
-    cents = convert_to_cents(amount.value)
-    if amount.role is AmountRole.PERCENT:
-        cents = round_half_up(subtotal_cents * min(amount.value, MAX_PERCENT) / MAX_PERCENT)
-    elif discount.is_target_total:
-        totals = [convert_to_cents(value) for value in (amount.value, amount.alternative) if value]
-        cents = min(
-            (subtotal_cents - total for total in totals if total < subtotal_cents), default=-1
-        )
-    if amount.is_doubtful or cents < 0:
+    cents = _calculate_discount(discount, subtotal_cents)
+    if cents is None or discount.amount.is_doubtful:
         return None
-    start, end = (
-        min(span.start for span in discount.spans),
-        max(span.end for span in discount.spans),
+    indexes = [index for span in discount.spans for index in span.indexes]
+    return SetDiscount(
+        discount_cents=cents, source_text=utterance.get_text(min(indexes), max(indexes) + 1)
     )
-    return SetDiscount(discount_cents=cents, source_text=utterance.get_text(start, end))
 
 
-def _list_used_spans(spans: list[Span], mentions: list[Mention], parties: Parties) -> set[Span]:
-    kinds = {Kind.ASSET, Kind.PLATE, Kind.SERIAL} | (
-        {Kind.CUSTOMER, Kind.PHONE} if parties.customer else set()
+def _calculate_discount(discount: Discount, subtotal_cents: int) -> int | None:
+    """Return the discount in cents, or None for a target total above the subtotal."""
+    amount = discount.amount
+    if amount.role is AmountRole.PERCENT:
+        return round_half_up(subtotal_cents * min(amount.value, MAX_PERCENT) / MAX_PERCENT)
+    if not discount.is_target_total:
+        return convert_to_cents(amount.value)
+    totals = map(convert_to_cents, amount.readings)
+    return min(
+        (subtotal_cents - total for total in totals if total <= subtotal_cents), default=None
     )
-    item_spans = {span for mention in mentions for span in (mention.span, *mention.amount_spans)}
+
+
+def _list_used_spans(
+    spans: list[Span], mentions: Mentions, parties: Parties, changes: LineChanges
+) -> set[Span]:
+    kinds = {Kind.ASSET, Kind.PLATE, Kind.SERIAL}
+    if parties.customer:
+        kinds |= {Kind.CUSTOMER, Kind.PHONE}
+    resolved = (mention for mention in mentions.values() if mention not in changes.unresolved)
+    item_spans = {span for mention in resolved for span in (mention.span, *mention.amount_spans)}
     return item_spans | {span for span in spans if span.kind in kinds}

@@ -186,6 +186,12 @@ def _is_in_remark(utterance: Utterance, context: AmountContext, mention: Mention
     }
     if has_cue or context.amount.role is not AmountRole.UNKNOWN:
         return False
+    if (
+        utterance.tokens.get_preceding(context.span.start).is_code_letter
+        and context.word_before.is_word
+        and not utterance.draft.items
+    ):
+        return True  # The number of a spelled code: "pê dez".
     between = utterance.tokens[mention.span.end : context.span.start]
     is_other_sentence = any(token.boundary >= Boundary.SENTENCE for token in between)
     refers_back = not context.word_before.is_word or context.word_before.is_cue(

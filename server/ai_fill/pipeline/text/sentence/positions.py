@@ -98,7 +98,7 @@ def _find_first_listed(spans: Iterator[Span]) -> Span:
 def _is_name_position(spans: list[Span], index: int) -> bool:
     """Detect "Gol do <name>", and "<name>, Gol" or "<name> trouxe um Gol" at the start."""
     if get_previous(spans, index).is_cue(Tag.OF):
-        return find_first(scan_backward(spans, index), (Tag.OF,)).kind is Kind.ASSET
+        return _find_first_listed(scan_backward(spans, index - 1)).kind is Kind.ASSET
     is_first = (
         find_first(scan_backward(spans, index), (Tag.ARTICLE, Tag.FILLER, Tag.COPULA)) is NO_SPAN
     )

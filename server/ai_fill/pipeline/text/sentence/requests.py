@@ -83,7 +83,12 @@ def _is_unlisted_request(utterance: Utterance, spans: list[Span], index: int) ->
             earlier
         ).is_cue(Tag.SYMPTOM)
     command = find_first(earlier) if previous.amount else previous
-    is_commanded = command.is_cue(*_REQUEST_TAGS) and not utterance.tokens[span.start].may_be_verb
+    is_applicable = command.is_cue(Tag.ADD, Tag.NEED) or bool(utterance.draft.items)
+    is_commanded = (
+        is_applicable
+        and command.is_cue(*_REQUEST_TAGS)
+        and not utterance.tokens[span.start].may_be_verb
+    )
     return is_commanded or _ends_item_list(spans, index)
 
 

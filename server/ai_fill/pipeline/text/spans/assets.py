@@ -12,7 +12,7 @@ from ai_fill.pipeline.text.language.tags import (
     WORK_TAGS,
     Tag,
 )
-from ai_fill.pipeline.text.matching.models import MODEL_YEARS, find_label_end, has_size
+from ai_fill.pipeline.text.matching.models import MODEL_YEARS, find_label_end, has_size, opens_plate
 from ai_fill.pipeline.text.spans.asset_heads import (
     CLASS_TAGS,
     find_asset_heads,
@@ -97,7 +97,10 @@ def _is_unlisted_model(utterance: Utterance, index: int) -> bool:
         or not (previous.is_unknown or previous.has_any(CLASS_TAGS))
     ):
         return False
-    if utterance.index.customers.has_term(word.text) and not utterance.asset_lattice[index]:
+    is_customer = (
+        utterance.index.customers.has_term(word.text) and not utterance.asset_lattice[index]
+    )
+    if is_customer or opens_plate(tokens, index):
         return False
     is_item_word = bool(utterance.item_lattice[index])
     if not word.tags <= {Tag.SURNAME, Tag.AMBIGUOUS_MODEL}:

@@ -8,6 +8,7 @@ import phonenumbers
 from ai_fill.pipeline.context import Locale
 from ai_fill.pipeline.text.language.tags import BRAND_TAGS, FUNCTION_TAGS, NAME_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import Boundary, Token, Tokens
+from ai_fill.pipeline.text.matching.models import BRAZILIAN_PLATE
 from ai_fill.pipeline.text.spans.span import Kind, Span
 from ai_fill.pipeline.text.utterance import Utterance
 
@@ -31,7 +32,6 @@ _PHONE_PATTERNS: dict[Locale, str] = {
     "en": r"1?[2-9]\d{9}",
 }
 _LOCAL_PHONE_PATTERNS: dict[Locale, str] = {"pt-BR": r"9?\d{8}", "en": r"\d{7}"}
-_BRAZILIAN_PLATE = re.compile(r"[A-Z]{3}\d[A-Z\d]\d\d")
 _ANY_PLATE = re.compile(r"(?=.*\d)(?=.*[A-Z])[A-Z\d]{5,8}")
 _AMOUNT_SUFFIX_TAGS = (Tag.CURRENCY, Tag.PERCENT)
 
@@ -160,7 +160,7 @@ def _propose_plate(utterance: Utterance, start: int, end: int, plate: str) -> It
     label_index = _find_label(tokens, start, Tag.PLATE_LABEL)
     if utterance.index.find_asset_by_plate(plate):
         yield _build_span(Kind.PLATE, label_index, start, end, plate, KNOWN_RECORD_BONUS)
-    elif _BRAZILIAN_PLATE.fullmatch(plate):
+    elif BRAZILIAN_PLATE.fullmatch(plate):
         is_one_word = all(token.is_attached for token in tokens[start + 1 : end])
         is_uppercase = utterance.get_text(start, start + 1).isupper() and tokens[start].is_unknown
         is_unmistakable = (is_one_word or is_uppercase or plate[4].isalpha()) and not tokens[

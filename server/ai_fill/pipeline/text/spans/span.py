@@ -45,6 +45,10 @@ class Amount:
     unit_tags: frozenset[Tag] = frozenset()
     is_doubtful: bool = False
 
+    @property
+    def readings(self) -> tuple[Decimal, ...]:
+        return (self.value,) if self.alternative is None else (self.value, self.alternative)
+
 
 @dataclass(frozen=True, slots=True, eq=False)
 class Span:
