@@ -926,6 +926,319 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /invoice-setup:
+    get:
+      operationId: invoice_setup_retrieve
+      description: Returns the business's registration and the public details of its
+        certificate.
+      tags:
+      - invoice-setup
+      security:
+      - memberToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvoiceSetup'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    put:
+      operationId: invoice_setup_update
+      description: Saves the business's registration. The certificate is uploaded
+        first.
+      tags:
+      - invoice-setup
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IssuerRequest'
+        required: true
+      security:
+      - memberToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvoiceSetup'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /invoice-setup/certificate:
+    put:
+      operationId: invoice_setup_certificate_update
+      description: Checks an A1 certificate and stores it encrypted. The password
+        is not stored.
+      tags:
+      - invoice-setup
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/CertificateUploadRequest'
+        required: true
+      security:
+      - memberToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvoiceSetup'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /invoices/{invoice_id}/cancellation:
+    post:
+      operationId: invoices_cancellation_create
+      description: Starts cancelling an issued invoice. The outcome arrives by sync.
+      parameters:
+      - in: path
+        name: invoice_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invoices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvoiceCancellationRequest'
+        required: true
+      security:
+      - memberToken: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invoice'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /invoices/{invoice_id}/pdf:
+    get:
+      operationId: invoices_pdf_retrieve
+      description: Returns the DANFSe, with a watermark when the invoice is cancelled.
+      parameters:
+      - in: path
+        name: invoice_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invoices
+      security:
+      - memberToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /invoices/{invoice_id}/xml:
+    get:
+      operationId: invoices_xml_retrieve
+      description: Returns the NFS-e as Sefin signed it.
+      parameters:
+      - in: path
+        name: invoice_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invoices
+      security:
+      - memberToken: []
+      responses:
+        '200':
+          content:
+            application/xml:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /media:
     post:
       operationId: media_create
@@ -1042,6 +1355,160 @@ paths:
                 format: binary
           description: ''
         '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /municipalities:
+    get:
+      operationId: municipalities_list
+      description: Searches Brazil's municipalities by name or IBGE code.
+      parameters:
+      - in: query
+        name: query
+        schema:
+          type: string
+          maxLength: 100
+        required: true
+      tags:
+      - municipalities
+      security:
+      - memberToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Municipality'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /orders/{order_id}/invoice:
+    post:
+      operationId: orders_invoice_create
+      description: Starts issuing, or returns the order's active invoice. The outcome
+        arrives by sync.
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewInvoiceRequest'
+        required: true
+      security:
+      - memberToken: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invoice'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /orders/{order_id}/invoice-preview:
+    get:
+      operationId: orders_invoice_preview_retrieve
+      description: Returns what the order's invoice would say, or why it cannot be
+        issued.
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - memberToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvoicePreview'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
           content:
             application/json:
               schema:
@@ -1870,6 +2337,34 @@ components:
             $ref: '#/components/schemas/CatalogAssetAliasRequest'
       required:
       - id
+    Certificate:
+      type: object
+      properties:
+        holderName:
+          type: string
+        taxId:
+          type: string
+          maxLength: 14
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - expiresAt
+      - holderName
+      - taxId
+    CertificateUploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+          description: An A1 certificate, as a .pfx or .p12 file.
+        password:
+          type: string
+          maxLength: 200
+      required:
+      - file
+      - password
     Changes:
       type: object
       properties:
@@ -3461,20 +3956,311 @@ components:
           maxLength: 500
         errorMsg:
           type: string
+        amountCents:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+        environment:
+          enum:
+          - test
+          - production
+          type: string
+          x-spec-enum-id: db47fa3241a6652e
+        issuedAt:
+          type: string
+          format: date-time
+          nullable: true
+        isCancelling:
+          type: boolean
         version:
           type: integer
           maximum: 9223372036854775807
           minimum: 0
           format: int64
       required:
+      - amountCents
       - createdAt
+      - environment
       - errorMsg
       - id
+      - isCancelling
+      - issuedAt
       - number
       - orderId
       - pdfUrl
       - status
       - version
+    InvoiceAddress:
+      type: object
+      properties:
+        municipality:
+          allOf:
+          - $ref: '#/components/schemas/Municipality'
+          readOnly: true
+        postalCode:
+          type: string
+          pattern: ^[0-9]{8}$
+        street:
+          type: string
+          maxLength: 255
+        number:
+          type: string
+          maxLength: 60
+        district:
+          type: string
+          maxLength: 60
+      required:
+      - district
+      - municipality
+      - number
+      - postalCode
+      - street
+    InvoiceAddressRequest:
+      type: object
+      properties:
+        municipalityCode:
+          type: string
+          writeOnly: true
+          minLength: 1
+        postalCode:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{8}$
+        street:
+          type: string
+          minLength: 1
+          maxLength: 255
+        number:
+          type: string
+          minLength: 1
+          maxLength: 60
+        district:
+          type: string
+          minLength: 1
+          maxLength: 60
+      required:
+      - district
+      - municipalityCode
+      - number
+      - postalCode
+      - street
+    InvoiceCancellationRequest:
+      type: object
+      properties:
+        reason:
+          enum:
+          - issuing_error
+          - service_not_provided
+          - other
+          type: string
+          x-spec-enum-id: 95e21b8416b2d8b4
+        explanation:
+          type: string
+          minLength: 15
+          maxLength: 255
+      required:
+      - explanation
+      - reason
+    InvoiceLine:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        totalCents:
+          type: integer
+      required:
+      - id
+      - name
+      - totalCents
+    InvoicePreview:
+      type: object
+      properties:
+        environment:
+          enum:
+          - test
+          - production
+          type: string
+          x-spec-enum-id: db47fa3241a6652e
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/InvoiceLine'
+        discountCents:
+          type: integer
+        amountCents:
+          type: integer
+        recipient:
+          allOf:
+          - $ref: '#/components/schemas/InvoiceRecipient'
+          nullable: true
+        requiresSiteAddress:
+          type: boolean
+        lastSiteAddress:
+          allOf:
+          - $ref: '#/components/schemas/InvoiceAddress'
+          nullable: true
+      required:
+      - amountCents
+      - discountCents
+      - environment
+      - lastSiteAddress
+      - lines
+      - recipient
+      - requiresSiteAddress
+    InvoiceRecipient:
+      type: object
+      properties:
+        name:
+          type: string
+        taxId:
+          type: string
+      required:
+      - name
+      - taxId
+    InvoiceSetup:
+      type: object
+      properties:
+        certificate:
+          allOf:
+          - $ref: '#/components/schemas/Certificate'
+          nullable: true
+        issuer:
+          allOf:
+          - $ref: '#/components/schemas/Issuer'
+          nullable: true
+      required:
+      - certificate
+      - issuer
+    Issuer:
+      type: object
+      properties:
+        taxId:
+          type: string
+          maxLength: 32
+        municipality:
+          allOf:
+          - $ref: '#/components/schemas/Municipality'
+          readOnly: true
+        municipalRegistration:
+          oneOf:
+          - type: string
+            pattern: ^[0-9A-Za-z./-]*$
+            maxLength: 15
+          - type: string
+            maxLength: 0
+        taxRegime:
+          enum:
+          - mei
+          - simples
+          type: string
+          x-spec-enum-id: 63ea6df82eeb59ee
+        taxRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,2}(?:\.\d{0,2})?$
+          nullable: true
+        serviceCode:
+          type: string
+          pattern: ^[0-9]{6}$
+          maxLength: 6
+        municipalServiceCode:
+          oneOf:
+          - type: string
+            pattern: ^([0-9]{3})?$
+            maxLength: 3
+          - type: string
+            maxLength: 0
+        nbsCode:
+          oneOf:
+          - type: string
+            pattern: ^([0-9]{9})?$
+            maxLength: 9
+          - type: string
+            maxLength: 0
+        environment:
+          enum:
+          - test
+          - production
+          type: string
+          x-spec-enum-id: db47fa3241a6652e
+      required:
+      - environment
+      - municipalRegistration
+      - municipalServiceCode
+      - municipality
+      - nbsCode
+      - serviceCode
+      - taxId
+      - taxRate
+      - taxRegime
+    IssuerRequest:
+      type: object
+      properties:
+        taxId:
+          type: string
+          minLength: 1
+          maxLength: 32
+        municipalityCode:
+          type: string
+          writeOnly: true
+          minLength: 1
+        municipalRegistration:
+          oneOf:
+          - type: string
+            pattern: ^[0-9A-Za-z./-]*$
+            maxLength: 15
+          - type: string
+            maxLength: 0
+        taxRegime:
+          enum:
+          - mei
+          - simples
+          type: string
+          x-spec-enum-id: 63ea6df82eeb59ee
+        taxRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,2}(?:\.\d{0,2})?$
+          nullable: true
+        serviceCode:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+          maxLength: 6
+        municipalServiceCode:
+          oneOf:
+          - type: string
+            pattern: ^([0-9]{3})?$
+            maxLength: 3
+          - type: string
+            maxLength: 0
+        nbsCode:
+          oneOf:
+          - type: string
+            pattern: ^([0-9]{9})?$
+            maxLength: 9
+          - type: string
+            maxLength: 0
+        environment:
+          enum:
+          - test
+          - production
+          type: string
+          x-spec-enum-id: db47fa3241a6652e
+      required:
+      - environment
+      - municipalRegistration
+      - municipalServiceCode
+      - municipalityCode
+      - nbsCode
+      - serviceCode
+      - taxId
+      - taxRate
+      - taxRegime
     MarkOrderSentMutationRequest:
       type: object
       properties:
@@ -3614,6 +4400,35 @@ components:
       - role
       - workspaceId
       - workspaceName
+    Municipality:
+      type: object
+      properties:
+        code:
+          type: string
+        name:
+          type: string
+        state:
+          type: string
+      required:
+      - code
+      - name
+      - state
+    MunicipalityRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+        name:
+          type: string
+          minLength: 1
+        state:
+          type: string
+          minLength: 1
+      required:
+      - code
+      - name
+      - state
     MutationRequest:
       oneOf:
       - $ref: '#/components/schemas/SaveOrderMutationRequest'
@@ -3696,6 +4511,21 @@ components:
       - error
       - mutationId
       - status
+    NewInvoiceRequest:
+      type: object
+      properties:
+        amountCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 1
+          format: int64
+          description: The preview's amount, as the user confirmed it.
+        siteAddress:
+          allOf:
+          - $ref: '#/components/schemas/InvoiceAddressRequest'
+          nullable: true
+      required:
+      - amountCents
     NewWorkspaceRequest:
       type: object
       properties:

@@ -11,4 +11,5 @@ urlpatterns = [
     path("dev/", include("dev.sign_in.urls")),
     path("dev/", include("dev.billing.urls")),
     path("dev/", include("dev.demo.urls")),
+    path("dev/", include("dev.invoices.urls")),
 ]

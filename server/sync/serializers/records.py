@@ -191,4 +191,15 @@ class PaymentSerializer(RecordSerializer):
 class InvoiceSerializer(RecordSerializer):
     class Meta:
         model = Invoice
-        fields = [*IDENTITY_FIELDS, "order_id", "status", "number", "pdf_url", "error_msg"]
+        fields = [
+            *IDENTITY_FIELDS,
+            "order_id",
+            "status",
+            "number",
+            "pdf_url",
+            "error_msg",
+            "amount_cents",
+            "environment",
+            "issued_at",
+            "is_cancelling",
+        ]

@@ -63,7 +63,7 @@ const RECORD_DEFAULTS: RecordDefaults = {
     orderId: '', amountCents: 0, method: 'cash', paidAt: '', voidedAt: null,
     receivedById: null, paymentRequestId: null,
   },
-  invoices: { orderId: '', status: 'draft', number: null, pdfUrl: null, errorMsg: '' },
+  invoices: { orderId: '', status: 'draft', number: null, pdfUrl: null, errorMsg: '', amountCents: 0, environment: 'test', issuedAt: null, isCancelling: false },
 };
 
 export function buildDefaultRecord<Name extends Collection>(

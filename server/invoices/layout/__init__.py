@@ -1,0 +1,1 @@
+"""The XML documents of the national NFS-e standard, layout 1.02."""
