@@ -21,8 +21,8 @@ export const SETTINGS_GROUPS = [
     titleKey: 'groups.business',
     rows: [
       { route: 'BusinessProfile', icon: 'storefront-outline', isOwnerOnly: true, feature: null },
-      { route: 'Plans', icon: 'ribbon-outline', isOwnerOnly: false, feature: null },
       { route: 'Team', icon: 'people-outline', isOwnerOnly: true, feature: null },
+      { route: 'Plans', icon: 'ribbon-outline', isOwnerOnly: true, feature: null },
       { route: 'PixKey', icon: 'qr-code-outline', isOwnerOnly: true, feature: 'payment_requests' },
     ],
   },
