@@ -1,1 +1,3 @@
-export const importsRoutes = {};
+import { ImportScreen } from './screens/ImportScreen';
+
+export const importsRoutes = { Import: ImportScreen };

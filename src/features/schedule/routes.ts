@@ -1,1 +1,3 @@
-export const scheduleRoutes = {};
+import { AppointmentScreen } from './screens/AppointmentScreen';
+
+export const scheduleRoutes = { Appointment: AppointmentScreen };

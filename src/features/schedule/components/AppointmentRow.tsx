@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { Appointment } from '@/domain/records';
+import { useFormatters } from '@/locales/FormatProvider';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useTheme } from '@/theme/ThemeProvider';
+import { TONES } from '@/theme/tokens';
+
+import { formatTimeRange } from '../appointmentSummary';
+import { formatDay, getDay } from '../calendar';
+import { useAppointmentSummary } from '../hooks/useAppointmentSummary';
+
+interface AppointmentRowProps {
+  appointment: Appointment;
+  /** On an order's page, where the customer and the job are already shown. */
+  isTitledByDate?: boolean;
+}
+
+export function AppointmentRow({ appointment, isTitledByDate }: AppointmentRowProps): ReactNode {
+  const { t } = useTranslation('schedule');
+  const navigation = useAppNavigation();
+  const formatters = useFormatters();
+  const { colors } = useTheme();
+  const { title, details, memberName, tone, isCancelled } = useAppointmentSummary(appointment);
+  const day = getDay(appointment.start, formatters.timeZone);
+  const subtitle = isTitledByDate ? appointment.title : details;
+
+  return (
+    <Touchable
+      className="flex-row items-center gap-3 px-4 py-3"
+      onPress={() => navigation.navigate('Appointment', { appointmentId: appointment.id })}
+    >
+      <View
+        className="w-1 self-stretch rounded-full"
+        style={{ backgroundColor: colors[TONES[tone].text] }}
+      />
+      <View className="flex-1">
+        <Text variant="secondary" weight="semibold" color={TONES[tone].text}>
+          {[formatTimeRange(appointment, formatters), memberName].filter(Boolean).join(' · ')}
+        </Text>
+        <Text weight="medium">
+          {isTitledByDate ? formatDay(day, t('patterns.day'), formatters.dateLocale) : title}
+        </Text>
+        {subtitle ? (
+          <Text variant="secondary" color="text-muted">
+            {subtitle}
+          </Text>
+        ) : null}
+        {isCancelled && <Badge tone="danger" label={t('cancelled')} className="mt-1 self-start" />}
+      </View>
+      <Icon name="chevron-forward" size={18} />
+    </Touchable>
+  );
+}
