@@ -11,6 +11,7 @@ import { fakeDownloads } from './downloads.fake';
 import { fakeExternalApps } from './externalApps.fake';
 import { createFakeFileStorage } from './fileStorage.fake';
 import { fakeIncomingShares } from './incomingShares.fake';
+import { createFakeNotifier } from './notifier.fake';
 import { fakePrinter } from './printer.fake';
 import { fakeProviderAuthorization } from './providerAuthorization.fake';
 import { fakeSecureStorage } from './secureStorage.fake';
@@ -32,6 +33,7 @@ export async function createBrowserAdapters(): Promise<Adapters> {
     fileStorage: await createFakeFileStorage(),
     imageProcessor: deviceImageProcessor,
     incomingShares: fakeIncomingShares,
+    notifier: createFakeNotifier(),
     printer: fakePrinter,
     keyValueStorage: deviceKeyValueStorage,
     secureStorage: fakeSecureStorage,

@@ -12,6 +12,7 @@ import type { FileStorage } from './fileStorage';
 import type { ImageProcessor } from './imageProcessor';
 import type { IncomingShares } from './incomingShares';
 import type { KeyValueStorage } from './keyValueStorage';
+import type { Notifier } from './notifier';
 import type { Printer } from './printer';
 import type { ProviderAuthorization } from './providerAuthorization';
 import type { SecureStorage } from './secureStorage';
@@ -26,6 +27,7 @@ export interface Adapters {
   fileStorage: FileStorage;
   imageProcessor: ImageProcessor;
   incomingShares: IncomingShares;
+  notifier: Notifier;
   printer: Printer;
   keyValueStorage: KeyValueStorage;
   secureStorage: SecureStorage;

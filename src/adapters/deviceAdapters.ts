@@ -8,6 +8,7 @@ import { deviceFileStorage } from './fileStorage';
 import { deviceImageProcessor } from './imageProcessor';
 import { deviceIncomingShares } from './incomingShares';
 import { deviceKeyValueStorage } from './keyValueStorage';
+import { deviceNotifier } from './notifier';
 import { devicePrinter } from './printer';
 import { deviceProviderAuthorization } from './providerAuthorization';
 import { deviceSecureStorage } from './secureStorage';
@@ -20,6 +21,7 @@ export const deviceAdapters: Omit<Adapters, 'apiUrl' | 'createBilling'> = {
   fileStorage: deviceFileStorage,
   imageProcessor: deviceImageProcessor,
   incomingShares: deviceIncomingShares,
+  notifier: deviceNotifier,
   printer: devicePrinter,
   keyValueStorage: deviceKeyValueStorage,
   secureStorage: deviceSecureStorage,

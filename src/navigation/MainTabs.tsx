@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useHasFinancePermission } from '@/features/finance/hooks/useHasFinancePermission';
 import { FinancialScreen } from '@/features/finance/screens/FinancialScreen';
 import { HomeScreen } from '@/features/home/screens/HomeScreen';
+import { ScheduleScreen } from '@/features/schedule/screens/ScheduleScreen';
 
 import { TabBar } from './TabBar';
 
@@ -11,6 +12,7 @@ export const MainTabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
   screens: {
     Home: HomeScreen,
+    Schedule: ScheduleScreen,
     Financial: { if: useHasFinancePermission, screen: FinancialScreen },
   },
 });

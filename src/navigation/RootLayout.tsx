@@ -5,6 +5,7 @@ import { SendPrompts } from '@/features/documents/components/SendPrompts';
 import { PaymentSheetHost } from '@/features/finance/components/sheets/PaymentSheetHost';
 import { LimitWarningSheet } from '@/features/plans/components/LimitWarningSheet';
 import { PurchaseWatcher } from '@/features/plans/components/PurchaseWatcher';
+import { Reminders } from '@/features/schedule/reminders/Reminders';
 import { ShareIntakeSheet } from '@/features/share-intake/components/ShareIntakeSheet';
 
 /** What stays mounted on every screen, inside the navigation container. */
@@ -15,6 +16,7 @@ export function RootLayout({ children }: { children: ReactNode }): ReactNode {
       <LimitWarningSheet />
       <PaymentSheetHost />
       <PurchaseWatcher />
+      <Reminders />
       <SendPrompts />
       <ShareIntakeSheet />
     </BottomSheetModalProvider>

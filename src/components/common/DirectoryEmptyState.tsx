@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { IconName } from '@/components/ui/Icon';
 import { SkeletonList } from '@/components/ui/SkeletonList';
+import { Button } from '@/components/ui/Button';
 
 import { EmptyState } from './EmptyState';
 
@@ -14,6 +15,7 @@ interface DirectoryEmptyStateProps {
   isLoading: boolean;
   query: string;
   onAdd: () => void;
+  onImport: () => void;
 }
 
 /** What a searchable list of records shows in place of rows: loading, first use or no results. */
@@ -23,8 +25,9 @@ export function DirectoryEmptyState({
   isLoading,
   query,
   onAdd,
+  onImport,
 }: DirectoryEmptyStateProps): ReactNode {
-  const { t } = useTranslation(namespace);
+  const { t } = useTranslation([namespace, 'imports']);
   const isSearch = query.trim() !== '';
   const state = isSearch ? 'noResults' : 'empty';
 
@@ -39,6 +42,15 @@ export function DirectoryEmptyState({
           title={t(`${state}.title`)}
           message={t(`${state}.message`)}
           action={{ label: t('empty.action'), icon: 'add', variant: 'inverse', onPress: onAdd }}
+        />
+      )}
+      {!isLoading && !isSearch && (
+        <Button
+          variant="ghost"
+          icon="cloud-upload-outline"
+          label={t('imports:title')}
+          className="-mt-8 self-center"
+          onPress={onImport}
         />
       )}
     </View>

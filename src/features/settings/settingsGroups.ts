@@ -36,11 +36,15 @@ export const SETTINGS_GROUPS = [
         feature: 'custom_checklists',
       },
       { route: 'Stages', icon: 'layers-outline', isOwnerOnly: false, feature: 'stages' },
+      { route: 'Contracts', icon: 'repeat-outline', isOwnerOnly: false, feature: 'contracts' },
     ],
   },
   {
     titleKey: 'groups.data',
-    rows: [{ route: 'Export', icon: 'download-outline', isOwnerOnly: true, feature: null }],
+    rows: [
+      { route: 'Import', icon: 'cloud-upload-outline', isOwnerOnly: false, feature: null },
+      { route: 'Export', icon: 'download-outline', isOwnerOnly: true, feature: null },
+    ],
   },
   {
     titleKey: 'groups.phone',

@@ -11,6 +11,7 @@ import { SectionHeader } from '@/components/ui/Section';
 import { CardSegment, VirtualList } from '@/components/ui/VirtualList';
 import { useSheetState } from '@/components/ui/useSheetState';
 import { NewOrderButton } from '@/features/orders/components/NewOrderButton';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useGenerateId, useIsHistoryLoaded, useRecords } from '@/store/hooks';
 
 import { DEFAULT_UNIT, listCatalogEntries, type CatalogFilter } from '../catalogList';
@@ -21,6 +22,7 @@ import { UnpricedItemsBanner } from '../components/UnpricedItemsBanner';
 
 export function CatalogScreen(): ReactNode {
   const { t } = useTranslation('catalog');
+  const navigation = useAppNavigation();
   const generateId = useGenerateId();
   const isHistoryLoaded = useIsHistoryLoaded();
   const catalog = useRecords('catalogItems');
@@ -71,6 +73,7 @@ export function CatalogScreen(): ReactNode {
             isLoading={!isHistoryLoaded}
             query={filter.query}
             onAdd={() => addItem(filter.query.trim())}
+            onImport={() => navigation.navigate('Import', { kind: 'catalog' })}
           />
         }
       />

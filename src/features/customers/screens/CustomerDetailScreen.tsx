@@ -14,6 +14,7 @@ import { SectionHeader } from '@/components/ui/Section';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Text } from '@/components/ui/Text';
 import { CardSegment, VirtualList } from '@/components/ui/VirtualList';
+import { CustomerContractsSection } from '@/features/contracts/components/CustomerContractsSection';
 import { NewOrderButton } from '@/features/orders/components/NewOrderButton';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useIsHistoryLoaded, useRecord, useRecordsBy } from '@/store/hooks';
@@ -91,6 +92,7 @@ export function CustomerDetailScreen({
             <ContactCard customer={customer} />
             <BalanceCard orders={orders} />
             {!isDeleted && <AssetsSection customerId={customerId} />}
+            {!isDeleted && <CustomerContractsSection customerId={customerId} />}
             <DetailsSection customer={customer} />
             <View className="py-2">
               <SectionHeader title={t('history.title')} />

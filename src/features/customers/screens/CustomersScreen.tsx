@@ -83,6 +83,7 @@ export function CustomersScreen(): ReactNode {
               isLoading={!isHistoryLoaded}
               query={query}
               onAdd={() => navigation.navigate('CustomerForm', { query })}
+              onImport={() => navigation.navigate('Import', { kind: 'customers' })}
             />
           )
         }

@@ -10,6 +10,7 @@ import { SignatureSection } from '@/features/documents/components/SignatureSecti
 import { OrderPaymentsSection } from '@/features/finance/components/OrderPaymentsSection';
 import { ReportedRequestNotices } from '@/features/finance/components/PaymentNotices';
 import { SavedOrderNotices } from '@/features/order-editor/components/SavedOrderNotices';
+import { OrderAppointmentsSection } from '@/features/schedule/components/OrderAppointmentsSection';
 import { useRecord } from '@/store/hooks';
 
 import { NextStepButton } from '../components/NextStepButton';
@@ -51,6 +52,7 @@ export function OrderDetailScreen({ route }: StaticScreenProps<{ orderId: string
       <RatingSection order={order} />
       <ItemsSection order={order} />
       <OrderPaymentsSection order={order} />
+      <OrderAppointmentsSection order={order} />
       <NotesSection order={order} />
       <OrderAttachmentsSection orderId={orderId} />
       <OrderChecklistSection orderId={orderId} />
