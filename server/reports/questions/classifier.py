@@ -2,6 +2,8 @@
 
 from collections.abc import Set
 
+from reports.questions.date_ranges import UNIT_STEPS
+from reports.questions.period_parser import TIME_TERMS
 from reports.questions.query import (
     FinanceQuery,
     Grouping,
@@ -13,17 +15,18 @@ from reports.questions.query import (
 METHODS = ("pix", "cash", "card", "transfer", "link")
 ITEM_TYPES = {"service", "part"}
 ITEM_TERMS = {"item", *ITEM_TYPES}
+AMOUNT_TERMS = {"money", "how_much"}
 INCOME_TERMS = {"received", "paid"}
 TIME_GROUPINGS = {"by_month": Grouping.MONTH, "by_week": Grouping.WEEK, "by_day": Grouping.DAY}
 
 # Each of these terms changes the meaning of a question, and only some metrics can honor it.
 SUPPORTED_TERMS: dict[Metric, set[str]] = {
-    Metric.DEBTS: {"owe", "open", "not", "oldest", "approved"},
+    Metric.DEBTS: {"owe", "late", "open", "not", "oldest", "approved", "made"},
     Metric.RECEIVED: {*METHODS, *TIME_GROUPINGS, "method", "made", "quantity"},
     Metric.SALES: {*TIME_GROUPINGS, "approved", "made"},
     Metric.TOP_ITEMS: {"item", "part", "made", "quantity"},
     Metric.AVERAGE_TICKET: {*TIME_GROUPINGS, "average", "approved", "made"},
-    Metric.OPEN_QUOTES: {"quote", "open", "not", "approved", "answer", "oldest"},
+    Metric.OPEN_QUOTES: {"quote", "open", "not", "approved", "answer", "sent", "oldest"},
 }
 RESTRICTED_TERMS = {"unsupported"}.union(*SUPPORTED_TERMS.values())
 
@@ -55,10 +58,7 @@ def _detect_metric(terms: Set[str]) -> Metric:
         if "ticket" not in terms and not terms & {"order", "service", "sold", "customer", "paid"}:
             raise UnrecognizedQuestionError
         return Metric.AVERAGE_TICKET
-    if "owe" in terms or (is_pending and terms & INCOME_TERMS):
-        return Metric.DEBTS
-    # "Open orders" asks about work, not about money.
-    if "open" in terms and ("money" in terms or not terms & {"order", "service"}):
+    if _asks_for_debts(terms):
         return Metric.DEBTS
     if terms & {*METHODS, "method"}:
         return Metric.RECEIVED
@@ -71,6 +71,17 @@ def _detect_metric(terms: Set[str]) -> Metric:
     raise UnrecognizedQuestionError
 
 
+def _asks_for_debts(terms: Set[str]) -> bool:
+    if terms & {"open", "late", "not"} and terms & INCOME_TERMS:
+        return True
+    # "Who does not owe" asks for the opposite list.
+    if "not" in terms and "name" not in terms:
+        return False
+    # "Open orders" and "late jobs" ask about work, not about money.
+    is_about_work = bool(terms & {"order", "service"}) and not terms & AMOUNT_TERMS
+    return "owe" in terms or (bool(terms & {"open", "late"}) and not is_about_work)
+
+
 def _asks_for_income(terms: Set[str]) -> bool:
     # A payment covers a whole order, so it cannot be split into services and parts.
     if "service" in terms:
@@ -80,6 +91,9 @@ def _asks_for_income(terms: Set[str]) -> bool:
         return "received" in terms and "how_much" in terms
     if "how_many" in terms and "paid" not in terms:
         return False
+    # "How much yesterday?" names nothing but an amount and a period.
+    if terms & AMOUNT_TERMS and terms & UNIT_STEPS.keys() and terms <= AMOUNT_TERMS | TIME_TERMS:
+        return True
     return bool(terms & {*INCOME_TERMS, "made"} or ("most" in terms and _list_groupings(terms)))
 
 
@@ -99,10 +113,18 @@ def _list_groupings(terms: Set[str]) -> list[Grouping]:
         groupings.append(Grouping.TECHNICIAN)
     if groupings or "name" in terms:
         return groupings
-    if "customer" in terms and ("average" not in terms or terms & {"most", "each"}):
+    # "The average customer" and "quotes that the customer has not approved" ask for no breakdown.
+    if "customer" in terms and (
+        not terms & {"average", "quote"} or terms & {"most", "per_customer"}
+    ):
         return [Grouping.CUSTOMER]
     if "who" in terms:
-        is_about_team = terms & {"received", "made", "sold"} and not terms & {"open", "owe", "not"}
+        is_about_team = terms & {"received", "made", "sold"} and not terms & {
+            "open",
+            "owe",
+            "late",
+            "not",
+        }
         return [Grouping.TECHNICIAN if is_about_team else Grouping.CUSTOMER]
     return []
 

@@ -52,7 +52,7 @@ def _parse_in_language(text: str, vocabulary: Vocabulary, context: QuestionConte
         for word in vocabulary.split_question(text)
     ]
     name_indexes = _find_name_indexes(words, vocabulary, context.people)
-    matches = context.people.find_best_matches(words, name_indexes, vocabulary.locale)
+    matches = context.people.find_best_matches(words, name_indexes, vocabulary)
     terms = _read_terms(words, matches[0] if matches else None, vocabulary)
     row_limit = _pop_row_limit(terms)
     query = classify_terms(set(terms))
@@ -70,16 +70,19 @@ def _parse_in_language(text: str, vocabulary: Vocabulary, context: QuestionConte
 
 def _find_name_indexes(words: list[str], vocabulary: Vocabulary, people: PersonIndex) -> set[int]:
     """Returns the indexes of the words that may be part of a name."""
-    indexes = set(people.find_full_name(words))
-    for phrase in vocabulary.scan_phrases(words):
-        text = " ".join(words[phrase.start : phrase.end])
-        follows_preposition = (
-            phrase.start > 0 and words[phrase.start - 1] in vocabulary.time_prepositions
-        )
-        is_homograph = text in vocabulary.name_homographs and people.has_word(text)
-        if phrase.terms is None or (is_homograph and not follows_preposition):
-            indexes.add(phrase.start)
-    return indexes
+    phrases = [
+        phrase for phrase in vocabulary.scan_phrases(words) if phrase.end == phrase.start + 1
+    ]
+    unknown_indexes = {phrase.start for phrase in phrases if phrase.terms is None}
+    # "April" is a customer in "does April owe", and a month in "in April".
+    homograph_indexes = {
+        index
+        for index in (phrase.start for phrase in phrases)
+        if words[index] in vocabulary.name_homographs
+        and people.has_word(words[index])
+        and (index == 0 or words[index - 1] not in vocabulary.time_prepositions)
+    }
+    return unknown_indexes.union(people.find_full_name(words)) or homograph_indexes
 
 
 def _read_terms(words: list[str], name: NameMatch | None, vocabulary: Vocabulary) -> list[str]:

@@ -4,15 +4,15 @@ from collections import defaultdict
 from collections.abc import Collection, Iterable, Sequence
 from dataclasses import dataclass
 
-from ai_fill.pipeline.context import Locale
 from ai_fill.pipeline.text.language.phonetics import compare_sounds, encode_sound
 from reports.questions.query import Person
-from reports.questions.vocabulary import is_common_name, split_words
+from reports.questions.vocabulary import Vocabulary, is_common_name, is_everyday_word, split_words
 
 # A weaker match is not offered; one below CONFIDENT_SIMILARITY needs the user's confirmation.
 MIN_SIMILARITY = 0.78
 CONFIDENT_SIMILARITY = 0.86
 HOMOPHONE_SIMILARITY = 0.99
+NICKNAME_SIMILARITY = 0.96
 MIN_FUZZY_LENGTH = 3
 NAME_PARTICLES = frozenset({"de", "da", "do", "das", "dos", "e", "of", "and", "the"})
 
@@ -57,13 +57,13 @@ class PersonIndex:
         return range(0)
 
     def find_best_matches(
-        self, words: Sequence[str], anchor_indexes: Collection[int], locale: Locale
+        self, words: Sequence[str], anchor_indexes: Collection[int], vocabulary: Vocabulary
     ) -> list[NameMatch]:
         """Returns the equally good matches that include a word at one of `anchor_indexes`."""
         similarities: dict[Person, dict[int, float]] = defaultdict(dict)
         for index in anchor_indexes:
             for name_word, people in self._people_by_word.items():
-                if similarity := _compare_words(words[index], name_word, locale):
+                if similarity := _compare_words(words[index], name_word, vocabulary):
                     for person in people:
                         previous = similarities[person].get(index, 0)
                         similarities[person][index] = max(previous, similarity)
@@ -73,11 +73,16 @@ class PersonIndex:
         return [match for match in matches if match.score == best_score]
 
 
-def _compare_words(word: str, name_word: str, locale: Locale) -> float:
+def _compare_words(word: str, name_word: str, vocabulary: Vocabulary) -> float:
     """Returns the similarity of a question's word to a name's word, or 0 if it is too low."""
     if word == name_word:
         return 1
+    if name_word in vocabulary.nicknames.get(word, ()):
+        return NICKNAME_SIMILARITY
     if len(word) < MIN_FUZZY_LENGTH or not (word.isalpha() and name_word.isalpha()):
+        return 0
+    locale = vocabulary.locale
+    if is_everyday_word(word, locale):
         return 0
     similarity = compare_sounds(encode_sound(word, locale), encode_sound(name_word, locale))
     if similarity == 1:

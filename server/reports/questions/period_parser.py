@@ -41,6 +41,8 @@ def parse_period(terms: Sequence[str], *, today: date, is_day_first: bool) -> Pe
         ]
         if "between" in terms:
             period_terms = ["to" if term == "and" else term for term in period_terms]
+        if "ordinal" in terms and len(period_terms) == 1:
+            period_terms.insert(0, "day")
         period = _parse_bounds(period_terms, today)
     except (ValueError, OverflowError) as error:
         raise UnrecognizedQuestionError from error
@@ -87,6 +89,8 @@ def _parse_bounds(terms: list[str], today: date) -> Period:
             return Period(end=today - UNIT_STEPS[unit] * int(count) - ONE_DAY)
         case ["over", unit] | ["over", unit, "ago"]:
             return _parse_bounds(["over", "1", unit], today)
+        case [count, unit, "so_far"] if count.isdigit() and unit in ("day", "week", "month"):
+            return Period(*get_rolling_range(unit, int(count), today))
         case ["until", *rest]:
             return Period(end=_parse_range(rest, today, today).end)
         case ["before", *rest]:

@@ -14,7 +14,7 @@ from text_to_num import alpha2digit
 
 from ai_fill.pipeline.context import Locale
 from ai_fill.pipeline.text.language.lexicon import load_lexicon
-from ai_fill.pipeline.text.language.morphology import fold_text
+from ai_fill.pipeline.text.language.morphology import conjugate_verb, fold_text
 from ai_fill.pipeline.text.language.tags import NAME_TAGS
 
 WORDS_DIRECTORY = Path(__file__).with_name("words")
@@ -22,7 +22,7 @@ MIN_CORRECTABLE_LENGTH = 5
 
 WORD_PATTERN = re.compile(r"\d+(?:[/.-]\d+)+|[^\W_]+")
 CLITIC_PATTERN = re.compile(r"['’](?:s|ve|re|d|m|ll)\b|['’]")
-NUMBER_PATTERN = re.compile(r"([0-9][0-9/.-]*)(?:st|nd|rd|th|o)?")
+NUMBER_PATTERN = re.compile(r"([0-9][0-9/.-]*)(st|nd|rd|th|o)?")
 SPLIT_YEAR_PATTERN = re.compile(r"\b20 ([23]\d)\b")
 
 
@@ -43,6 +43,10 @@ def is_common_name(word: str, locale: Locale) -> bool:
     return not NAME_TAGS.isdisjoint(load_lexicon(locale).get_word_tags(word))
 
 
+def is_everyday_word(word: str, locale: Locale) -> bool:
+    return word in load_lexicon(locale).function_words
+
+
 class Vocabulary:
     def __init__(self, locale: Locale) -> None:
         data = tomllib.loads((WORDS_DIRECTORY / f"{locale}.toml").read_text(encoding="utf-8"))
@@ -51,7 +55,13 @@ class Vocabulary:
         self.speech_phrases: list[str] = data["speech_phrases"]
         self.name_homographs = frozenset(data["name_homographs"].split())
         self.time_prepositions = frozenset(data["time_prepositions"].split())
-        self._terms_by_phrase = {
+        self.nicknames = {key: names.split() for key, names in data["nicknames"].items()}
+        self._terms_by_phrase: dict[tuple[str, ...], tuple[str, ...]] = {
+            (form,): ()
+            for verb in data["neutral_verbs"].split()
+            for form in conjugate_verb(verb, locale)
+        }
+        self._terms_by_phrase |= {
             tuple(filter(None, words)): tuple(terms.split())
             for terms, patterns in data["terms"].items()
             for pattern in patterns.split()
@@ -75,7 +85,8 @@ class Vocabulary:
 
     def correct_spelling(self, word: str) -> str:
         """Returns the listed word that is one edit from `word`, unless their meanings differ."""
-        if len(word) < MIN_CORRECTABLE_LENGTH or is_common_name(word, self.locale):
+        is_spelled_right = is_common_name(word, self.locale) or is_everyday_word(word, self.locale)
+        if is_spelled_right or len(word) < MIN_CORRECTABLE_LENGTH:
             return word
         matches = process.extract(word, self._words, scorer=OSA.distance, score_cutoff=1)
         neighbors = [neighbor for neighbor, _, _ in matches if neighbor[0] == word[0]]
@@ -88,7 +99,9 @@ class Vocabulary:
             if terms is not None:
                 return Phrase(start, end, terms)
         number = NUMBER_PATTERN.fullmatch(words[start])
-        return Phrase(start, start + 1, (number[1],) if number else None)
+        if number is None:
+            return Phrase(start, start + 1, None)
+        return Phrase(start, start + 1, ("ordinal", number[1]) if number[2] else (number[1],))
 
 
 @cache

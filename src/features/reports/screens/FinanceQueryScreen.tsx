@@ -2,6 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { ErrorBanner } from '@/components/common/ErrorBanner';
 import { Banner } from '@/components/ui/Banner';
@@ -27,11 +28,13 @@ function FinanceQuery({ header, startRecording = false }: FinanceQueryProps): Re
   const { t } = useTranslation('reports');
   const { result, askQuestion } = useFinanceQuery();
   const inputRef = useRef<TextInput>(null);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [draft, setDraft] = useState('');
   const [isRecording, setIsRecording] = useState(startRecording);
 
   function submitQuestion(question: Question): void {
     Keyboard.dismiss();
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
     setIsRecording(false);
     setDraft('');
     askQuestion(question);
@@ -44,6 +47,7 @@ function FinanceQuery({ header, startRecording = false }: FinanceQueryProps): Re
 
   return (
     <ScrollScreen
+      ref={scrollRef}
       header={header}
       footer={
         <QuestionInput

@@ -16,7 +16,7 @@ import { PaymentRow } from '../PaymentRow';
 import { ReceivableRow } from '../ReceivableRow';
 import { PaymentDetailSheet } from '../sheets/PaymentDetailSheet';
 
-const MAX_RECEIVABLE_ROW_COUNT = 6;
+const MAX_RECEIVABLE_ROW_COUNT = 5;
 
 export function ReceivablesSection({ receivables }: { receivables: Receivable[] }): ReactNode {
   const { t } = useTranslation('finance');
