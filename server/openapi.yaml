@@ -302,6 +302,2404 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /api-keys:
+    get:
+      operationId: api_keys_retrieve
+      description: Lists the keys, with the addresses that accept them.
+      tags:
+      - api-keys
+      security:
+      - memberToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiKeyList'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: api_keys_create
+      description: Creates a key, on the Business plan.
+      tags:
+      - api-keys
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewApiKeyRequest'
+        required: true
+      security:
+      - memberToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CreatedApiKey'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /api-keys/{key_id}:
+    delete:
+      operationId: api_keys_destroy
+      description: Revokes a key. Its next request is refused.
+      parameters:
+      - in: path
+        name: key_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - api-keys
+      security:
+      - memberToken: []
+      responses:
+        '204':
+          description: No response body
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /api/v1/appointments:
+    get:
+      operationId: api_v1_appointments_list
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      summary: List appointments
+      parameters:
+      - in: query
+        name: createdBefore
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: createdFrom
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: The `nextCursor` of the previous page.
+      - in: query
+        name: customerId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: memberId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: orderId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: startBefore
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: startFrom
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: updatedFrom
+        schema:
+          type: string
+          format: date-time
+        description: For polling changes.
+      tags:
+      - Appointments
+      security:
+      - apiKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiAppointmentPage'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: api_v1_appointments_create
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      summary: Create an appointment
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: A unique value. A repeat within 24 hours gets the first response
+          again.
+      tags:
+      - Appointments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ApiAppointmentInputRequest'
+            examples:
+              Example:
+                value:
+                  title: Inspection
+                  start: '2030-03-04T09:00:00-03:00'
+                  end: '2030-03-04T10:00:00-03:00'
+        required: true
+      security:
+      - apiKey: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiAppointment'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /api/v1/appointments/{id}:
+    get:
+      operationId: api_v1_appointments_retrieve
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      summary: Get an appointment
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - Appointments
+      security:
+      - apiKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiAppointment'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    patch:
+      operationId: api_v1_appointments_partial_update
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      summary: Change an appointment
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: A unique value. A repeat within 24 hours gets the first response
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - Appointments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedApiAppointmentInputRequest'
+      security:
+      - apiKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiAppointment'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: api_v1_appointments_destroy
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      summary: Delete an appointment
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - Appointments
+      security:
+      - apiKey: []
+      responses:
+        '204':
+          description: No response body
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /api/v1/assets:
+    get:
+      operationId: api_v1_assets_list
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      summary: List assets
+      parameters:
+      - in: query
+        name: createdBefore
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: createdFrom
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: The `nextCursor` of the previous page.
+      - in: query
+        name: customerId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+        description: Every word must match. Ignores case, accents and punctuation.
+      - in: query
+        name: updatedFrom
+        schema:
+          type: string
+          format: date-time
+        description: For polling changes.
+      tags:
+      - Assets
+      security:
+      - apiKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiAssetPage'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: api_v1_assets_create
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      summary: Create an asset
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: A unique value. A repeat within 24 hours gets the first response
+          again.
+      tags:
+      - Assets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ApiAssetInputRequest'
+            examples:
+              Example:
+                value:
+                  label: Honda Civic
+                  plate: ABC1D23
+      security:
+      - apiKey: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiAsset'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /api/v1/assets/{id}:
+    get:
+      operationId: api_v1_assets_retrieve
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      summary: Get an asset
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - Assets
+      security:
+      - apiKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiAsset'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    patch:
+      operationId: api_v1_assets_partial_update
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      summary: Change an asset
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: A unique value. A repeat within 24 hours gets the first response
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - Assets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedApiAssetInputRequest'
+      security:
+      - apiKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiAsset'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: api_v1_assets_destroy
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      summary: Delete an asset
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - Assets
+      security:
+      - apiKey: []
+      responses:
+        '204':
+          description: No response body
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /api/v1/catalog:
+    get:
+      operationId: api_v1_catalog_list
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      summary: List catalog items
+      parameters:
+      - in: query
+        name: createdBefore
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: createdFrom
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: The `nextCursor` of the previous page.
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+        description: Every word must match. Ignores case, accents and punctuation.
+      - in: query
+        name: type
+        schema:
+          enum:
+          - service
+          - part
+          type: string
+          x-spec-enum-id: 7e067c989f4af2bf
+          minLength: 1
+      - in: query
+        name: updatedFrom
+        schema:
+          type: string
+          format: date-time
+        description: For polling changes.
+      tags:
+      - Catalog items
+      security:
+      - apiKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiCatalogItemPage'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: api_v1_catalog_create
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      summary: Create a catalog item
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: A unique value. A repeat within 24 hours gets the first response
+          again.
+      tags:
+      - Catalog items
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ApiCatalogItemInputRequest'
+            examples:
+              Example:
+                value:
+                  type: service
+                  name: Oil change
+                  priceCents: 12000
+        required: true
+      security:
+      - apiKey: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiCatalogItem'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /api/v1/catalog/{id}:
+    get:
+      operationId: api_v1_catalog_retrieve
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      summary: Get a catalog item
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - Catalog items
+      security:
+      - apiKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiCatalogItem'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    patch:
+      operationId: api_v1_catalog_partial_update
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      summary: Change a catalog item
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: A unique value. A repeat within 24 hours gets the first response
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - Catalog items
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedApiCatalogItemInputRequest'
+      security:
+      - apiKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiCatalogItem'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: api_v1_catalog_destroy
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      summary: Delete a catalog item
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - Catalog items
+      security:
+      - apiKey: []
+      responses:
+        '204':
+          description: No response body
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /api/v1/customers:
+    get:
+      operationId: api_v1_customers_list
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      summary: List customers
+      parameters:
+      - in: query
+        name: createdBefore
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: createdFrom
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: The `nextCursor` of the previous page.
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+        description: Every word must match. Ignores case, accents and punctuation.
+      - in: query
+        name: updatedFrom
+        schema:
+          type: string
+          format: date-time
+        description: For polling changes.
+      tags:
+      - Customers
+      security:
+      - apiKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiCustomerPage'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: api_v1_customers_create
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      summary: Create a customer
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: A unique value. A repeat within 24 hours gets the first response
+          again.
+      tags:
+      - Customers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ApiCustomerInputRequest'
+            examples:
+              Example:
+                value:
+                  name: Ana Souza
+                  phone: '+5511961234567'
+        required: true
+      security:
+      - apiKey: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiCustomer'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /api/v1/customers/{id}:
+    get:
+      operationId: api_v1_customers_retrieve
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      summary: Get a customer
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - Customers
+      security:
+      - apiKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiCustomer'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    patch:
+      operationId: api_v1_customers_partial_update
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      summary: Change a customer
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: A unique value. A repeat within 24 hours gets the first response
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - Customers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedApiCustomerInputRequest'
+      security:
+      - apiKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiCustomer'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: api_v1_customers_destroy
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      summary: Delete a customer
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - Customers
+      security:
+      - apiKey: []
+      responses:
+        '204':
+          description: No response body
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /api/v1/orders:
+    get:
+      operationId: api_v1_orders_list
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      summary: List orders
+      parameters:
+      - in: query
+        name: assetId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: assigneeId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: createdBefore
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: createdFrom
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: The `nextCursor` of the previous page.
+      - in: query
+        name: customerId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: number
+        schema:
+          type: integer
+          maximum: 999999999
+          minimum: 1
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+        description: Every word must match. Ignores case, accents and punctuation.
+      - in: query
+        name: stageId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: status
+        schema:
+          enum:
+          - quote
+          - approved
+          - in_progress
+          - completed
+          - cancelled
+          type: string
+          x-spec-enum-id: 00772ad7f2b78168
+          minLength: 1
+      - in: query
+        name: updatedFrom
+        schema:
+          type: string
+          format: date-time
+        description: For polling changes.
+      tags:
+      - Orders
+      security:
+      - apiKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiOrderPage'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: api_v1_orders_create
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      summary: Create an order
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: A unique value. A repeat within 24 hours gets the first response
+          again.
+      tags:
+      - Orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ApiOrderInputRequest'
+            examples:
+              Example:
+                value:
+                  items:
+                  - name: Oil change
+                    qty: '1'
+                    unitPriceCents: 12000
+      security:
+      - apiKey: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiOrder'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /api/v1/orders/{id}:
+    get:
+      operationId: api_v1_orders_retrieve
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      summary: Get an order
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - Orders
+      security:
+      - apiKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiOrder'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    patch:
+      operationId: api_v1_orders_partial_update
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      summary: Change an order
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: A unique value. A repeat within 24 hours gets the first response
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - Orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedApiOrderInputRequest'
+      security:
+      - apiKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiOrder'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /api/v1/orders/{id}/status:
+    post:
+      operationId: api_v1_orders_status_create
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      summary: Move an order's status
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: A unique value. A repeat within 24 hours gets the first response
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - Orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ApiStatusInputRequest'
+        required: true
+      security:
+      - apiKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiOrder'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /api/v1/payments:
+    get:
+      operationId: api_v1_payments_list
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      summary: List payments
+      parameters:
+      - in: query
+        name: active
+        schema:
+          type: boolean
+        description: '`true` leaves out voided payments.'
+      - in: query
+        name: createdBefore
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: createdFrom
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: The `nextCursor` of the previous page.
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: method
+        schema:
+          enum:
+          - cash
+          - card
+          - transfer
+          - pix
+          - link
+          type: string
+          x-spec-enum-id: 372f8b29089f21b1
+          minLength: 1
+      - in: query
+        name: orderId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: paidBefore
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: paidFrom
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: updatedFrom
+        schema:
+          type: string
+          format: date-time
+        description: For polling changes.
+      tags:
+      - Payments
+      security:
+      - apiKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiPaymentPage'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: api_v1_payments_create
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      summary: Create a payment
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: A unique value. A repeat within 24 hours gets the first response
+          again.
+      tags:
+      - Payments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ApiPaymentInputRequest'
+            examples:
+              Example:
+                value:
+                  orderId: 7b0c1f0e-52d4-4a41-9d57-0f6f3c1e8a20
+                  amountCents: 12000
+                  method: pix
+        required: true
+      security:
+      - apiKey: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiPayment'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /api/v1/payments/{id}:
+    get:
+      operationId: api_v1_payments_retrieve
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      summary: Get a payment
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - Payments
+      security:
+      - apiKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiPayment'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /api/v1/payments/{id}/void:
+    post:
+      operationId: api_v1_payments_void_create
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      summary: Void a payment
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: A unique value. A repeat within 24 hours gets the first response
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - Payments
+      security:
+      - apiKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiPayment'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /api/v1/workspace:
+    get:
+      operationId: api_v1_workspace_retrieve
+      summary: Get the business, with its stages and members
+      tags:
+      - Workspace
+      security:
+      - apiKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiWorkspace'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /auth/email/request:
     post:
       operationId: auth_email_request_create
@@ -735,6 +3133,102 @@ paths:
                 $ref: '#/components/schemas/Error'
           description: ''
         '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /board/code:
+    get:
+      operationId: board_code_retrieve
+      tags:
+      - board
+      security:
+      - memberToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BoardCode'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: board_code_create
+      description: Creates or replaces the code, on the Pro plan or a higher one.
+      tags:
+      - board
+      security:
+      - memberToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BoardCode'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: board_code_destroy
+      description: Turns the board off. Every TV is disconnected at its next poll.
+      tags:
+      - board
+      security:
+      - memberToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BoardCode'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
           content:
             application/json:
               schema:
@@ -1939,6 +4433,894 @@ components:
             maxLength: 200
       required:
       - id
+    ApiAppointment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        orderId:
+          type: string
+          format: uuid
+          nullable: true
+        customerId:
+          type: string
+          format: uuid
+          nullable: true
+        memberId:
+          type: string
+          format: uuid
+          nullable: true
+        title:
+          type: string
+          maxLength: 200
+        notes:
+          type: string
+          maxLength: 20000
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        reminderMinutes:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          nullable: true
+        customer:
+          allOf:
+          - $ref: '#/components/schemas/ApiCustomerSummary'
+          nullable: true
+        orderNumber:
+          type: integer
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - customer
+      - customerId
+      - end
+      - id
+      - memberId
+      - notes
+      - orderId
+      - orderNumber
+      - reminderMinutes
+      - start
+      - title
+      - updatedAt
+    ApiAppointmentInputRequest:
+      type: object
+      properties:
+        orderId:
+          type: string
+          format: uuid
+          nullable: true
+        customerId:
+          type: string
+          format: uuid
+          nullable: true
+        memberId:
+          type: string
+          format: uuid
+          nullable: true
+        title:
+          type: string
+          maxLength: 200
+        notes:
+          type: string
+          maxLength: 20000
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        reminderMinutes:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          nullable: true
+      required:
+      - end
+      - start
+    ApiAppointmentPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ApiAppointment'
+        nextCursor:
+          type: string
+          nullable: true
+          description: Null on the last page.
+      required:
+      - nextCursor
+      - results
+    ApiAsset:
+      type: object
+      description: A vehicle, a device or a piece of equipment.
+      properties:
+        id:
+          type: string
+          format: uuid
+        customerId:
+          type: string
+          format: uuid
+          nullable: true
+        kind:
+          enum:
+          - vehicle
+          - device
+          - equipment
+          type: string
+          x-spec-enum-id: 366eef8247e8efcf
+        label:
+          type: string
+          maxLength: 200
+        plate:
+          type: string
+          nullable: true
+          maxLength: 20
+        serial:
+          type: string
+          nullable: true
+          maxLength: 100
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - customerId
+      - id
+      - kind
+      - label
+      - plate
+      - serial
+      - updatedAt
+    ApiAssetInputRequest:
+      type: object
+      properties:
+        customerId:
+          type: string
+          format: uuid
+          nullable: true
+        kind:
+          enum:
+          - vehicle
+          - device
+          - equipment
+          type: string
+          x-spec-enum-id: 366eef8247e8efcf
+          description: Defaults to that of the line of work.
+        label:
+          type: string
+          maxLength: 200
+        plate:
+          type: string
+          nullable: true
+          maxLength: 20
+        serial:
+          type: string
+          nullable: true
+          maxLength: 100
+    ApiAssetPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ApiAsset'
+        nextCursor:
+          type: string
+          nullable: true
+          description: Null on the last page.
+      required:
+      - nextCursor
+      - results
+    ApiAssetSummary:
+      type: object
+      properties:
+        label:
+          type: string
+          maxLength: 200
+        plate:
+          type: string
+          nullable: true
+          maxLength: 20
+        serial:
+          type: string
+          nullable: true
+          maxLength: 100
+      required:
+      - label
+      - plate
+      - serial
+    ApiCatalogItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - service
+          - part
+          type: string
+          x-spec-enum-id: 7e067c989f4af2bf
+        name:
+          type: string
+          maxLength: 500
+        priceCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+        unit:
+          type: string
+          maxLength: 20
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - id
+      - name
+      - priceCents
+      - type
+      - unit
+      - updatedAt
+    ApiCatalogItemInputRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - service
+          - part
+          type: string
+          x-spec-enum-id: 7e067c989f4af2bf
+        name:
+          type: string
+          minLength: 1
+          maxLength: 500
+        priceCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+        unit:
+          type: string
+          maxLength: 20
+      required:
+      - name
+    ApiCatalogItemPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ApiCatalogItem'
+        nextCursor:
+          type: string
+          nullable: true
+          description: Null on the last page.
+      required:
+      - nextCursor
+      - results
+    ApiCustomer:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 200
+        phone:
+          type: string
+          nullable: true
+          maxLength: 40
+        email:
+          type: string
+          nullable: true
+          maxLength: 254
+        taxId:
+          type: string
+          nullable: true
+          maxLength: 32
+        address:
+          type: string
+          maxLength: 500
+        notes:
+          type: string
+          maxLength: 20000
+        assets:
+          type: array
+          items:
+            $ref: '#/components/schemas/ApiAsset'
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - address
+      - assets
+      - createdAt
+      - email
+      - id
+      - name
+      - notes
+      - phone
+      - taxId
+      - updatedAt
+    ApiCustomerInputRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        phone:
+          type: string
+          nullable: true
+          maxLength: 40
+        email:
+          type: string
+          nullable: true
+          maxLength: 254
+        taxId:
+          type: string
+          nullable: true
+          maxLength: 32
+        address:
+          type: string
+          maxLength: 500
+        notes:
+          type: string
+          maxLength: 20000
+      required:
+      - name
+    ApiCustomerPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ApiCustomer'
+        nextCursor:
+          type: string
+          nullable: true
+          description: Null on the last page.
+      required:
+      - nextCursor
+      - results
+    ApiCustomerSummary:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 200
+        phone:
+          type: string
+          nullable: true
+          maxLength: 40
+      required:
+      - name
+      - phone
+    ApiKey:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        label:
+          type: string
+          maxLength: 60
+        access:
+          enum:
+          - read_only
+          - read_write
+          type: string
+          x-spec-enum-id: 3d88b3ea32f17474
+        suffix:
+          type: string
+          maxLength: 4
+        createdAt:
+          type: string
+          format: date-time
+        lastUsedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - access
+      - createdAt
+      - id
+      - label
+      - lastUsedAt
+      - suffix
+    ApiKeyList:
+      type: object
+      properties:
+        keys:
+          type: array
+          items:
+            $ref: '#/components/schemas/ApiKey'
+        apiUrl:
+          type: string
+        docsUrl:
+          type: string
+        mcpUrl:
+          type: string
+      required:
+      - apiUrl
+      - docsUrl
+      - keys
+      - mcpUrl
+    ApiNamedRecord:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+      required:
+      - id
+      - name
+    ApiOrder:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+        status:
+          enum:
+          - quote
+          - approved
+          - in_progress
+          - completed
+          - cancelled
+          type: string
+          x-spec-enum-id: 00772ad7f2b78168
+        customer:
+          allOf:
+          - $ref: '#/components/schemas/ApiCustomerSummary'
+          nullable: true
+        asset:
+          allOf:
+          - $ref: '#/components/schemas/ApiAssetSummary'
+          nullable: true
+        customerId:
+          type: string
+          format: uuid
+          nullable: true
+        assetId:
+          type: string
+          format: uuid
+          nullable: true
+        assigneeId:
+          type: string
+          format: uuid
+          nullable: true
+        stageId:
+          type: string
+          format: uuid
+          nullable: true
+        discountCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+        customerNotes:
+          type: string
+          maxLength: 20000
+        internalNotes:
+          type: string
+          maxLength: 20000
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ApiOrderItem'
+        totalCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+        paidCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+        balanceCents:
+          type: integer
+          description: Total minus paid.
+        owedCents:
+          type: integer
+          description: 0 for a quote or a cancelled order.
+        linkUrl:
+          type: string
+          nullable: true
+          readOnly: true
+          description: The customer's page. Null for a read-only key, since the page
+            approves quotes.
+        rating:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+        ratingComment:
+          type: string
+          maxLength: 2000
+        rejectionComment:
+          type: string
+          maxLength: 2000
+        sentAt:
+          type: string
+          format: date-time
+          nullable: true
+        approvedAt:
+          type: string
+          format: date-time
+          nullable: true
+        rejectedAt:
+          type: string
+          format: date-time
+          nullable: true
+        startedAt:
+          type: string
+          format: date-time
+          nullable: true
+        completedAt:
+          type: string
+          format: date-time
+          nullable: true
+        cancelledAt:
+          type: string
+          format: date-time
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - approvedAt
+      - asset
+      - assetId
+      - assigneeId
+      - balanceCents
+      - cancelledAt
+      - completedAt
+      - createdAt
+      - customer
+      - customerId
+      - customerNotes
+      - discountCents
+      - id
+      - internalNotes
+      - items
+      - linkUrl
+      - number
+      - owedCents
+      - paidCents
+      - rating
+      - ratingComment
+      - rejectedAt
+      - rejectionComment
+      - sentAt
+      - stageId
+      - startedAt
+      - status
+      - totalCents
+      - updatedAt
+    ApiOrderInputRequest:
+      type: object
+      properties:
+        customerId:
+          type: string
+          format: uuid
+          nullable: true
+        assetId:
+          type: string
+          format: uuid
+          nullable: true
+        assigneeId:
+          type: string
+          format: uuid
+          nullable: true
+        stageId:
+          type: string
+          format: uuid
+          nullable: true
+        discountCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+        customerNotes:
+          type: string
+          maxLength: 20000
+        internalNotes:
+          type: string
+          maxLength: 20000
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ApiOrderItemInputRequest'
+          description: The lines to add or change. The order's other lines are kept.
+          maxItems: 500
+        removedItemIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+        baseStatus:
+          enum:
+          - quote
+          - approved
+          - in_progress
+          - completed
+          - cancelled
+          type: string
+          x-spec-enum-id: 00772ad7f2b78168
+          description: After approval, a change of lines or discount resets the order
+            to `quote`. Send the order's current status to confirm that.
+    ApiOrderItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        catalogItemId:
+          type: string
+          format: uuid
+          nullable: true
+        type:
+          enum:
+          - service
+          - part
+          type: string
+          x-spec-enum-id: 7e067c989f4af2bf
+        name:
+          type: string
+          maxLength: 500
+        qty:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,3})?$
+        unit:
+          type: string
+          maxLength: 20
+        unitPriceCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+        priceMissing:
+          type: boolean
+        totalCents:
+          type: integer
+      required:
+      - catalogItemId
+      - id
+      - name
+      - priceMissing
+      - qty
+      - totalCents
+      - type
+      - unit
+      - unitPriceCents
+    ApiOrderItemInputRequest:
+      type: object
+      description: A new line takes its absent fields, the price included, from its
+        catalog item.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The line to change. Omit it to add one.
+        catalogItemId:
+          type: string
+          format: uuid
+          nullable: true
+        type:
+          enum:
+          - service
+          - part
+          type: string
+          x-spec-enum-id: 7e067c989f4af2bf
+        name:
+          type: string
+          minLength: 1
+          maxLength: 500
+        qty:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,3})?$
+        unit:
+          type: string
+          maxLength: 20
+        unitPriceCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+    ApiOrderPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ApiOrder'
+        nextCursor:
+          type: string
+          nullable: true
+          description: Null on the last page.
+      required:
+      - nextCursor
+      - results
+    ApiPayment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        orderId:
+          type: string
+          format: uuid
+        amountCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 1
+          format: int64
+        method:
+          enum:
+          - cash
+          - card
+          - transfer
+          - pix
+          - link
+          type: string
+          x-spec-enum-id: 372f8b29089f21b1
+        paidAt:
+          type: string
+          format: date-time
+        voidedAt:
+          type: string
+          format: date-time
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - amountCents
+      - createdAt
+      - id
+      - method
+      - orderId
+      - paidAt
+      - updatedAt
+      - voidedAt
+    ApiPaymentInputRequest:
+      type: object
+      properties:
+        orderId:
+          type: string
+          format: uuid
+        amountCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 1
+          format: int64
+        method:
+          enum:
+          - cash
+          - card
+          - transfer
+          - pix
+          - link
+          type: string
+          x-spec-enum-id: 372f8b29089f21b1
+        paidAt:
+          type: string
+          format: date-time
+          description: Defaults to now, and is never later.
+      required:
+      - amountCents
+      - method
+      - orderId
+    ApiPaymentPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ApiPayment'
+        nextCursor:
+          type: string
+          nullable: true
+          description: Null on the last page.
+      required:
+      - nextCursor
+      - results
+    ApiStatusInputRequest:
+      type: object
+      description: One step of quote, approved, in_progress, completed; or cancelled
+        for an open order.
+      properties:
+        status:
+          enum:
+          - approved
+          - in_progress
+          - completed
+          - cancelled
+          type: string
+          x-spec-enum-id: 42b79c66cf42680b
+      required:
+      - status
+    ApiWorkspace:
+      type: object
+      properties:
+        name:
+          type: string
+        lineOfWork:
+          enum:
+          - automotive
+          - electronics
+          - equipment
+          type: string
+          x-spec-enum-id: b828d150b5d5381f
+        locale:
+          enum:
+          - pt-BR
+          - en
+          type: string
+          x-spec-enum-id: 40fe31e30d9375a5
+        currency:
+          type: string
+        timeZone:
+          type: string
+        stages:
+          type: array
+          items:
+            $ref: '#/components/schemas/ApiNamedRecord'
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/ApiNamedRecord'
+      required:
+      - currency
+      - lineOfWork
+      - locale
+      - members
+      - name
+      - stages
+      - timeZone
     AppStoreNotificationRequest:
       type: object
       properties:
@@ -2201,6 +5583,23 @@ components:
           type: boolean
       required:
       - id
+    BoardCode:
+      type: object
+      properties:
+        url:
+          type: string
+          description: The address to open on the TV.
+        code:
+          type: string
+          nullable: true
+          description: Null while the board is off.
+        isConnected:
+          type: boolean
+          description: Whether a TV is polling the board.
+      required:
+      - code
+      - isConnected
+      - url
     CancelPaymentRequestMutationRequest:
       type: object
       properties:
@@ -2736,6 +6135,20 @@ components:
       - orderId
       - paymentRequestId
       - type
+    CreatedApiKey:
+      type: object
+      properties:
+        key:
+          $ref: '#/components/schemas/ApiKey'
+        secret:
+          type: string
+          description: Returned only once.
+        mcpUrl:
+          type: string
+      required:
+      - key
+      - mcpUrl
+      - secret
     Customer:
       type: object
       properties:
@@ -4511,6 +7924,22 @@ components:
       - error
       - mutationId
       - status
+    NewApiKeyRequest:
+      type: object
+      properties:
+        label:
+          type: string
+          minLength: 1
+          maxLength: 60
+        access:
+          enum:
+          - read_only
+          - read_write
+          type: string
+          x-spec-enum-id: 3d88b3ea32f17474
+      required:
+      - access
+      - label
     NewInvoiceRequest:
       type: object
       properties:
@@ -5136,6 +8565,163 @@ components:
       required:
       - locale
       - orderIds
+    PatchedApiAppointmentInputRequest:
+      type: object
+      properties:
+        orderId:
+          type: string
+          format: uuid
+          nullable: true
+        customerId:
+          type: string
+          format: uuid
+          nullable: true
+        memberId:
+          type: string
+          format: uuid
+          nullable: true
+        title:
+          type: string
+          maxLength: 200
+        notes:
+          type: string
+          maxLength: 20000
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        reminderMinutes:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          nullable: true
+    PatchedApiAssetInputRequest:
+      type: object
+      properties:
+        customerId:
+          type: string
+          format: uuid
+          nullable: true
+        kind:
+          enum:
+          - vehicle
+          - device
+          - equipment
+          type: string
+          x-spec-enum-id: 366eef8247e8efcf
+          description: Defaults to that of the line of work.
+        label:
+          type: string
+          maxLength: 200
+        plate:
+          type: string
+          nullable: true
+          maxLength: 20
+        serial:
+          type: string
+          nullable: true
+          maxLength: 100
+    PatchedApiCatalogItemInputRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - service
+          - part
+          type: string
+          x-spec-enum-id: 7e067c989f4af2bf
+        name:
+          type: string
+          minLength: 1
+          maxLength: 500
+        priceCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+        unit:
+          type: string
+          maxLength: 20
+    PatchedApiCustomerInputRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        phone:
+          type: string
+          nullable: true
+          maxLength: 40
+        email:
+          type: string
+          nullable: true
+          maxLength: 254
+        taxId:
+          type: string
+          nullable: true
+          maxLength: 32
+        address:
+          type: string
+          maxLength: 500
+        notes:
+          type: string
+          maxLength: 20000
+    PatchedApiOrderInputRequest:
+      type: object
+      properties:
+        customerId:
+          type: string
+          format: uuid
+          nullable: true
+        assetId:
+          type: string
+          format: uuid
+          nullable: true
+        assigneeId:
+          type: string
+          format: uuid
+          nullable: true
+        stageId:
+          type: string
+          format: uuid
+          nullable: true
+        discountCents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+        customerNotes:
+          type: string
+          maxLength: 20000
+        internalNotes:
+          type: string
+          maxLength: 20000
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ApiOrderItemInputRequest'
+          description: The lines to add or change. The order's other lines are kept.
+          maxItems: 500
+        removedItemIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+        baseStatus:
+          enum:
+          - quote
+          - approved
+          - in_progress
+          - completed
+          - cancelled
+          type: string
+          x-spec-enum-id: 00772ad7f2b78168
+          description: After approval, a change of lines or discount resets the order
+            to `quote`. Send the order's current status to confirm that.
     PatchedMemberAccessRequest:
       type: object
       properties:
@@ -7218,6 +10804,10 @@ components:
       type: http
       scheme: bearer
       bearerFormat: JWT
+    apiKey:
+      type: http
+      scheme: bearer
+      description: A key from the app's Settings.
     guestToken:
       type: http
       scheme: bearer

@@ -1,0 +1,4 @@
+from core.periodic import register_periodic_job
+from public_api.idempotency import delete_expired_responses
+
+register_periodic_job(delete_expired_responses)
