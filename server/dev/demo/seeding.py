@@ -129,7 +129,7 @@ def _add_order(actor: Actor, entry: Entry, asset: Asset, catalog: dict[str, Cata
             order_id=order.id,
             payment_id=uuid4(),
             amount_cents=entry["paid_cents"],
-            method="pix",
+            method=entry.get("method", "pix"),
             paid_at=created_at,
         )
     if "rating" in entry:

@@ -18,7 +18,7 @@ export const METHOD_ICONS: Record<PaymentMethod, IconName> = {
   link: 'link-outline',
 };
 
-export function listMethodOptions(): ChoiceOption<SelectableMethod>[] {
+export function listMethodOptions(): Required<ChoiceOption<SelectableMethod>>[] {
   return SELECTABLE_METHODS.map((value) => ({
     value,
     label: t(`finance:methods.${value}`),

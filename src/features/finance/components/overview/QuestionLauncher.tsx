@@ -24,7 +24,7 @@ export function QuestionLauncher(): ReactNode {
         onPress={() => navigation.navigate('FinanceQuery')}
       >
         <Icon name="sparkles" color="ai" />
-        <Text weight="medium" color="ai" className="flex-1">
+        <Text variant="secondary" weight="semibold" color="ai" className="flex-1">
           {t('question.launcher')}
         </Text>
         {!isAvailable && (

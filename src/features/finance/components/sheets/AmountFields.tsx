@@ -26,10 +26,17 @@ interface AmountFieldsProps {
   value: string;
   error?: string;
   onChange: (text: string) => void;
+  /** More chips, after the amount's shortcuts. */
+  children?: ReactNode;
 }
 
 /** Whose balance it is, and how much of it: all, half or a typed amount. */
-export function AmountFields({ orders, onChange, ...fieldProps }: AmountFieldsProps): ReactNode {
+export function AmountFields({
+  orders,
+  onChange,
+  children,
+  ...fieldProps
+}: AmountFieldsProps): ReactNode {
   const { t } = useTranslation('finance');
   const { currencySymbol, formatAmount } = useFormatters();
   const { customerName, orderNumber } = useOrderLabels(orders[0]?.id);
@@ -73,6 +80,7 @@ export function AmountFields({ orders, onChange, ...fieldProps }: AmountFieldsPr
               />
             );
           })}
+          {children}
         </View>
       </View>
     </>

@@ -5,16 +5,15 @@ import { View } from 'react-native';
 
 import { DateTimeField } from '@/components/common/DateTimeField';
 import { FormSheet } from '@/components/common/FormSheet';
-import { useCurrentTime } from '@/components/common/useCurrentTime';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { ChipGroup } from '@/components/ui/ChipGroup';
-import { Field } from '@/components/ui/Field';
+import { Chip } from '@/components/ui/Chip';
 import { parseMoney } from '@/domain/money';
 import type { Order } from '@/domain/records';
 import { useRecordsBy } from '@/store/hooks';
 
 import { AmountFields } from './AmountFields';
+import { MethodPicker } from './MethodPicker';
 import { PaymentOutcome } from './PaymentOutcome';
 import { usePaymentForm } from '../../hooks/usePaymentForm';
 import { listMethodOptions } from '../../paymentMethods';
@@ -28,7 +27,6 @@ interface RecordPaymentSheetProps {
 
 export function RecordPaymentSheet({ orders, mode, visible }: RecordPaymentSheetProps): ReactNode {
   const { t } = useTranslation('finance');
-  const currentTime = useCurrentTime();
   const completesOrder = mode === 'complete';
   const items = useRecordsBy('orderItems', 'orderId', orders[0]?.id);
   const { form, submitPayment, completeWithoutPayment } = usePaymentForm(orders, completesOrder);
@@ -52,22 +50,27 @@ export function RecordPaymentSheet({ orders, mode, visible }: RecordPaymentSheet
         value={amount.field.value}
         error={amount.fieldState.error?.message}
         onChange={amount.field.onChange}
-      />
-      <Field label={t('record.method')}>
-        <ChipGroup
-          label={t('record.method')}
-          options={listMethodOptions()}
-          value={method.field.value}
-          onChange={method.field.onChange}
+      >
+        {!paidAt.field.value && (
+          <Chip
+            icon="calendar-outline"
+            label={t('record.today')}
+            accessibilityHint={t('record.changeDate')}
+            className="ml-auto"
+            onPress={() => paidAt.field.onChange(new Date())}
+          />
+        )}
+      </AmountFields>
+      {paidAt.field.value && (
+        <DateTimeField
+          mode="date"
+          label={t('record.date')}
+          value={paidAt.field.value}
+          error={paidAt.fieldState.error?.message}
+          onChange={paidAt.field.onChange}
         />
-      </Field>
-      <DateTimeField
-        mode="date"
-        label={t('record.date')}
-        value={paidAt.field.value ?? new Date(currentTime)}
-        error={paidAt.fieldState.error?.message}
-        onChange={paidAt.field.onChange}
-      />
+      )}
+      <MethodPicker value={method.field.value} onChange={method.field.onChange} />
       <PaymentOutcome orders={orders} amountCents={parseMoney(amount.field.value)} />
       <View className="gap-1">
         <Button
