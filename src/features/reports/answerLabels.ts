@@ -80,12 +80,14 @@ export function formatRowTitle(
 }
 
 export function formatRowDetail(
-  { orderCount, quantity, since }: FinanceAnswerRow,
-  { metric }: FinanceQuery,
-  { formatDate, formatQuantity }: Formatters,
+  { amountCents, orderCount, quantity, since }: FinanceAnswerRow,
+  { metric, ordering }: FinanceQuery,
+  { formatDate, formatMoney, formatQuantity }: Formatters,
 ): string {
   const parts = [
-    quantity && t('reports:answer.quantity', { quantity: formatQuantity(quantity) }),
+    ordering === 'quantity'
+      ? formatMoney(amountCents)
+      : quantity && t('reports:answer.quantity', { quantity: formatQuantity(quantity) }),
     t('finance:orderCount', { count: orderCount }),
     metric === 'debts' && since && t('reports:answer.since', { date: formatDate(since) }),
   ];

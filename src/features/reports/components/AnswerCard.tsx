@@ -32,7 +32,11 @@ function AnswerRows({ answer }: { answer: FinanceAnswer }): ReactNode {
               <Text weight="medium" className="shrink">
                 {title}
               </Text>
-              <Money cents={row.amountCents} />
+              {query.ordering === 'quantity' ? (
+                <Text weight="semibold">{formatters.formatQuantity(row.quantity ?? '0')}×</Text>
+              ) : (
+                <Money cents={row.amountCents} />
+              )}
             </Row>
             <ProgressBar label={title} value={getBarValue(row)} max={maxValue} color="ai" />
             <Text variant="caption" color="text-muted">

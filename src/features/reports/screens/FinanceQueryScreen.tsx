@@ -31,6 +31,7 @@ function FinanceQuery({ header, startRecording = false }: FinanceQueryProps): Re
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [draft, setDraft] = useState('');
   const [isRecording, setIsRecording] = useState(startRecording);
+  const showsSuggestions = !result?.isPending && result?.data?.outcome !== 'ambiguous_name';
 
   function submitQuestion(question: Question): void {
     Keyboard.dismiss();
@@ -66,11 +67,8 @@ function FinanceQuery({ header, startRecording = false }: FinanceQueryProps): Re
       {result?.data && (
         <QuestionResult result={result.data} onAsk={submitQuestion} onEdit={editQuestion} />
       )}
-      {result?.isPending ? (
-        <SkeletonList rowCount={3} />
-      ) : (
-        <QuestionSuggestions onAsk={(text) => submitQuestion({ text })} />
-      )}
+      {result?.isPending && <SkeletonList rowCount={3} />}
+      {showsSuggestions && <QuestionSuggestions onAsk={(text) => submitQuestion({ text })} />}
       <RecordingSheet
         visible={isRecording}
         onRecorded={(recording) => submitQuestion({ recording })}
