@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/common/EmptyState';
+import { StackHeader } from '@/components/ui/Header';
+import { ScrollScreen } from '@/components/ui/Screen';
+import { SignInRequired } from '@/features/account/components/SignInRequired';
+import { FeatureGate } from '@/features/plans/components/FeatureGate';
+import { useFeature, useWorkspace } from '@/store/hooks';
+import { useSession } from '@/sync/hooks';
+
+import { INVOICE_CURRENCY } from '../invoiceRules';
+
+/** The frame of an invoice screen that has no pinned action. */
+export function InvoiceFrame({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useTranslation('invoices');
+
+  return <ScrollScreen header={<StackHeader title={t('title')} />}>{children}</ScrollScreen>;
+}
+
+/** Renders the screen in `children`, or what stands in the way: country, plan or session. */
+export function InvoiceAccessGate({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useTranslation('invoices');
+  const isBrazilian = useWorkspace().currency === INVOICE_CURRENCY;
+  const hasFeature = useFeature('invoices');
+  const isSignedIn = useSession()?.status === 'active';
+  if (isBrazilian && hasFeature && isSignedIn) return children;
+
+  return (
+    <InvoiceFrame>
+      {isBrazilian ? (
+        <FeatureGate feature="invoices">
+          <SignInRequired />
+        </FeatureGate>
+      ) : (
+        <EmptyState
+          icon="globe-outline"
+          tone="neutral"
+          title={t('brazilOnly')}
+          message={t('errors.invoice_currency_unsupported')}
+        />
+      )}
+    </InvoiceFrame>
+  );
+}

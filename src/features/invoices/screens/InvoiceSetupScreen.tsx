@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import { ErrorBanner } from '@/components/common/ErrorBanner';
+import { SkeletonList } from '@/components/ui/SkeletonList';
+import { OwnerRequired } from '@/features/account/components/OwnerRequired';
+import { useCurrentMember } from '@/store/hooks';
+
+import { InvoiceAccessGate, InvoiceFrame } from '../components/InvoiceAccessGate';
+import { SetupFlow } from '../components/setup/SetupFlow';
+import { useInvoiceSetup } from '../hooks/useInvoiceSetup';
+
+export function InvoiceSetupScreen(): ReactNode {
+  const isOwner = useCurrentMember().role === 'owner';
+
+  return isOwner ? (
+    <InvoiceAccessGate>
+      <SetupLoader />
+    </InvoiceAccessGate>
+  ) : (
+    <InvoiceFrame>
+      <OwnerRequired />
+    </InvoiceFrame>
+  );
+}
+
+function SetupLoader(): ReactNode {
+  const { data: setup, error, refetch } = useInvoiceSetup();
+  if (setup) return <SetupFlow setup={setup} />;
+
+  return (
+    <InvoiceFrame>
+      {error ? <ErrorBanner error={error} onRetry={refetch} /> : <SkeletonList />}
+    </InvoiceFrame>
+  );
+}
