@@ -219,3 +219,10 @@ for (const [name, fields] of Object.entries(INVOICE_STATES)) {
     await capture(`invoice-order-${name}`);
   });
 }
+
+test('a shop outside Brazil', async ({ page, t, capture }) => {
+  await overrideFirstPull(page, ({ workspaces }) => (workspaces[0].currency = 'USD'));
+  await startInDemoShop(page, { isEmpty: true });
+  await openSettingsRow(page, t, 'InvoiceSetup');
+  await capture('invoice-setup-outside-brazil');
+});

@@ -1,6 +1,8 @@
+from collections.abc import Iterator
 from dataclasses import dataclass
 from decimal import ROUND_HALF_UP, Decimal
 
+from django.core.paginator import Paginator
 from django.utils import timezone
 
 from catalog.models import ItemType
@@ -19,6 +21,7 @@ from workspaces.errors import ConflictError
 from workspaces.models import Workspace
 
 INVOICE_CURRENCY = "BRL"
+DOCUMENT_BATCH_SIZE = 200
 
 
 @dataclass(frozen=True)
@@ -60,6 +63,16 @@ def get_setup(workspace: Workspace) -> Setup:
         certificate=Certificate.objects.filter(workspace=workspace).first(),
         issuer=Issuer.objects.filter(workspace=workspace).first(),
     )
+
+
+def list_fiscal_documents(workspace: Workspace) -> Iterator[tuple[str, str]]:
+    """Yields the file name and XML of each NFS-e and cancellation, with no cursor left open."""
+    submissions = Submission.objects.filter(invoice__workspace=workspace).exclude(nfse_xml="")
+    for page in Paginator(submissions.order_by("invoice__issued_at", "pk"), DOCUMENT_BATCH_SIZE):
+        for submission in page:
+            yield f"{submission.access_key}.xml", submission.nfse_xml
+            if submission.cancellation_event_xml:
+                yield f"{submission.access_key}-cancelamento.xml", submission.cancellation_event_xml
 
 
 def check_certificate(certificate: Certificate | None, tax_id: str) -> Certificate:

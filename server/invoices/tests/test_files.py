@@ -1,6 +1,7 @@
 import re
 import zlib
 
+from invoices.selectors import list_fiscal_documents
 from invoices.tests.support import create_service_order
 from tests.factories import CustomerFactory, MemberFactory, OrderItemFactory
 
@@ -49,3 +50,11 @@ def test_pdf_stays_available_after_a_downgrade(api, order, owner_client, set_pla
 
 def test_another_workspace_cannot_read_the_pdf(api, order, create_client):
     assert create_client(MemberFactory()).get(api.issue_invoice(order).pdf_url).status_code == 404
+
+
+def test_fiscal_documents_are_the_nfse_and_its_cancellation(api, order, workspace, sefin):
+    api.cancel_invoice(api.issue_invoice(order))
+
+    documents = dict(list_fiscal_documents(workspace))
+
+    assert list(documents.values()) == sefin.list_documents("nfse") + sefin.list_documents("event")

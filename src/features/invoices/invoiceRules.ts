@@ -16,7 +16,7 @@ const REJECTION_HINTS = [
   { pattern: /\bE0116\b/, hint: 'addRegistration' },
   { pattern: /\bE0120\b/, hint: 'removeRegistration' },
   { pattern: /\bE0160\b/, hint: 'taxRegime' },
-  { pattern: /\bE031[0246]\b/, hint: 'serviceCode' },
+  { pattern: /\bE031[0-6]\b/, hint: 'serviceCode' },
   { pattern: /\bE120\d\b/, hint: 'certificate' },
 ] as const;
 

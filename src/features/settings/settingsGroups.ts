@@ -24,6 +24,7 @@ export const SETTINGS_GROUPS = [
       { route: 'Team', icon: 'people-outline', isOwnerOnly: true, feature: null },
       { route: 'Plans', icon: 'ribbon-outline', isOwnerOnly: true, feature: null },
       { route: 'PixKey', icon: 'qr-code-outline', isOwnerOnly: true, feature: 'payment_requests' },
+      { route: 'InvoiceSetup', icon: 'receipt-outline', isOwnerOnly: true, feature: 'invoices' },
     ],
   },
   {

@@ -8,7 +8,7 @@ import { useApiClient } from '@/sync/hooks';
 export function useShareInvoice({
   id,
   number,
-}: Invoice): UseMutationResult<void, Error, 'pdf' | 'xml'> {
+}: Invoice): UseMutationResult<void, unknown, 'pdf' | 'xml'> {
   const client = useApiClient();
   const { downloads, externalApps } = useAdapters();
 

@@ -9,6 +9,7 @@ import { LinkSection } from '@/features/documents/components/LinkSection';
 import { SignatureSection } from '@/features/documents/components/SignatureSection';
 import { OrderPaymentsSection } from '@/features/finance/components/OrderPaymentsSection';
 import { ReportedRequestNotices } from '@/features/finance/components/PaymentNotices';
+import { InvoiceSection } from '@/features/invoices/components/order/InvoiceSection';
 import { SavedOrderNotices } from '@/features/order-editor/components/SavedOrderNotices';
 import { OrderAppointmentsSection } from '@/features/schedule/components/OrderAppointmentsSection';
 import { useRecord } from '@/store/hooks';
@@ -52,6 +53,7 @@ export function OrderDetailScreen({ route }: StaticScreenProps<{ orderId: string
       <RatingSection order={order} />
       <ItemsSection order={order} />
       <OrderPaymentsSection order={order} />
+      <InvoiceSection order={order} />
       <OrderAppointmentsSection order={order} />
       <NotesSection order={order} />
       <OrderAttachmentsSection orderId={orderId} />

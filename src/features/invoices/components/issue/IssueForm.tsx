@@ -13,11 +13,11 @@ import { ScrollScreen } from '@/components/ui/Screen';
 import { useServerChange } from '@/features/account/hooks/useServerChange';
 import { useFormatters } from '@/locales/FormatProvider';
 
-import { BLANK_SITE_ADDRESS, siteAddressSchema } from '../../invoiceForms';
-import type { InvoicePreview, NewInvoice, SiteAddressRequest } from '../../invoiceTypes';
 import { AmountCard } from './AmountCard';
 import { RecipientSection } from './RecipientSection';
 import { SiteAddressSection } from './SiteAddressSection';
+import { BLANK_SITE_ADDRESS, siteAddressSchema } from '../../invoiceForms';
+import type { InvoicePreview, NewInvoice, SiteAddressRequest } from '../../invoiceTypes';
 
 const CONFLICT_STATUS = 409;
 

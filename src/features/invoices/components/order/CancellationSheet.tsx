@@ -22,7 +22,7 @@ export function CancellationSheet({
   const { t } = useTranslation('invoices');
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(cancellationSchema),
-    defaultValues: { reason: 'issuing_error', explanation: '' },
+    defaultValues: { reason: 'issuing_error' as const, explanation: '' },
   });
   const { field: reason } = useController({ control, name: 'reason' });
   const { mutate, isPending, error } = useServerChange((client, cancellation: Cancellation) =>

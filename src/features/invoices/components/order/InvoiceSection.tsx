@@ -7,11 +7,11 @@ import { useSheetState } from '@/components/ui/useSheetState';
 import type { Invoice, Order } from '@/domain/records';
 import { usePermission, useRecordsBy, useWorkspace } from '@/store/hooks';
 
-import { groupInvoices, isInvoiceable } from '../../invoiceRules';
 import { CancellationSheet } from './CancellationSheet';
 import { CancelledInvoiceRow, IssueInvoiceRow, PendingInvoiceRow } from './InvoiceRows';
 import { IssuedInvoice } from './IssuedInvoice';
 import { RejectedInvoice } from './RejectedInvoice';
+import { groupInvoices, isInvoiceable } from '../../invoiceRules';
 
 /** An order's invoices. With none, it appears only to someone who could issue one. */
 export function InvoiceSection({ order }: { order: Order }): ReactNode {

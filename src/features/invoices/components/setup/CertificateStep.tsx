@@ -11,10 +11,10 @@ import { PressableField } from '@/components/ui/PressableField';
 import { TextField } from '@/components/ui/TextField';
 import { translateError } from '@/locales/translateError';
 
-import { useUploadCertificate } from '../../hooks/useInvoiceSetup';
-import type { Certificate } from '../../invoiceTypes';
 import { CertificateRow } from './CertificateRow';
 import { StepFrame } from './StepFrame';
+import { useUploadCertificate } from '../../hooks/useInvoiceSetup';
+import type { Certificate } from '../../invoiceTypes';
 
 interface CertificateStepProps {
   certificate: Certificate | null;

@@ -11,15 +11,15 @@ import { formatTaxId, normalizeTaxId } from '@/domain/taxId';
 import { useFormatters } from '@/locales/FormatProvider';
 import { useWorkspace } from '@/store/hooks';
 
+import { CertificateStep } from './CertificateStep';
+import { CompanyFields, EnvironmentFields, ServiceFields } from './IssuerFields';
+import { SetupOverview } from './SetupOverview';
+import { StepFrame } from './StepFrame';
 import { useSaveIssuer } from '../../hooks/useInvoiceSetup';
 import { buildIssuerValues, createIssuerSchema } from '../../invoiceForms';
 import { isSameCompany } from '../../invoiceRules';
 import type { Certificate, InvoiceSetup } from '../../invoiceTypes';
 import { getAdjacentStep, STEP_FIELDS, type IssuerStep, type SetupStep } from '../../setupSteps';
-import { CertificateStep } from './CertificateStep';
-import { CompanyFields, EnvironmentFields, ServiceFields } from './IssuerFields';
-import { SetupOverview } from './SetupOverview';
-import { StepFrame } from './StepFrame';
 
 export function SetupFlow({ setup }: { setup: InvoiceSetup }): ReactNode {
   const { t } = useTranslation();
