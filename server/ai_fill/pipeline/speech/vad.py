@@ -32,6 +32,8 @@ ENERGY_CONTEXT_FRAME_COUNT = 4
 # A voiced frame counts only when enough frames within the padding around it are voiced too.
 PADDING_FRAME_COUNT = 8
 MIN_VOICED_FRAME_COUNT = 7
+# In noise the model can respond a second late, so loud frames this close to speech are speech.
+HYSTERESIS_FRAME_COUNT = 36
 
 FrameMask = NDArray[np.bool_]
 
@@ -62,13 +64,15 @@ class VoiceActivityDetector:
         if len(frames) < MIN_VOICED_FRAME_COUNT:
             return []
         is_voiced = np.zeros(len(frames), np.bool_)
-        candidate_runs = _find_runs(_find_frames_above_noise_floor(frames))
+        is_loud = _find_frames_above_noise_floor(frames)
+        candidate_runs = _find_runs(_count_neighbors(is_loud, ENERGY_CONTEXT_FRAME_COUNT) > 0)
         with self._lock:
             self._transcriber.transcribe_without_streaming(RESET_SAMPLES)
             for start, end in candidate_runs:
                 is_voiced[start:end] = self._classify_run(frames[start:end])
 
         is_voiced &= _count_neighbors(is_voiced, PADDING_FRAME_COUNT) >= MIN_VOICED_FRAME_COUNT
+        is_voiced |= is_loud & (_count_neighbors(is_voiced, HYSTERESIS_FRAME_COUNT) > 0)
         padded_counts = _count_neighbors(
             np.pad(is_voiced, PADDING_FRAME_COUNT), PADDING_FRAME_COUNT
         )
@@ -103,7 +107,7 @@ def _find_frames_above_noise_floor(frames: Samples) -> FrameMask:
     energies_db = 10 * np.log10(np.square(np.abs(spectra)).sum(axis=1) + np.finfo(np.float32).eps)
     floor_db, peak_db = np.percentile(energies_db, FLOOR_AND_PEAK_PERCENTILES)
     margin_db = min(MAX_ENERGY_MARGIN_DB, DYNAMIC_RANGE_SHARE * (peak_db - floor_db))
-    return _count_neighbors(energies_db > floor_db + margin_db, ENERGY_CONTEXT_FRAME_COUNT) > 0
+    return np.asarray(energies_db > floor_db + margin_db)
 
 
 def _count_neighbors(mask: FrameMask, radius: int) -> NDArray[np.int64]:
