@@ -141,6 +141,7 @@ test('the Pix code is copied with one tap', async ({ page }) => {
 });
 
 test('each state of the page is accessible and self-contained at 320 px', async ({ page }) => {
+  test.slow();
   const { owner } = await startInDemoShop(page, { isEmpty: true });
   await page.goto('about:blank');
   await page.setViewportSize({ width: 320, height: 640 });

@@ -108,3 +108,17 @@ test('a large PDF', async ({ page, t }, { project }) => {
   await pressButton(page, t('documents:pdf.open'));
   await printToPdf(page, await sendPdf(page, t), `screenshots/large-order.${project.name}.pdf`);
 });
+
+test('a payment receipt', async ({ page, t, capture }, { project }) => {
+  const owner = await startWithTerms(page);
+  const { id: orderId } = await createQuote(page, owner);
+  const payment = { paymentId: randomUUID(), orderId, amountCents: 30000, method: 'cash' };
+  await syncFromAnotherPhone(page, owner, [
+    { type: 'recordPayment', ...payment, paidAt: new Date().toISOString() },
+  ]);
+  await openOrder(page, t, 'Ana Souza');
+  await pressButton(page, new RegExp(`^${t('finance:methods.cash')}`));
+  await pressButton(page, t('finance:payment.openReceipt'));
+  await printToPdf(page, await sendPdf(page, t), `screenshots/receipt.${project.name}.pdf`);
+  await capture('pdf-receipt');
+});

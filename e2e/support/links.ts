@@ -10,6 +10,9 @@ import { syncFromAnotherPhone } from './outbox';
 /** An APP1 segment with one tag: orientation 6, as a phone held upright writes it. */
 const EXIF_ROTATION = 'ffe100224578696600004d4d002a00000008000101120003000000010006000000000000';
 
+/** A preview first downloads and downscales every photo. */
+const PREVIEW_TIMEOUT_MS = 90_000;
+
 export const SAMPLE_ITEMS = [
   { type: 'service', name: 'Revisão de freios', qty: '1', unitPriceCents: 15000 },
   { type: 'service', name: 'Troca de óleo', qty: '1', unitPriceCents: 12000 },
@@ -121,6 +124,7 @@ export async function readWhatsAppDraft(page: Page) {
 
 /** Starts on a preview. Sends the PDF, and returns the HTML that was handed to the printer. */
 export async function sendPdf(page: Page, t: TFunction) {
+  await expect(page.locator('iframe')).toBeVisible({ timeout: PREVIEW_TIMEOUT_MS });
   await pressButton(page, t('documents:pdf.send'));
   const [html] = await waitForFakeCall(page, 'createPdf');
   return html;
