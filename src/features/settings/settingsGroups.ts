@@ -43,7 +43,7 @@ export const SETTINGS_GROUPS = [
   {
     titleKey: 'groups.data',
     rows: [
-      { route: 'Import', icon: 'cloud-upload-outline', isOwnerOnly: false, feature: null },
+      { route: 'Import', icon: 'cloud-upload-outline', isOwnerOnly: true, feature: null },
       { route: 'Export', icon: 'download-outline', isOwnerOnly: true, feature: null },
     ],
   },
