@@ -4861,14 +4861,11 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ApiKey'
-        apiUrl:
-          type: string
         docsUrl:
           type: string
         mcpUrl:
           type: string
       required:
-      - apiUrl
       - docsUrl
       - keys
       - mcpUrl

@@ -28,6 +28,5 @@ class CreatedApiKeySerializer(serializers.Serializer[Any]):
 
 class ApiKeyListSerializer(serializers.Serializer[Any]):
     keys = ApiKeySerializer(many=True)
-    api_url = serializers.CharField()
     docs_url = serializers.CharField()
     mcp_url = serializers.CharField()

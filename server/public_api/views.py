@@ -9,7 +9,7 @@ from rest_framework.response import Response
 
 from core.parsing import parse_body
 from public_api.keys import create_api_key, revoke_api_key
-from public_api.paths import API_PATH, DOCS_PATH, MCP_PATH
+from public_api.paths import DOCS_PATH, MCP_PATH
 from public_api.serializers import (
     ApiKeyListSerializer,
     CreatedApiKeySerializer,
@@ -25,7 +25,6 @@ class ApiKeysView(OwnerView):
         """Lists the keys, with the addresses that accept them."""
         body = {
             "keys": get_member(request).workspace.api_keys.all(),
-            "api_url": settings.PUBLIC_URL + API_PATH,
             "docs_url": settings.PUBLIC_URL + DOCS_PATH,
             "mcp_url": settings.PUBLIC_URL + MCP_PATH,
         }

@@ -37,6 +37,7 @@ export const SETTINGS_GROUPS = [
         feature: 'custom_checklists',
       },
       { route: 'Stages', icon: 'layers-outline', isOwnerOnly: false, feature: 'stages' },
+      { route: 'TvBoard', icon: 'tv-outline', isOwnerOnly: true, feature: 'board' },
       { route: 'Contracts', icon: 'repeat-outline', isOwnerOnly: false, feature: 'contracts' },
     ],
   },
@@ -45,6 +46,7 @@ export const SETTINGS_GROUPS = [
     rows: [
       { route: 'Import', icon: 'cloud-upload-outline', isOwnerOnly: true, feature: null },
       { route: 'Export', icon: 'download-outline', isOwnerOnly: true, feature: null },
+      { route: 'ApiKeys', icon: 'key-outline', isOwnerOnly: true, feature: 'api' },
     ],
   },
   {

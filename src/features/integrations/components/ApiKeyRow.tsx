@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { confirmAction } from '@/components/ui/ConfirmDialog';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { useFormatters } from '@/locales/FormatProvider';
+
+import { useRevokeApiKey, type ApiKey } from '../hooks/useApiKeys';
+
+export function ApiKeyRow({ apiKey }: { apiKey: ApiKey }): ReactNode {
+  const { t } = useTranslation('integrations');
+  const { formatDate } = useFormatters();
+  const { mutate, isPending } = useRevokeApiKey();
+  const { id, label, access, suffix, lastUsedAt } = apiKey;
+
+  async function revokeKey(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('keys.revoke.title', { label }),
+      message: t('keys.revoke.message'),
+      confirmLabel: t('keys.revoke.action'),
+      destructive: true,
+    });
+    if (isConfirmed) mutate(id);
+  }
+
+  return (
+    <View className="flex-row items-center gap-2 py-3 pl-4 pr-2">
+      <View className="flex-1 gap-1">
+        <Text weight="semibold">{label}</Text>
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <Badge
+            tone={access === 'read_write' ? 'warning' : 'info'}
+            label={t(`access.${access}.name`)}
+          />
+          <Text variant="secondary" color="text-muted">{`••••${suffix}`}</Text>
+        </View>
+        <Text variant="secondary" color="text-muted">
+          {lastUsedAt
+            ? t('keys.lastUsed', { time: formatDate(lastUsedAt, 'Pp') })
+            : t('keys.neverUsed')}
+        </Text>
+      </View>
+      <IconButton
+        icon="trash-outline"
+        label={t('keys.revoke.label', { label })}
+        disabled={isPending}
+        onPress={revokeKey}
+      />
+    </View>
+  );
+}
