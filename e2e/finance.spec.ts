@@ -16,7 +16,9 @@ const PARTLY_PAID_ORDER_NUMBER = 7;
 /** Opens Ana Souza's quote of R$300, the only order of a new shop. */
 async function startWithOneQuote(page: Page, t, plan = 'free') {
   const { owner } = await startInDemoShop(page, { plan, isEmpty: true });
-  await syncFromAnotherPhone(page, owner, [buildNewOrder({ totalCents: 30000 })]);
+  const save = buildNewOrder({ totalCents: 30000 });
+  save.order.createdAt = new Date().toISOString();
+  await syncFromAnotherPhone(page, owner, [save]);
   await page.reload();
   await openOrder(page, t, 'Ana Souza');
 }

@@ -18,6 +18,7 @@ from django.utils.text import slugify
 
 from attachments.models import Attachment
 from attachments.storage import FileKind, read_file
+from invoices.selectors import list_fiscal_documents
 from reports.snapshots import read_snapshot
 from reports.spreadsheets.texts import load_texts
 from reports.spreadsheets.workbook import open_workbook
@@ -71,6 +72,8 @@ def _list_entries(owner: Member, locale: str, includes_files: bool) -> Iterator[
     for collection in COLLECTIONS:
         yield f"json/{collection.name}{RECORDS_SUFFIX}", _generate_json_lines(collection, owner)
     yield load_texts(locale)["files"]["workbook"], _generate_workbook(owner.workspace, locale)
+    for file_name, xml in list_fiscal_documents(owner.workspace):
+        yield f"nfse/{file_name}", [xml.encode()]
     if includes_files:
         yield from _list_file_entries(owner.workspace, locale)
 

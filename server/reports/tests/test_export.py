@@ -72,6 +72,12 @@ def test_attachment_gets_a_safe_name_in_its_orders_directory(order, download_arc
     assert archive.read(expected_path) == b"content"
 
 
+def test_fiscal_documents_are_included_even_without_files(download_archive, monkeypatch):
+    monkeypatch.setattr("reports.archive.list_fiscal_documents", lambda _: [("1.xml", "<NFSe/>")])
+
+    assert download_archive(content="records").read("nfse/1.xml") == b"<NFSe/>"
+
+
 def test_files_can_be_left_out(order, download_archive):
     store_attachment(order)
 
