@@ -79,7 +79,7 @@ class FakeAppStore:
             certificate.public_bytes(serialization.Encoding.DER)
             for certificate, _ in (leaf, intermediate, root)
         ]
-        self.signing_key = leaf[1]
+        self.signing_key = jwt.Key.load(leaf[1], "ES256")
         self.api_key = ec.generate_private_key(ec.SECP256R1())
         self.account_token = account_token
         self.environment = "Production"
@@ -148,9 +148,9 @@ class FakeAppStore:
         return self.describe_app() | {"data": [{"lastTransactions": [item]}]}
 
     def handle_request(self, request):
-        bearer_token = request.authorization.token
+        public_key = jwt.Key.load(self.api_key.public_key(), "ES256")
         jwt.decode(
-            bearer_token, self.api_key.public_key(), ["ES256"], audience="appstoreconnect-v1"
+            request.authorization.token, public_key, ["ES256"], audience="appstoreconnect-v1"
         )
         if not self.is_available:
             return Response(status=500)

@@ -28,7 +28,7 @@ def build_json_response(body):
 def issue_access_token(request):
     claims = jwt.decode(
         request.form["assertion"],
-        SIGNING_KEY.public_key(),
+        jwt.Key.load(SIGNING_KEY.public_key(), "RS256"),
         ["RS256"],
         audience="https://oauth2.googleapis.com/token",
     )
@@ -45,7 +45,7 @@ def build_push_token(key=SIGNING_KEY, **overrides):
         "iat": int(time.time()),
         "exp": int(time.time()) + 3600,
     }
-    return jwt.encode(claims | overrides, key, "RS256", {"kid": "push"})
+    return jwt.encode(claims | overrides, jwt.Key.load(key, "RS256"), "RS256", {"kid": "push"})
 
 
 def build_line_item(plan, period, will_renew):

@@ -5,15 +5,12 @@ import type { Subscription } from '@/adapters/billing';
 import { Banner } from '@/components/ui/Banner';
 import { useFormatters } from '@/locales/FormatProvider';
 
-import { useOpenManagementPage } from '../hooks/usePlanActions';
-
 const TONES = { pending: 'info', grace: 'warning', suspended: 'danger' } as const;
 
 /** Says what to do about a subscription whose store awaits a payment. */
 export function PaymentNotice({ status, store, plan, expiresAt }: Subscription): ReactNode {
   const { t } = useTranslation('plans');
   const { formatDate } = useFormatters();
-  const openManagementPage = useOpenManagementPage();
   if (status === 'active' || status === 'ended') return null;
 
   const values = {
@@ -27,9 +24,6 @@ export function PaymentNotice({ status, store, plan, expiresAt }: Subscription):
       icon="card"
       title={t(`payment.${status}.title`)}
       message={t(`payment.${status}.message`, values)}
-      actions={[
-        { label: t('payment.openStore', values), onPress: () => openManagementPage(store) },
-      ]}
     />
   );
 }

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import type { PaidPlan, Price } from '@/adapters/billing';
-import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -43,11 +42,13 @@ export function PlanOption({
         color={isSelected ? 'primary-text' : 'border-strong'}
       />
       <View className="flex-1 gap-0.5">
+        {isCurrent && (
+          <Text variant="caption" weight="semibold" color="success">
+            {t('current.badge')}
+          </Text>
+        )}
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <View className="flex-row flex-wrap items-center gap-x-2">
-            <Text variant="heading">{t(`names.${plan}`)}</Text>
-            {isCurrent && <Badge tone="success" label={t('current.badge')} />}
-          </View>
+          <Text variant="heading">{t(`names.${plan}`)}</Text>
           {price && (
             <Text weight="semibold">
               {price.displayPrice}

@@ -2,59 +2,70 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Offer, Subscription } from '@/adapters/billing';
-import { ErrorBanner } from '@/components/common/ErrorBanner';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { translateError } from '@/locales/translateError';
 import { useCurrentMember, useWorkspace } from '@/store/hooks';
 import { useIsOnline, useSession } from '@/sync/hooks';
 
 import { useBilling, usePrices } from '../hooks/useBilling';
+import { useOpenManagementPage } from '../hooks/usePlanActions';
 import { findPrice, getPlanChange } from '../offers';
+import { FooterNotice, MAX_FOOTER_TEXT_SCALE } from './FooterNotice';
 
-// The footer is fixed, so larger text would leave no room for the plans.
-const MAX_CAPTION_SCALE = 1.3;
-
-interface PurchaseFooterProps {
+interface PurchaseButtonProps {
   offer: Offer;
-  subscription: Subscription | null;
   isPurchasing: boolean;
   onPurchase: () => void;
 }
 
-/** The purchase button with its price, or the reason why this phone cannot buy now. */
+/** The purchase button, or the reason why this phone cannot buy now. */
 export function PurchaseFooter({
-  offer,
   subscription,
-  isPurchasing,
-  onPurchase,
-}: PurchaseFooterProps): ReactNode {
+  ...buttonProps
+}: PurchaseButtonProps & { subscription: Subscription | null }): ReactNode {
   const { t } = useTranslation('plans');
   const { store } = useBilling();
-  const prices = usePrices();
   const isOnline = useIsOnline();
-  const isSignedIn = useSession()?.status === 'active';
   const isOwner = useCurrentMember().role === 'owner';
+  const openManagementPage = useOpenManagementPage();
+
+  if (!isOwner) return <FooterNotice tone="info" icon="person" message={t('blocked.technician')} />;
+  if (!isOnline) {
+    return <FooterNotice tone="warning" icon="cloud-offline" message={t('blocked.offline')} />;
+  }
+  if (subscription && subscription.store !== store) {
+    return <FooterNotice tone="info" icon="card" message={t(`blocked.${subscription.store}`)} />;
+  }
+  // A new purchase could run beside the unpaid one once that is paid.
+  if (subscription && subscription.status !== 'active') {
+    const label = t('payment.openStore', { store: t(`stores.${store}`) });
+    return <Button size="large" label={label} onPress={() => openManagementPage(store)} />;
+  }
+  return <PurchaseButton {...buttonProps} />;
+}
+
+function PurchaseButton({ offer, isPurchasing, onPurchase }: PurchaseButtonProps): ReactNode {
+  const { t } = useTranslation(['plans', 'common']);
+  const prices = usePrices();
+  const isSignedIn = useSession()?.status === 'active';
   const change = getPlanChange(useWorkspace(), offer);
   const price = findPrice(prices.data ?? [], offer);
 
-  if (!isOwner) return <Banner tone="info" icon="person" title={t('blocked.technician')} />;
-  if (!isOnline) return <Banner tone="warning" icon="cloud-offline" title={t('blocked.offline')} />;
-  if (subscription && subscription.store !== store) {
-    return <Banner tone="info" icon="storefront" title={t(`blocked.${subscription.store}`)} />;
-  }
-  // A new purchase would run beside the unpaid one once that is paid.
-  if (subscription?.status === 'pending' || subscription?.status === 'suspended') {
-    return <Banner tone="neutral" icon="card" title={t('blocked.unpaid')} />;
-  }
   if (change === 'none') {
-    return <Banner tone="success" icon="checkmark-circle" title={t('blocked.current')} />;
+    return <FooterNotice tone="success" icon="checkmark-circle" message={t('blocked.current')} />;
   }
-  if (!price && prices.isFetching)
+  if (!price && prices.isFetching) {
     return <Button size="large" label={t('loadingPrices')} loading />;
+  }
   if (!price) {
-    const error = prices.error ?? { code: 'store_unavailable' };
-    return <ErrorBanner error={error} onRetry={prices.refetch} />;
+    const message = prices.error ? translateError(prices.error) : t('errors.store_unavailable');
+    return (
+      <>
+        <FooterNotice tone="danger" icon="alert-circle" message={message} />
+        <Button label={t('common:actions.retry')} onPress={() => prices.refetch()} />
+      </>
+    );
   }
 
   const values = {
@@ -73,7 +84,7 @@ export function PurchaseFooter({
       <Text
         variant="caption"
         color="text-muted"
-        maxScale={MAX_CAPTION_SCALE}
+        maxScale={MAX_FOOTER_TEXT_SCALE}
         className="text-center"
       >
         {t(`change.${change}.terms`, values)}

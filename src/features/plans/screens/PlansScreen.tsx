@@ -3,13 +3,14 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PAID_PLANS, type Offer } from '@/adapters/billing';
-import { ErrorBanner } from '@/components/common/ErrorBanner';
 import { StackHeader } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
 import type { Plan } from '@/domain/records';
+import { translateError } from '@/locales/translateError';
 import { useCurrentMember, useMonthlyUsage, useWorkspace } from '@/store/hooks';
 
 import { CurrentPlanCard } from '../components/CurrentPlanCard';
+import { FooterNotice } from '../components/FooterNotice';
 import { OfferPicker } from '../components/OfferPicker';
 import { PaymentNotice } from '../components/PaymentNotice';
 import { PlanFeatures } from '../components/PlanFeatures';
@@ -55,7 +56,13 @@ export function PlansScreen({ route }: PlansScreenProps): ReactNode {
       header={<StackHeader title={t('title')} />}
       footer={
         <>
-          {purchase.isError && <ErrorBanner error={purchase.error} />}
+          {purchase.isError && (
+            <FooterNotice
+              tone="danger"
+              icon="alert-circle"
+              message={translateError(purchase.error)}
+            />
+          )}
           <PurchaseFooter
             offer={offer}
             subscription={subscription}
