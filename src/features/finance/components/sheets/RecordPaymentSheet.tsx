@@ -16,7 +16,6 @@ import { AmountFields } from './AmountFields';
 import { MethodPicker } from './MethodPicker';
 import { PaymentOutcome } from './PaymentOutcome';
 import { usePaymentForm } from '../../hooks/usePaymentForm';
-import { listMethodOptions } from '../../paymentMethods';
 import { closePaymentSheet } from '../../paymentSheetState';
 
 interface RecordPaymentSheetProps {
