@@ -1,6 +1,5 @@
 """Account deletion. Calls to outside services run afterwards, as tasks that are retried."""
 
-from functools import partial
 from uuid import UUID
 
 from celery import shared_task
@@ -11,6 +10,7 @@ from accounts.models import User
 from accounts.providers import revoke_apple_token
 from attachments.storage import delete_workspace_media
 from core.encryption import decrypt_secret
+from core.task_queue import queue_task
 from workspaces.actors import Actor
 from workspaces.models import Member
 from workspaces.writes import begin_write, lock_workspace
@@ -25,15 +25,13 @@ def delete_account(*, user: User) -> None:
     for member in Member.objects.filter(user=user).order_by("workspace_id"):
         if member.is_owner:
             lock_workspace(member.workspace_id).delete()
-            transaction.on_commit(partial(delete_media.delay, str(member.workspace_id)))
+            queue_task(delete_media, str(member.workspace_id))
         else:
             with begin_write(Actor.for_system(member.workspace_id)) as write:
                 write.delete(write.query(Member).filter(user=user))
 
     for grant in user.apple_grants.all():
-        transaction.on_commit(
-            partial(revoke_apple_grant.delay, grant.client_id, grant.encrypted_refresh_token)
-        )
+        queue_task(revoke_apple_grant, grant.client_id, grant.encrypted_refresh_token)
     user.delete()
 
 

@@ -2,14 +2,13 @@
 
 import json
 from dataclasses import asdict, dataclass
-from functools import partial
 
 from celery import shared_task
 from django.core.mail import send_mail
-from django.db import transaction
 from django.template.loader import render_to_string
 
 from core.encryption import decrypt_secret, encrypt_secret
+from core.task_queue import queue_task
 
 
 @dataclass(frozen=True)
@@ -28,7 +27,7 @@ def queue_mail(recipient: str, content: MailContent) -> None:
     """Sends the mail after the current transaction commits."""
     # Encrypted, because task arguments are readable in the broker and in the workers' logs.
     encrypted_content = encrypt_secret(json.dumps(asdict(content)).encode())
-    transaction.on_commit(partial(deliver_mail.delay, recipient, encrypted_content))
+    queue_task(deliver_mail, recipient, encrypted_content)
 
 
 # smtplib's exceptions derive from OSError.

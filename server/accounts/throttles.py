@@ -1,9 +1,10 @@
 from django.conf import settings
-from rest_framework.throttling import AnonRateThrottle
+
+from core.throttles import NetworkThrottle
 
 
-class SignInThrottle(AnonRateThrottle):
-    """Counts sign-in calls by client address. `email_codes` has the limits by email address."""
+class SignInThrottle(NetworkThrottle):
+    """Counts sign-in calls by client network. `email_codes` has the limits by email address."""
 
     scope = "sign_in"
 

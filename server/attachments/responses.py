@@ -8,6 +8,7 @@ from django.utils.http import content_disposition_header
 from attachments.images import JPEG_MIME, PNG_MIME
 from attachments.models import Attachment
 from attachments.storage import FileKind, read_file
+from core.database import release_database_connection
 from workspaces.models import Workspace
 
 # Any other declared type, HTML and SVG among them, is served as opaque bytes.
@@ -43,6 +44,7 @@ def build_logo_response(workspace: Workspace) -> HttpResponse:
 def _build_file_response(
     workspace_id: UUID, kind: FileKind, record_id: UUID, mime: str
 ) -> HttpResponse:
+    release_database_connection()
     try:
         content = read_file(workspace_id, kind, record_id)
     except FileNotFoundError as error:

@@ -6,6 +6,7 @@ from attachments.images import PNG_MIME, choose_mime, create_thumbnail, decode_i
 from attachments.models import Attachment
 from attachments.storage import FileKind, get_file_name, write_file
 from attachments.tasks import queue_attachment_file_deletion, queue_file_deletion
+from core.database import release_database_connection
 from core.errors import ApplicationError
 from workspaces.actors import Actor
 from workspaces.errors import RecordNotFoundError
@@ -24,6 +25,7 @@ def upload_attachment(*, actor: Actor, attachment_id: UUID, content: bytes) -> A
         raise RecordNotFoundError(Attachment, attachment_id)
     if attachment.uploaded:
         return attachment
+    release_database_connection()
     patch = _store_content(attachment, content)
     try:
         with begin_write(actor) as write:
@@ -41,6 +43,7 @@ def upload_logo(*, actor: Actor, logo_id: UUID, content: bytes) -> None:
     actor.require_owner()
     if Workspace.objects.filter(id=actor.workspace_id, logo_id=logo_id).exists():
         return
+    release_database_connection()
     image = decode_image(content, LOGO_MAX_SIDE)
     if image is None:
         raise ApplicationError("unreadable_image", "A logo must be a JPEG, PNG, WebP or HEIC file.")

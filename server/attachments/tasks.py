@@ -2,10 +2,10 @@ from collections.abc import Iterable
 
 from celery import shared_task
 from django.core.files.storage import default_storage
-from django.db import transaction
 
 from attachments.models import Attachment
 from attachments.storage import FileKind, get_file_name
+from core.task_queue import queue_task
 
 
 @shared_task(autoretry_for=(Exception,), retry_backoff=60, max_retries=5)
@@ -15,9 +15,9 @@ def delete_files(file_names: list[str]) -> None:
 
 
 def queue_file_deletion(file_names: list[str]) -> None:
-    """Deletes the files after the transaction commits. A broker failure does not fail the write."""
+    """Deletes the files after the transaction commits."""
     if file_names:
-        transaction.on_commit(lambda: delete_files.delay(file_names), robust=True)
+        queue_task(delete_files, file_names)
 
 
 def queue_attachment_file_deletion(attachments: Iterable[Attachment]) -> None:

@@ -1,7 +1,9 @@
 """Gives every error response the shape `{code, message, fields?}`."""
 
+import logging
 from typing import Any
 
+from django.db import OperationalError
 from django.http import Http404, HttpRequest, JsonResponse
 from rest_framework.exceptions import APIException, NotFound, ValidationError
 from rest_framework.response import Response
@@ -9,6 +11,8 @@ from rest_framework.serializers import as_serializer_error
 from rest_framework.views import exception_handler
 
 from core.errors import ApplicationError
+
+logger = logging.getLogger(__name__)
 
 
 def convert_validation_error(error: ValidationError) -> ApplicationError:
@@ -19,6 +23,10 @@ def convert_validation_error(error: ValidationError) -> ApplicationError:
 def handle_api_exception(error: Exception, context: dict[str, Any]) -> Response | None:
     if isinstance(error, ValidationError):
         error = convert_validation_error(error)
+    if isinstance(error, OperationalError):
+        # One line, since an outage raises this in every request.
+        logger.error("The database is unavailable: %s", error)
+        error = ApplicationError("server_error", "The database is unavailable.", status_code=503)
     if isinstance(error, ApplicationError):
         return Response(error.to_dict(), status=error.status_code)
     if isinstance(error, Http404):

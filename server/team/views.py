@@ -3,7 +3,6 @@ from uuid import UUID
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.throttling import UserRateThrottle
 from rest_framework.views import APIView
 
 from accounts.authentication import get_user
@@ -12,6 +11,7 @@ from accounts.sessions import start_session
 from accounts.views.account import UserView
 from core.parsing import parse_body
 from core.serializers import ErrorSerializer
+from core.throttles import UserThrottle
 from sync.serializers.records import MemberSerializer
 from team import services
 from team.serializers import InvitationSerializer, MemberAccessSerializer
@@ -23,7 +23,7 @@ OWNER_ERRORS = dict.fromkeys([401, 403, 404], ErrorSerializer)
 CHANGE_ERRORS = OWNER_ERRORS | dict.fromkeys([400, 409, 415], ErrorSerializer)
 
 
-class InvitationMailThrottle(UserRateThrottle):
+class InvitationMailThrottle(UserThrottle):
     scope = "invitation_mail"
     rate = "60/day"
 

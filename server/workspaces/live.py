@@ -36,8 +36,8 @@ def broadcast_version(workspace_id: UUID, version: int) -> None:
         return
     try:
         async_to_sync(_send_version)(workspace_id, version)
-    except Exception:
-        logger.warning("Broadcast to workspace %s failed.", workspace_id, exc_info=True)
+    except Exception as error:
+        logger.warning("Broadcast to workspace %s failed: %r", workspace_id, error)
 
 
 @contextmanager

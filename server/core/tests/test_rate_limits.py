@@ -25,3 +25,10 @@ def test_count_restarts_after_the_window(monkeypatch):
     monkeypatch.setattr(time, "time", lambda: later)
 
     assert is_request_admitted()
+
+
+def test_limit_holds_while_redis_is_down(settings, tmp_path):
+    backend = "django.core.cache.backends.redis.RedisCache"
+    settings.CACHES = {"default": {"BACKEND": backend, "LOCATION": f"unix://{tmp_path}/missing"}}
+
+    assert [is_request_admitted() for _ in range(4)] == [True, True, True, False]

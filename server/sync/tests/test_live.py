@@ -5,12 +5,14 @@ import pytest
 from channels.db import database_sync_to_async
 from channels.layers import InMemoryChannelLayer
 from channels.testing import WebsocketCommunicator
+from redis import RedisError
 
 from accounts.sessions import start_session
 from config.asgi import application
 from customers.services import save_customer
 from sync import consumers
-from tests.factories import WorkspaceFactory
+from team.services import update_member
+from tests.factories import MemberFactory, WorkspaceFactory
 from tests.phone import build_order_creation
 from workspaces.actors import Actor
 
@@ -52,6 +54,25 @@ async def test_write_in_another_workspace_is_not_announced(socket, token):
     await write_to_workspace()
 
     assert await socket.receive_nothing()
+
+
+async def test_removing_a_member_closes_their_socket(socket, workspace, actor):
+    technician = await database_sync_to_async(MemberFactory)(workspace=workspace, role="tech")
+    session = await database_sync_to_async(start_session)(member=technician)
+    await socket.send_json_to({"token": session["access"]})
+    await socket.receive_json_from(timeout=10)
+
+    await database_sync_to_async(update_member)(actor=actor, member_id=technician.id, active=False)
+
+    assert (await socket.receive_output(timeout=10))["code"] == 4401
+
+
+async def test_failing_channel_layer_closes_the_socket_for_a_retry(socket, token, monkeypatch):
+    monkeypatch.setattr(InMemoryChannelLayer, "group_add", AsyncMock(side_effect=RedisError))
+
+    await socket.send_json_to({"token": token})
+
+    assert (await socket.receive_output(timeout=10))["code"] == 1013
 
 
 @pytest.mark.parametrize("message", ['{"token": "invalid"}', '{"token": null}', "[]", "hello"])
