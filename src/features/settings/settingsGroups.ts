@@ -37,8 +37,8 @@ export const SETTINGS_GROUPS = [
         feature: 'custom_checklists',
       },
       { route: 'Stages', icon: 'layers-outline', isOwnerOnly: false, feature: 'stages' },
-      { route: 'TvBoard', icon: 'tv-outline', isOwnerOnly: true, feature: 'board' },
       { route: 'Contracts', icon: 'repeat-outline', isOwnerOnly: false, feature: 'contracts' },
+      { route: 'TvBoard', icon: 'tv-outline', isOwnerOnly: true, feature: 'board' },
     ],
   },
   {
