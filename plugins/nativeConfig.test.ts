@@ -16,9 +16,13 @@ test.each(['CAMERA', 'RECORD_AUDIO', 'SCHEDULE_EXACT_ALARM'])('Android declares 
   expect(config.android.permissions).toContain(`android.permission.${name}`);
 });
 
-test.each(['Camera', 'Microphone', 'PhotoLibrary'])('iOS explains its use of the %s', (name) => {
-  expect(config.ios.infoPlist[`NS${name}UsageDescription`]).toMatch(/^Ditofeito /);
-});
+// Without PhotoLibraryAdd, Save Image in the share sheet terminates the app.
+test.each(['Camera', 'Microphone', 'PhotoLibrary', 'PhotoLibraryAdd'])(
+  'iOS explains its use of the %s',
+  (name) => {
+    expect(config.ios.infoPlist[`NS${name}UsageDescription`]).toMatch(/^Ditofeito /);
+  },
+);
 
 test('iOS does not ask for background audio', () => {
   expect(config.ios.infoPlist.UIBackgroundModes ?? []).not.toContain('audio');

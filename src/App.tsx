@@ -15,7 +15,7 @@ import { i18n } from '@/locales/i18n';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { useArePreferencesLoaded, useLocale, usePreferences } from '@/store/preferences';
 import { DataProvider } from '@/sync/DataProvider';
-import { ThemeProvider } from '@/theme/ThemeProvider';
+import { ThemeProvider, useSystemAppearance } from '@/theme/ThemeProvider';
 import { useAppFonts } from '@/theme/useAppFonts';
 
 void preventAutoHideAsync();
@@ -33,6 +33,7 @@ export function App({ adapters }: { adapters: Adapters }): ReactNode {
   const arePreferencesLoaded = useArePreferencesLoaded();
   const { theme, textSize } = usePreferences();
   const locale = useLocale();
+  useSystemAppearance(theme);
 
   useLayoutEffect(() => {
     void i18n.changeLanguage(locale);
@@ -45,12 +46,13 @@ export function App({ adapters }: { adapters: Adapters }): ReactNode {
           <SafeAreaProvider>
             <KeyboardProvider>
               <ThemeProvider preference={theme} textSize={textSize}>
-                <ScreenErrorBoundary onError={hideSplashScreen}>
-                  <DataProvider>
-                    {areFontsLoaded && arePreferencesLoaded && <RootNavigator />}
-                  </DataProvider>
-                </ScreenErrorBoundary>
-                <ConfirmDialogHost />
+                <ConfirmDialogHost>
+                  <ScreenErrorBoundary onError={hideSplashScreen}>
+                    <DataProvider>
+                      {areFontsLoaded && arePreferencesLoaded && <RootNavigator />}
+                    </DataProvider>
+                  </ScreenErrorBoundary>
+                </ConfirmDialogHost>
                 <ToastHost />
               </ThemeProvider>
             </KeyboardProvider>

@@ -1,5 +1,5 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 export interface DateTimePickerProps {
@@ -23,8 +23,7 @@ export function DeviceDateTimePicker({
   onClose,
 }: DateTimePickerProps): ReactNode {
   const isDialog = Platform.OS === 'android';
-
-  return (
+  const picker = (
     <NativeDateTimePicker
       mode={mode}
       value={value}
@@ -39,4 +38,8 @@ export function DeviceDateTimePicker({
       }}
     />
   );
+  // Android's dialog drops the user's selection whenever it receives new props.
+  const [initialPicker] = useState(picker);
+
+  return isDialog ? initialPicker : picker;
 }

@@ -11,7 +11,7 @@ export interface HtmlViewProps {
 export function DeviceHtmlView({ html, label }: HtmlViewProps): ReactNode {
   return (
     <WebView
-      aria-label={label}
+      accessibilityLabel={label}
       source={{ html }}
       originWhitelist={['*']}
       javaScriptEnabled={false}

@@ -7,8 +7,11 @@ export interface SecureStorage {
   removeItem(key: string): Promise<void>;
 }
 
+// A token refresh may end after the phone locks, and a backup must not copy the session.
+const WRITE_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
 export const deviceSecureStorage: SecureStorage = {
   getItem: SecureStore.getItemAsync,
-  setItem: SecureStore.setItemAsync,
+  setItem: (key, value) => SecureStore.setItemAsync(key, value, WRITE_OPTIONS),
   removeItem: SecureStore.deleteItemAsync,
 };

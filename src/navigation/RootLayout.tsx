@@ -1,6 +1,6 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 
+import { OverlayProvider } from '@/components/ui/Overlay';
 import { SendPrompts } from '@/features/documents/components/SendPrompts';
 import { PaymentSheetHost } from '@/features/finance/components/sheets/PaymentSheetHost';
 import { LimitWarningSheet } from '@/features/plans/components/LimitWarningSheet';
@@ -11,7 +11,7 @@ import { ShareIntakeSheet } from '@/features/share-intake/components/ShareIntake
 /** What stays mounted on every screen, inside the navigation container. */
 export function RootLayout({ children }: { children: ReactNode }): ReactNode {
   return (
-    <BottomSheetModalProvider>
+    <OverlayProvider>
       {children}
       <LimitWarningSheet />
       <PaymentSheetHost />
@@ -19,6 +19,6 @@ export function RootLayout({ children }: { children: ReactNode }): ReactNode {
       <Reminders />
       <SendPrompts />
       <ShareIntakeSheet />
-    </BottomSheetModalProvider>
+    </OverlayProvider>
   );
 }

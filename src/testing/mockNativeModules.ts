@@ -10,4 +10,19 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottomSheet.mock'));
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('@shopify/flash-list', () => ({
+  FlashList: jest.requireActual('react-native').FlatList,
+}));
+jest.mock('expo-audio', () => jest.requireActual('./audio.mock'));
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: jest.requireActual('node:crypto').randomUUID,
+}));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('@/theme/global.css', () => ({}));
+jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
+jest.mock('expo-notifications', () => ({ setNotificationHandler: () => undefined }));

@@ -1,5 +1,5 @@
-import { vars } from 'nativewind';
-import { createContext, use, useMemo, type ReactNode } from 'react';
+import { colorScheme, vars } from 'nativewind';
+import { createContext, use, useEffect, useMemo, type ReactNode } from 'react';
 import { View, useColorScheme, useWindowDimensions } from 'react-native';
 
 import { COLORS, type ColorScheme, type Colors } from './tokens';
@@ -29,19 +29,15 @@ export function useTheme(): Theme {
   return use(ThemeContext);
 }
 
-/** Defines the colour variables behind class names. The content of a `Modal` needs its own. */
-export function ThemeVariables({ children }: { children: ReactNode }): ReactNode {
-  const { colors } = useTheme();
-  const style = useMemo(() => {
-    const variables = Object.entries(colors).map(([token, value]) => [`--color-${token}`, value]);
-    return vars(Object.fromEntries(variables));
-  }, [colors]);
+/** Applies `preference` to what the system draws: pickers, share sheets and the navigation bar. */
+export function useSystemAppearance(preference: ThemePreference): void {
+  useEffect(() => colorScheme.set(preference), [preference]);
+}
 
-  return (
-    <View className="flex-1" style={style}>
-      {children}
-    </View>
-  );
+/** Returns the style that defines the colour variables behind class names. */
+function createColorVariables(colors: Colors): ReturnType<typeof vars> {
+  const variables = Object.entries(colors).map(([token, value]) => [`--color-${token}`, value]);
+  return vars(Object.fromEntries(variables));
 }
 
 interface ThemeProviderProps {
@@ -64,10 +60,13 @@ export function ThemeProvider({ preference, textSize, children }: ThemeProviderP
     }),
     [scheme, textScale],
   );
+  const colorVariables = useMemo(() => createColorVariables(COLORS[scheme]), [scheme]);
 
   return (
     <ThemeContext value={theme}>
-      <ThemeVariables>{children}</ThemeVariables>
+      <View className="flex-1" style={colorVariables}>
+        {children}
+      </View>
     </ThemeContext>
   );
 }

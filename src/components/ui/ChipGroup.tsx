@@ -17,7 +17,11 @@ export function ChipGroup<Value>({
   scrollable,
 }: ChipGroupProps<Value>): ReactNode {
   const chips = (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={scrollable ? 'flex-row gap-2' : 'flex-row flex-wrap gap-2'}
+    >
       {options.map((option) => (
         <Chip
           key={String(option.value)}

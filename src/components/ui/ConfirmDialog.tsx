@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { create } from 'zustand';
 
-import { ThemeVariables } from '@/theme/ThemeProvider';
-
 import { Button } from './Button';
+import { CoveredContent } from './CoveredContent';
 import { Text } from './Text';
+import { useBackButton } from './useBackButton';
+
+const FADE_DURATION_MS = 150;
 
 interface ConfirmOptions {
   title: string;
@@ -30,52 +33,55 @@ function answerRequest(isConfirmed: boolean): void {
 /** Asks a yes-or-no question. Resolves to false on cancel and on the back button. */
 export function confirmAction(options: ConfirmOptions): Promise<boolean> {
   answerRequest(false);
+  Keyboard.dismiss();
   return new Promise((resolve) => useConfirmStore.setState({ request: { ...options, resolve } }));
 }
 
-/** Renders the question of `confirmAction`. Mounted once, at the root. */
-export function ConfirmDialogHost(): ReactNode {
+function ConfirmDialog({ request }: { request: ConfirmRequest }): ReactNode {
   const { t } = useTranslation();
-  const { request } = useConfirmStore();
-  if (!request) return null;
+  useBackButton(true, () => answerRequest(false));
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={request.title}
-      onRequestClose={() => answerRequest(false)}
-    >
-      <ThemeVariables>
-        <ScrollView
-          className="bg-black/60"
-          contentContainerClassName="grow items-center justify-center px-6 py-16"
+    <Animated.View entering={FadeIn.duration(FADE_DURATION_MS)} style={StyleSheet.absoluteFill}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        className="bg-black/60"
+        contentContainerClassName="grow items-center justify-center px-6 py-16"
+      >
+        <View
+          role="alertdialog"
+          aria-label={request.title}
+          className="w-full max-w-sm gap-2 rounded-3xl bg-surface-raised p-6"
         >
-          <View
-            role="alertdialog"
-            aria-label={request.title}
-            className="w-full max-w-sm gap-2 rounded-3xl bg-surface-raised p-6"
-          >
-            <Text role="heading" variant="heading">
-              {request.title}
-            </Text>
-            {request.message ? <Text color="text-muted">{request.message}</Text> : null}
-            <Button
-              label={request.confirmLabel}
-              variant={request.destructive ? 'danger' : 'primary'}
-              className="mt-3"
-              onPress={() => answerRequest(true)}
-            />
-            <Button
-              label={request.cancelLabel ?? t('actions.cancel')}
-              variant="outline"
-              onPress={() => answerRequest(false)}
-            />
-          </View>
-        </ScrollView>
-      </ThemeVariables>
-    </Modal>
+          <Text role="heading" variant="heading">
+            {request.title}
+          </Text>
+          {request.message ? <Text color="text-muted">{request.message}</Text> : null}
+          <Button
+            label={request.confirmLabel}
+            variant={request.destructive ? 'danger' : 'primary'}
+            className="mt-3"
+            onPress={() => answerRequest(true)}
+          />
+          <Button
+            label={request.cancelLabel ?? t('actions.cancel')}
+            variant="outline"
+            onPress={() => answerRequest(false)}
+          />
+        </View>
+      </ScrollView>
+    </Animated.View>
+  );
+}
+
+/** Draws the question of `confirmAction` above `children`. Mounted once, at the root. */
+export function ConfirmDialogHost({ children }: { children: ReactNode }): ReactNode {
+  const { request } = useConfirmStore();
+
+  return (
+    <>
+      <CoveredContent isCovered={request !== null}>{children}</CoveredContent>
+      {request && <ConfirmDialog request={request} />}
+    </>
   );
 }

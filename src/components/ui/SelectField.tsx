@@ -23,7 +23,7 @@ export function SelectField<Value>({
 
   const picker = (
     <Picker
-      aria-label={label}
+      accessibilityLabel={label}
       selectedValue={selectedIndex}
       onValueChange={(_value, index) => {
         const option = options[index];

@@ -1,17 +1,17 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
+import { useOverlay } from './Overlay';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
@@ -62,31 +62,22 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const navigation = use(NavigationContext);
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
 
   useEffect(() => {
     if (visible === isPresentedRef.current) return;
     isPresentedRef.current = visible;
-    Keyboard.dismiss();
     if (visible) modalRef.current?.present();
     else modalRef.current?.dismiss();
   }, [visible]);
 
-  useEffect(() => {
-    if (!visible) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [visible, onClose]);
+  useOverlay(visible, onClose);
 
-  // Sheets are drawn above the whole stack, so an open one would cover the next screen.
-  useEffect(() => {
-    if (visible) return navigation?.addListener('blur', onClose);
-  }, [visible, navigation, onClose]);
+  /** The library ignores `dismiss` until the sheet is measured, and then opens it anyway. */
+  function repeatIgnoredDismissal(snapIndex: number): void {
+    if (snapIndex >= 0 && !isPresentedRef.current) modalRef.current?.dismiss();
+  }
 
   function handleDismiss(): void {
     if (!isPresentedRef.current) return;
@@ -109,25 +100,24 @@ export function Sheet({
       backdropComponent={hasUnsavedInput ? InertBackdrop : Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
+      onChange={repeatIgnoredDismissal}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          className="w-full max-w-content gap-4 self-center px-4"
-          style={{ paddingBottom: insets.bottom + BOTTOM_PADDING }}
-        >
-          <View className="-mb-2 -mr-2 flex-row items-center gap-2">
-            <Text role="heading" variant="heading" className="flex-1">
-              {title}
-            </Text>
-            <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
-          </View>
-          {children}
+      <SheetScrollView
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        className="w-full max-w-content gap-4 self-center px-4"
+        style={{ paddingBottom: insets.bottom + BOTTOM_PADDING }}
+      >
+        <View className="-mb-2 -mr-2 flex-row items-center gap-2">
+          <Text role="heading" variant="heading" className="flex-1">
+            {title}
+          </Text>
+          <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
         </View>
-      </BottomSheetScrollView>
+        {children}
+      </SheetScrollView>
       {footer ? (
         <View
           className="w-full max-w-content gap-2 self-center border-t border-border px-4 pt-3"

@@ -46,6 +46,14 @@ export function useTextStyle({
 export function Text({ variant, weight, color, maxScale, style, ...props }: TextProps): ReactNode {
   const textStyle = useTextStyle({ variant, weight, color, maxScale });
 
-  // `textScale` already includes the system's font scale.
-  return <NativeText allowFontScaling={false} style={[textStyle, style]} {...props} />;
+  return (
+    <NativeText
+      // `textScale` already includes the system's font scale.
+      allowFontScaling={false}
+      // On a phone, only `View` reads `aria-live`.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
+      style={[textStyle, style]}
+      {...props}
+    />
+  );
 }

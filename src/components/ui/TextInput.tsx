@@ -1,5 +1,5 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import type { ComponentType, ReactNode, Ref } from 'react';
+import { useEffect, useState, type ReactNode, type Ref } from 'react';
 import {
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
@@ -19,6 +19,28 @@ export interface TextInputProps extends Omit<NativeTextInputProps, 'style'> {
   minHeight?: number;
 }
 
+/**
+ * A sheet's portal delivers a new `value` one commit late, from an effect. Meanwhile React Native
+ * would restore the previous text, which moves the cursor and makes Android keyboards repeat words.
+ */
+function SheetTextInput({ value, onChangeText, ...props }: NativeTextInputProps): ReactNode {
+  const [pendingText, setPendingText] = useState<string | null>(null);
+
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- batched with the portal's update
+  useEffect(() => setPendingText(null), [pendingText]);
+
+  return (
+    <BottomSheetTextInput
+      value={pendingText ?? value}
+      onChangeText={(text) => {
+        setPendingText(text);
+        onChangeText?.(text);
+      }}
+      {...props}
+    />
+  );
+}
+
 /** An input with no frame. Inside a sheet it makes the sheet follow the keyboard. */
 export function TextInput({
   variant,
@@ -28,9 +50,7 @@ export function TextInput({
   const { colors, scheme } = useTheme();
   const { color, fontFamily, fontSize } = useTextStyle({ variant });
   const isInSheet = Boolean(useBottomSheetInternal(true));
-  const Input = (
-    isInSheet ? BottomSheetTextInput : NativeTextInput
-  ) as ComponentType<NativeTextInputProps>;
+  const Input = isInSheet ? SheetTextInput : NativeTextInput;
 
   return (
     <Input
@@ -38,11 +58,13 @@ export function TextInput({
       keyboardAppearance={scheme}
       placeholderTextColor={colors['text-muted']}
       cursorColor={colors['primary-text']}
+      selectionHandleColor={colors['primary-text']}
       textAlignVertical={props.multiline ? 'top' : 'center'}
       style={{
         flex: 1,
         minWidth: 0,
         minHeight: props.multiline ? minHeight : undefined,
+        paddingHorizontal: 0,
         paddingVertical: 13,
         outlineWidth: 0,
         outlineStyle: 'solid',

@@ -1,7 +1,9 @@
 import {
+  getRecordingPermissionsAsync,
   RecordingPresets,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
+  setIsAudioActiveAsync,
   useAudioRecorder,
   type RecordingOptions,
 } from 'expo-audio';
@@ -30,6 +32,27 @@ export interface SpeechRecorder {
   /** The latest levels above the noise, from 0 to 1, newest first. */
   levels: SharedValue<number[]>;
   finishRecording: () => void;
+}
+
+/** On Android a request pauses the app for a moment, even when the permission is granted. */
+async function ensureMicrophonePermission(): Promise<boolean> {
+  const { granted } = await getRecordingPermissionsAsync();
+  return granted || (await requestRecordingPermissionsAsync()).granted;
+}
+
+/** On iOS, another app's music pauses while `record` runs, and resumes after it. */
+async function runInAudioSession(record: () => Promise<void>): Promise<void> {
+  await setAudioModeAsync({
+    allowsRecording: true,
+    playsInSilentMode: true,
+    interruptionMode: 'doNotMix',
+  });
+  try {
+    await record();
+  } finally {
+    await setIsAudioActiveAsync(false);
+    await setAudioModeAsync({ allowsRecording: false });
+  }
 }
 
 /** Records while `isActive`. Turning it off before `onRecorded` is called discards the audio. */
@@ -62,20 +85,16 @@ export function useSpeechRecorder(
       setStatus('starting');
       setElapsedSeconds(0);
       levels.set([]);
-      const { granted } = await requestRecordingPermissionsAsync();
-      if (!granted) return setStatus('denied');
+      if (!(await ensureMicrophonePermission())) return setStatus('denied');
       if (isCancelled) return;
 
       const endRequest = new Promise<Recording['endReason']>((resolve) => {
         requestEndRef.current = resolve;
       });
-      await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
-      try {
+      await runInAudioSession(async () => {
         const recording = await recordSpeech(recorder, { endRequest, onProgress });
         if (!isCancelled) handleRecorded(recording);
-      } finally {
-        await setAudioModeAsync({ allowsRecording: false });
-      }
+      });
     }
 
     queue.run(runRecording).catch(() => isCancelled || setStatus('failed'));

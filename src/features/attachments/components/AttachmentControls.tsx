@@ -16,7 +16,7 @@ import { useDownloadMedia } from '@/sync/media';
 import { isPhoto, type AttachmentActions, type DisplayedAttachment } from '../attachment';
 import { useUploadBadge } from '../hooks/useUploadBadge';
 
-/** Errors and the confirmation are inline, because the photo viewer covers toasts and dialogs. */
+/** Errors and the confirmation are inline, so that the photo stays in view. */
 export function AttachmentControls({
   attachment,
   onSetInternal,

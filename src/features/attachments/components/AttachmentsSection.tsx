@@ -79,7 +79,10 @@ export function AttachmentsSection({
             </Touchable>
             {pendingCount > 0 && (
               <View className={`bg-neutral-fill ${TILE_CLASS_NAME}`}>
-                <ActivityIndicator aria-label={t('common:states.loading')} color={colors.neutral} />
+                <ActivityIndicator
+                  accessibilityLabel={t('common:states.loading')}
+                  color={colors.neutral}
+                />
               </View>
             )}
             {photos.map((photo, index) => (
