@@ -11,7 +11,8 @@ const appStateListeners = trackListeners(AppState);
 
 function handleRequest({ url }) {
   if (url === '/auth/guest') return { data: { token: 'guest' } };
-  return { data: { transcript: TRANSCRIPT, operations: [buildSetCustomer(), buildAddItem()] } };
+  const operations = [buildSetCustomer(), buildAddItem()];
+  return { data: { outcome: 'parsed', transcript: TRANSCRIPT, operations } };
 }
 
 async function typeJob() {

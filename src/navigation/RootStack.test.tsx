@@ -63,6 +63,7 @@ describe.each([
     const { navigation } = screen.UNSAFE_getByType(TabBar).props;
 
     await act(async () => navigation.navigate(routeName, params));
+    await act(() => jest.runOnlyPendingTimersAsync());
 
     expect(listStringsOutsideText()).toEqual([]);
     // React logs each error that a boundary catches, and React Navigation an unknown route.

@@ -1,4 +1,4 @@
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { AppState, BackHandler } from 'react-native';
 
@@ -12,12 +12,11 @@ import {
   type TestDataLayerOptions,
 } from '@/sync/testing/createTestDataLayer';
 
-// React Native loads its components lazily, so a first render includes their transformation.
-configure({ asyncUtilTimeout: 20_000 });
-
 const rejectOffline = () => Promise.reject({ code: 'needs_connection' });
 
 function mountApp(storageAdapters, handleRequest?: RequestHandler) {
+  // With real timers, the timeouts of `findBy` queries would depend on the machine's load.
+  jest.useFakeTimers();
   axios.defaults.adapter = createHttpAdapter(handleRequest);
   globalThis.WebSocket = jest.fn(() => ({ close() {} }));
   const adapters = {
@@ -54,7 +53,8 @@ export async function renderApp(options: TestDataLayerOptions = {}) {
 }
 
 export async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  const button = await screen.findByRole('button', { name, disabled: false });
+  await act(async () => fireEvent.press(button));
 }
 
 /** Returns the listeners that the app has on `emitter`, as a live array in subscription order. */
