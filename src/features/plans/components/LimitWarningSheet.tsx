@@ -8,6 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { PLAN_LIMITS } from '@/domain/plans';
 import { useMonthlyUsage, useWorkspace } from '@/store/hooks';
+import { useTheme } from '@/theme/ThemeProvider';
 
 import { useLimitWarningStore } from '../hooks/useLimitWarning';
 import { useUpgradeAction } from '../hooks/useUpgradeAction';
@@ -39,13 +40,15 @@ function continueToOrder(): void {
 function LimitWarning(): ReactNode {
   const { t } = useTranslation(['plans', 'common']);
   const plan = suggestUpgrade(useWorkspace().plan, useMonthlyUsage().orderCount);
+  const { isLargeText } = useTheme();
   const upgradeAction = useUpgradeAction(plan);
 
   return (
     <>
       <UsageMeter />
       <Text color="text-muted">{t('limit.message')}</Text>
-      {plan && (
+      {/* With large text, the offer would push Continue far below the fold. */}
+      {plan && !isLargeText && (
         <Banner
           tone="primary"
           icon="trending-up"

@@ -19,7 +19,7 @@ import { PurchaseResult } from '../components/PurchaseResult';
 import { SubscriptionSection } from '../components/SubscriptionSection';
 import { usePrices, useSubscription } from '../hooks/useBilling';
 import { usePurchase } from '../hooks/usePlanActions';
-import { suggestUpgrade } from '../offers';
+import { getPlanChange, suggestUpgrade } from '../offers';
 
 type PlansScreenProps = StaticScreenProps<{ plan?: Plan } | undefined>;
 
@@ -35,6 +35,7 @@ function useInitialOffer(requestedPlan: Plan | undefined): Offer {
 
 export function PlansScreen({ route }: PlansScreenProps): ReactNode {
   const { t } = useTranslation('plans');
+  const workspace = useWorkspace();
   const isOwner = useCurrentMember().role === 'owner';
   const subscription = useSubscription();
   const prices = usePrices();
@@ -42,7 +43,10 @@ export function PlansScreen({ route }: PlansScreenProps): ReactNode {
   const [offer, setOffer] = useState(useInitialOffer(route.params?.plan));
 
   if (purchase.isSuccess && purchase.data !== 'cancelled') {
-    return <PurchaseResult plan={purchase.variables.plan} outcome={purchase.data} />;
+    // A pending or unconfirmed purchase may be granted while its result is on screen.
+    const isGranted = getPlanChange(workspace, purchase.variables) === 'none';
+    const outcome = isGranted ? 'active' : purchase.data;
+    return <PurchaseResult plan={purchase.variables.plan} outcome={outcome} />;
   }
 
   function selectOffer(selectedOffer: Offer): void {
