@@ -34,7 +34,7 @@ test('an owner sets up invoices, fixes a rejection, then shares and cancels the 
     await page.getByLabel(t('invoices:setup.service.serviceCode')).fill('88.01.01');
     await continueToStep(page, t, 'environment');
     await saveSetup(page, t);
-    await pressButton(page, t('actions.back'));
+    await pressButton(page, t('actions.done'));
   });
 
   await test.step('read the rejection', async () => {
@@ -47,7 +47,7 @@ test('an owner sets up invoices, fixes a rejection, then shares and cancels the 
     await pressRow(page, t('invoices:services.custom'));
     await chooseOption(page, t('invoices:services.vehicleRepair'));
     await saveSetup(page, t);
-    await pressButton(page, t('actions.back'));
+    await pressButton(page, t('actions.done'));
     await pressButton(page, t('invoices:rejection.reissue'));
     await getConfirmButton(page, t).click();
     await expect(getVisibleText(page, t('invoices:order.issued', { number: 1 }))).toBeVisible();

@@ -7558,7 +7558,7 @@ components:
         municipalRegistration:
           oneOf:
           - type: string
-            pattern: ^[0-9A-Za-z./-]*$
+            pattern: ^[0-9A-Za-z./-]+$
             maxLength: 15
           - type: string
             maxLength: 0
@@ -7580,14 +7580,14 @@ components:
         municipalServiceCode:
           oneOf:
           - type: string
-            pattern: ^([0-9]{3})?$
+            pattern: ^[0-9]{3}$
             maxLength: 3
           - type: string
             maxLength: 0
         nbsCode:
           oneOf:
           - type: string
-            pattern: ^([0-9]{9})?$
+            pattern: ^[0-9]{9}$
             maxLength: 9
           - type: string
             maxLength: 0
@@ -7621,7 +7621,7 @@ components:
         municipalRegistration:
           oneOf:
           - type: string
-            pattern: ^[0-9A-Za-z./-]*$
+            pattern: ^[0-9A-Za-z./-]+$
             maxLength: 15
           - type: string
             maxLength: 0
@@ -7644,14 +7644,14 @@ components:
         municipalServiceCode:
           oneOf:
           - type: string
-            pattern: ^([0-9]{3})?$
+            pattern: ^[0-9]{3}$
             maxLength: 3
           - type: string
             maxLength: 0
         nbsCode:
           oneOf:
           - type: string
-            pattern: ^([0-9]{9})?$
+            pattern: ^[0-9]{9}$
             maxLength: 9
           - type: string
             maxLength: 0

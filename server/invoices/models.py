@@ -105,17 +105,17 @@ class Issuer(models.Model):
     tax_id = models.CharField(max_length=14)
     municipality_code = models.CharField(max_length=7)
     municipal_registration = models.CharField(
-        max_length=15, blank=True, validators=[RegexValidator(r"^[0-9A-Za-z./-]*$")]
+        max_length=15, blank=True, validators=[RegexValidator(r"^[0-9A-Za-z./-]+$")]
     )
     tax_regime = models.CharField(choices=TaxRegime)
     # The Simples Nacional rate, as a percentage. MEI has none.
     tax_rate = models.DecimalField(max_digits=4, decimal_places=2, null=True, blank=True)
     service_code = models.CharField(max_length=6, validators=[RegexValidator(r"^[0-9]{6}$")])
     municipal_service_code = models.CharField(
-        max_length=3, blank=True, validators=[RegexValidator(r"^([0-9]{3})?$")]
+        max_length=3, blank=True, validators=[RegexValidator(r"^[0-9]{3}$")]
     )
     nbs_code = models.CharField(
-        max_length=9, blank=True, validators=[RegexValidator(r"^([0-9]{9})?$")]
+        max_length=9, blank=True, validators=[RegexValidator(r"^[0-9]{9}$")]
     )
     environment = models.CharField(choices=Environment)
     last_dps_number = models.PositiveBigIntegerField(default=0)

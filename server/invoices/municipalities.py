@@ -7,7 +7,7 @@ from functools import cache
 
 from brazilfiscalreport.danfse.danfse import municipio_ibge, uf_from_ibge_code
 
-MAX_RESULT_COUNT = 6
+MAX_RESULT_COUNT = 10
 # A code is two digits for the state and five for the municipality.
 CODES_PER_STATE = 100_000
 

@@ -50,7 +50,7 @@ class Migration(migrations.Migration):
                     models.CharField(
                         blank=True,
                         max_length=15,
-                        validators=[django.core.validators.RegexValidator("^[0-9A-Za-z./-]*$")],
+                        validators=[django.core.validators.RegexValidator("^[0-9A-Za-z./-]+$")],
                     ),
                 ),
                 ("tax_regime", models.CharField(choices=[("mei", "Mei"), ("simples", "Simples")])),
@@ -70,7 +70,7 @@ class Migration(migrations.Migration):
                     models.CharField(
                         blank=True,
                         max_length=3,
-                        validators=[django.core.validators.RegexValidator("^([0-9]{3})?$")],
+                        validators=[django.core.validators.RegexValidator("^[0-9]{3}$")],
                     ),
                 ),
                 (
@@ -78,7 +78,7 @@ class Migration(migrations.Migration):
                     models.CharField(
                         blank=True,
                         max_length=9,
-                        validators=[django.core.validators.RegexValidator("^([0-9]{9})?$")],
+                        validators=[django.core.validators.RegexValidator("^[0-9]{9}$")],
                     ),
                 ),
                 (

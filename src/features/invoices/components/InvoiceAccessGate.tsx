@@ -11,11 +11,20 @@ import { useSession } from '@/sync/hooks';
 
 import { INVOICE_CURRENCY } from '../invoiceRules';
 
-/** The frame of an invoice screen that has no pinned action. */
-export function InvoiceFrame({ children }: { children: ReactNode }): ReactNode {
+export function InvoiceFrame({
+  footer,
+  children,
+}: {
+  footer?: ReactNode;
+  children: ReactNode;
+}): ReactNode {
   const { t } = useTranslation('invoices');
 
-  return <ScrollScreen header={<StackHeader title={t('title')} />}>{children}</ScrollScreen>;
+  return (
+    <ScrollScreen header={<StackHeader title={t('title')} />} footer={footer}>
+      {children}
+    </ScrollScreen>
+  );
 }
 
 /** Renders the screen in `children`, or what stands in the way: country, plan or session. */

@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { isConnectionError } from '@/api/ApiError';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 
 import { InvoiceAccessGate, InvoiceFrame } from '../components/InvoiceAccessGate';
@@ -18,7 +19,8 @@ export function IssueInvoiceScreen({ route }: StaticScreenProps<{ orderId: strin
 
 function PreviewLoader({ orderId }: { orderId: string }): ReactNode {
   const { data: preview, error, isFetching, refetch } = useInvoicePreview(orderId);
-  if (preview && !error) {
+  // A reload that fails for lack of connection must not drop a typed address.
+  if (preview && (!error || isConnectionError(error))) {
     return (
       <IssueForm orderId={orderId} preview={preview} isRefreshing={isFetching} onStale={refetch} />
     );

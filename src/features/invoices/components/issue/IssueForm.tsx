@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { ApiError } from '@/api/ApiError';
 import { showErrorToast } from '@/components/common/showErrorToast';
 import { useFormExit } from '@/components/common/useFormExit';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { StackHeader } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
@@ -16,6 +15,7 @@ import { useFormatters } from '@/locales/FormatProvider';
 import { AmountCard } from './AmountCard';
 import { RecipientSection } from './RecipientSection';
 import { SiteAddressSection } from './SiteAddressSection';
+import { TestModeBanner } from './TestModeBanner';
 import { BLANK_SITE_ADDRESS, siteAddressSchema } from '../../invoiceForms';
 import type { InvoicePreview, NewInvoice, SiteAddressRequest } from '../../invoiceTypes';
 
@@ -64,14 +64,7 @@ export function IssueForm({ orderId, preview, isRefreshing, onStale }: IssueForm
         />
       }
     >
-      {preview.environment === 'test' && (
-        <Banner
-          tone="warning"
-          icon="flask-outline"
-          title={t('issue.testTitle')}
-          message={t('issue.testMessage')}
-        />
-      )}
+      {preview.environment === 'test' && <TestModeBanner />}
       <AmountCard preview={preview} />
       <RecipientSection orderId={orderId} recipient={preview.recipient} />
       {requiresSiteAddress && <SiteAddressSection control={control} />}

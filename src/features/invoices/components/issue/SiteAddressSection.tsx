@@ -28,6 +28,11 @@ export function SiteAddressSection({ control }: SiteAddressSectionProps): ReactN
   return (
     <Section title={t('site.title')}>
       <Card className="gap-4">
+        <MunicipalityField
+          value={field.value}
+          error={fieldState.error?.message}
+          onChange={field.onChange}
+        />
         {TEXT_FIELDS.map((props) => (
           <FormTextField
             key={props.name}
@@ -36,11 +41,6 @@ export function SiteAddressSection({ control }: SiteAddressSectionProps): ReactN
             {...props}
           />
         ))}
-        <MunicipalityField
-          value={field.value}
-          error={fieldState.error?.message}
-          onChange={field.onChange}
-        />
       </Card>
     </Section>
   );

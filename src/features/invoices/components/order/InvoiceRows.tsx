@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
+import { AddRow } from '@/components/ui/AddRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { TintedView } from '@/components/ui/TintedView';
 import { getMinimumPlan } from '@/domain/plans';
@@ -10,17 +10,15 @@ import type { Invoice } from '@/domain/records';
 import { useFormatters } from '@/locales/FormatProvider';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useFeature, useRecordsBy } from '@/store/hooks';
-import { useIsOnline } from '@/sync/hooks';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { useShareInvoice } from '../../hooks/useShareInvoice';
 import { hasChargedService } from '../../invoiceRules';
 
 export function IssueInvoiceRow({ orderId }: { orderId: string }): ReactNode {
-  const { t } = useTranslation(['invoices', 'common', 'plans']);
+  const { t } = useTranslation(['invoices', 'plans']);
   const navigation = useAppNavigation();
   const hasFeature = useFeature('invoices');
-  const isOnline = useIsOnline();
   const hasService = hasChargedService(useRecordsBy('orderItems', 'orderId', orderId));
   if (!hasService) {
     return (
@@ -32,23 +30,17 @@ export function IssueInvoiceRow({ orderId }: { orderId: string }): ReactNode {
     );
   }
 
-  const subtitle = t(isOnline ? 'order.issueHint' : 'common:errors.needs_connection');
+  const openConfirmation = (): void => navigation.navigate('IssueInvoice', { orderId });
+  if (hasFeature) {
+    return <AddRow icon="receipt-outline" label={t('issue.title')} onPress={openConfirmation} />;
+  }
 
   return (
     <ListRow
-      icon="receipt-outline"
+      icon="lock-closed-outline"
       title={t('issue.title')}
-      subtitle={hasFeature ? subtitle : undefined}
-      trailing={
-        !hasFeature && (
-          <Badge
-            icon="lock-closed"
-            tone="primary"
-            label={t(`plans:names.${getMinimumPlan('invoices')}`)}
-          />
-        )
-      }
-      onPress={() => navigation.navigate('IssueInvoice', { orderId })}
+      subtitle={t('plans:locked.title', { plan: t(`plans:names.${getMinimumPlan('invoices')}`) })}
+      onPress={openConfirmation}
     />
   );
 }

@@ -33,7 +33,7 @@ export function IssuedInvoice({
         icon="checkmark-circle-outline"
         tone="success"
         title={t('order.issued', { number: invoice.number })}
-        subtitle={formatDate(invoice.issuedAt ?? invoice.createdAt)}
+        subtitle={t('order.issuedOn', { date: formatDate(invoice.issuedAt ?? invoice.createdAt) })}
         trailing={<Money cents={invoice.amountCents} />}
       />
       <View className="gap-2 px-4 pb-4">

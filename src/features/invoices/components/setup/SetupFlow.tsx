@@ -2,11 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { showErrorToast } from '@/components/common/showErrorToast';
 import { confirmDiscard } from '@/components/common/useDiscardConfirmation';
-import { showToast } from '@/components/ui/Toast';
 import { formatTaxId, normalizeTaxId } from '@/domain/taxId';
 import { useFormatters } from '@/locales/FormatProvider';
 import { useWorkspace } from '@/store/hooks';
@@ -22,7 +20,6 @@ import type { Certificate, InvoiceSetup } from '../../invoiceTypes';
 import { getAdjacentStep, STEP_FIELDS, type IssuerStep, type SetupStep } from '../../setupSteps';
 
 export function SetupFlow({ setup }: { setup: InvoiceSetup }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { lineOfWork } = useWorkspace();
   const { formatQuantity } = useFormatters();
@@ -40,11 +37,6 @@ export function SetupFlow({ setup }: { setup: InvoiceSetup }): ReactNode {
   function showOverview(savedSetup: InvoiceSetup): void {
     form.reset(buildIssuerValues(savedSetup, lineOfWork, formatQuantity));
     setStep(null);
-  }
-
-  function confirmSave(savedSetup: InvoiceSetup): void {
-    showToast({ message: t('states.saved') });
-    showOverview(savedSetup);
   }
 
   // Going back, by button or gesture, leaves the step before it leaves the screen.
@@ -68,7 +60,7 @@ export function SetupFlow({ setup }: { setup: InvoiceSetup }): ReactNode {
     const nextStep = isGuided && getAdjacentStep(issuerStep, 1);
     if (nextStep) return setStep(nextStep);
     await form.handleSubmit(
-      (issuer) => saveIssuer(issuer, { onSuccess: confirmSave, onError: showErrorToast }),
+      (issuer) => saveIssuer(issuer, { onSuccess: showOverview, onError: showErrorToast }),
       // Only the CNPJ becomes invalid outside its step, when the certificate is replaced.
       () => setStep('company'),
     )();

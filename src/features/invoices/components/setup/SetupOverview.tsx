@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentTime } from '@/components/common/useCurrentTime';
 import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -29,12 +31,17 @@ interface SetupOverviewProps {
 }
 
 export function SetupOverview({ issuer, certificate, onEdit }: SetupOverviewProps): ReactNode {
-  const { t } = useTranslation('invoices');
+  const { t } = useTranslation(['invoices', 'common']);
+  const navigation = useNavigation();
   const certificateStatus = getCertificateStatus(certificate, useCurrentTime());
   const status = isSameCompany(issuer.taxId, certificate.taxId) ? certificateStatus : 'mismatch';
 
   return (
-    <InvoiceFrame>
+    <InvoiceFrame
+      footer={
+        <Button label={t('common:actions.done')} size="large" onPress={() => navigation.goBack()} />
+      }
+    >
       <Banner
         {...STATUS_APPEARANCES[status]}
         title={t(`setup.status.${status}.title`)}

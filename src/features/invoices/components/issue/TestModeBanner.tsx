@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useCurrentMember } from '@/store/hooks';
+
+export function TestModeBanner(): ReactNode {
+  const { t } = useTranslation('invoices');
+  const navigation = useAppNavigation();
+  const isOwner = useCurrentMember().role === 'owner';
+  const action = {
+    label: t('issue.switchMode'),
+    onPress: () => navigation.navigate('InvoiceSetup'),
+  };
+
+  return (
+    <Banner
+      tone="warning"
+      icon="flask-outline"
+      title={t('issue.testTitle')}
+      actions={isOwner ? [action] : []}
+    />
+  );
+}
