@@ -6,7 +6,6 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.permissions import AllowAny, BasePermission
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.throttling import UserRateThrottle
 from rest_framework.views import APIView
 
 from billing import services
@@ -21,6 +20,7 @@ from billing.serializers import (
 from billing.stores.google_play import is_valid_push_token
 from core.parsing import parse_body
 from core.serializers import ErrorSerializer
+from core.throttles import UserThrottle
 from workspaces.authentication import MemberAuthentication, get_actor
 from workspaces.models import Locale
 from workspaces.permissions import IsOwner
@@ -29,7 +29,7 @@ OWNER_ERRORS = dict.fromkeys([401, 403], ErrorSerializer)
 VERIFICATION_ERRORS = dict.fromkeys([400, 409, 415, 503], ErrorSerializer)
 
 
-class PurchaseThrottle(UserRateThrottle):
+class PurchaseThrottle(UserThrottle):
     """Each call spends the app's quota at the store."""
 
     scope = "purchase"
