@@ -21,7 +21,10 @@ process.env.DJANGO_SETTINGS_MODULE = 'dev.settings.development';
 // Customer links must open on a phone, so they cannot point at localhost.
 process.env.LAN_URL = `http://${findLanAddress()}:${SERVER_PORT}`;
 
-const migration = spawnSync(`${MANAGE_COMMAND} migrate -v0`, { shell: true, stdio: 'inherit' });
+const migration = spawnSync(`${MANAGE_COMMAND} migrate --skip-checks -v0`, {
+  shell: true,
+  stdio: 'inherit',
+});
 if (migration.status !== 0) process.exit(1);
 
 // The app works without the Portuguese speech model, so a failed download stops nothing.

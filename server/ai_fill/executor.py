@@ -7,8 +7,9 @@ from concurrent.futures import ThreadPoolExecutor
 from typing import TypeVar
 
 from django.conf import settings
-from django.db import connection
 from rest_framework.exceptions import Throttled
+
+from core.database import release_database_connection
 
 RETRY_AFTER_SECONDS = 2
 
@@ -25,16 +26,10 @@ class BoundedExecutor:
         if not self._capacity.acquire(blocking=False):
             raise Throttled(RETRY_AFTER_SECONDS, "The fill queue is full.", "fill_busy")
         try:
-            _release_database_connection()
+            release_database_connection()
             return self._pool.submit(contextvars.copy_context().run, task).result()
         finally:
             self._capacity.release()
-
-
-def _release_database_connection() -> None:
-    """Returns this thread's connection to the pool; Django takes another at the next query."""
-    if not connection.in_atomic_block:
-        connection.close()
 
 
 model_executor = BoundedExecutor(

@@ -1,14 +1,15 @@
 from django.conf import settings
 from rest_framework.request import Request
-from rest_framework.throttling import SimpleRateThrottle
 from rest_framework.views import APIView
 
 from ai_fill.authentication import GuestToken
-from core.rate_limits import get_subscriber_network
+from core.throttles import NetworkThrottle
 
 
-class GuestFillThrottle(SimpleRateThrottle):
-    """Counts guests' fills by client address, since anyone can get a new token."""
+class GuestFillThrottle(NetworkThrottle):
+    """Counts guests' fills by client network, since anyone can get a new token."""
+
+    scope = "guest_fill"
 
     def get_rate(self) -> str:
         return str(settings.AI_FILL_GUEST_THROTTLE_RATE)
@@ -16,4 +17,4 @@ class GuestFillThrottle(SimpleRateThrottle):
     def get_cache_key(self, request: Request, view: APIView) -> str | None:
         if not isinstance(request.auth, GuestToken):
             return None
-        return f"throttle_guest_fill_{get_subscriber_network(self.get_ident(request))}"
+        return super().get_cache_key(request, view)

@@ -29,7 +29,14 @@ def create_temporary_database() -> Iterator[str]:
     execute_statement("CREATE DATABASE {}", database_name)
     try:
         subprocess.run(
-            [sys.executable, "manage.py", "migrate", "--settings=dev.settings.test", "-v0"],
+            [
+                sys.executable,
+                "manage.py",
+                "migrate",
+                "--settings=dev.settings.test",
+                "--skip-checks",
+                "-v0",
+            ],
             cwd=BASE_DIRECTORY,
             env=os.environ | {"DATABASE_URL": database_url},
             check=True,

@@ -10,6 +10,7 @@ from workspaces.plans import Plan
 
 class Command(BaseCommand):
     help = "Creates a demo shop on the Business plan."
+    requires_system_checks = []
 
     def add_arguments(self, parser: CommandParser) -> None:
         parser.add_argument("--email", default="demo@ditofeito.example")
