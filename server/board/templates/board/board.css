@@ -14,6 +14,8 @@ body, #board { display: flex; flex-direction: column; height: 100vh; overflow: h
 #board { padding: 1.4rem 2rem 0; }
 .line { display: flex; align-items: center; justify-content: space-between; }
 .grow { flex: 1; }
+.wrapping { flex-wrap: wrap; }
+.two-lines { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden; }
 .clipped { overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
 
 .masthead { display: flex; flex: none; align-items: center; margin-bottom: 1.1rem; }
@@ -33,24 +35,29 @@ img.logo { background: #fff; }
 
 .columns { display: flex; flex: 1; min-height: 0; margin: 0 -.35rem; }
 .column { display: flex; flex: 1; flex-direction: column; margin: 0 .35rem; padding: 0 .5rem; border-radius: 1rem; background: var(--surface); }
-.column > header { flex: none; height: 3.6rem; padding: 0 .3rem 0 .4rem; }
-.column h2 { max-height: 2.3em; overflow: hidden; font-size: 1.25rem; line-height: 1.15; letter-spacing: -.01em; }
+.column > header { flex: none; height: 3.9rem; padding: 0 .3rem 0 .4rem; }
+.column h2 { font-size: 1.25em; line-height: 1.2; letter-spacing: -.01em; }
 .column > footer { flex: none; height: 1.4rem; padding: 0 .4rem .4rem; font-size: .85rem; }
+.column.empty { flex: .55; color: var(--text-muted); }
+.empty .count { display: none; }
 .count { flex: none; min-width: 2rem; margin-left: .4rem; padding: 0 .5rem; border-radius: 1rem; background: var(--tone-fill); font-size: 1.2rem; font-weight: 700; line-height: 2rem; text-align: center; }
 .orders { flex: 1; min-height: 0; overflow: hidden; }
-.order { margin-bottom: .5rem; padding: .6rem .65rem .65rem; border-left: .3rem solid var(--stripe); border-radius: .65rem; background: var(--surface-raised); }
-.order > * + * { margin-top: .35rem; }
-.order h3 { font-size: 1.35rem; letter-spacing: -.02em; }
-.number { flex: none; margin-left: .4rem; color: var(--tone); font-size: 1.2rem; font-weight: 700; }
-.age { flex: none; margin-left: .3rem; font-size: .85rem; }
-.plate { flex: none; margin-right: .45rem; padding: 0 .3rem; border: 0; border-top: .22rem solid #1d4ed8; border-radius: .2rem; font-size: 1rem; letter-spacing: .02em; }
-.badge { margin-right: .5rem; padding: .12rem .6rem; background: var(--tone-fill); color: var(--tone); font-size: .9rem; }
+.order { margin-bottom: .5em; padding: .6em .65em .65em; border-left: .3em solid var(--stripe); border-radius: .65em; background: var(--surface-raised); }
+.order > * + * { margin-top: .35em; }
+.order h3 { font-size: 1.25em; letter-spacing: -.02em; }
+.number { flex: none; margin-left: .4em; color: var(--tone); font-size: 1.1em; font-weight: 700; }
+.age { flex: none; font-size: .9em; line-height: 1.8; }
+.plate { flex: none; margin-right: .45em; padding: 0 .3em; border: 0; border-top: .22em solid #1d4ed8; border-radius: .2em; font-size: 1em; letter-spacing: .02em; }
+.badge { margin-right: .5em; padding: .12em .6em; background: var(--tone-fill); color: var(--tone); font-size: .9em; }
 .assignee { font-weight: 600; }
-.assignee svg { width: .8rem; height: .8rem; margin-right: .3rem; fill: var(--text-muted); }
+.assignee svg { width: .8em; height: .8em; margin-right: .3em; fill: var(--text-muted); }
 .vacant { padding: 1.6rem 0; border: .1rem dashed var(--border); border-radius: .65rem; color: var(--text-muted); text-align: center; }
-.compact .detail { display: none; }
-.compact .order { margin-bottom: .4rem; padding-top: .3rem; padding-bottom: .4rem; }
-.compact .order > * + * { margin-top: .1rem; }
+.status { display: none; flex: none; margin-left: .3em; color: var(--tone); font-size: .85em; }
+.compact .status { display: block; }
+.compact .detail, .compact .plate + .customer:not(:last-child) { display: none; }
+.compact h3 { -webkit-line-clamp: 1; }
+.compact .order { margin-bottom: .4em; padding-top: .3em; padding-bottom: .4em; }
+.compact .order > * + * { margin-top: .1em; }
 .pager i { display: inline-block; width: .5rem; height: .5rem; margin-right: .3rem; border-radius: .25rem; background: #7c8aa0; }
 .pager .current { width: 1.4rem; background: var(--primary); }
 #column-pager { flex: none; height: 1.5rem; text-align: center; }

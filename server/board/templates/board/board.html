@@ -8,24 +8,23 @@
 </header>
 <main class="columns">
   {% for column in columns %}
-  <section class="column" aria-label="{{ column.title }}">
-    <header class="line"><h2 class="grow">{{ column.title }}</h2><span class="count">{{ column.size }}</span></header>
+  <section class="column{% if not column.size %} empty{% endif %}" aria-label="{{ column.title }}">
+    <header class="line"><h2 class="grow two-lines">{{ column.title }}</h2><span class="count">{{ column.size }}</span></header>
     <ol class="orders">
       {% for card in column.cards %}
       <li class="order {{ card.status }}">
-        <div class="line"><h3 class="grow clipped">{{ card.title }}</h3><span class="number">#{{ card.number }}</span></div>
+        <div class="line"><h3 class="grow two-lines">{{ card.title }}</h3><span class="number">#{{ card.number }}</span></div>
         <div class="line">
           {% if card.plate %}<span class="plate">{{ card.plate }}</span>{% endif %}
-          <span class="grow clipped">{{ card.customer }}</span>
-          <span class="age muted">{{ card.age }}</span>
+          <span class="customer grow clipped">{{ card.customer }}</span>
+          {% if column.shows_status %}<span class="status">{{ card.status_name }}</span>{% endif %}
         </div>
-        {% if card.work %}<p class="detail work clipped muted">{{ card.work }}</p>{% endif %}
-        {% if column.shows_status or card.assignee %}
-        <div class="detail line">
+        {% if card.work %}<p class="detail two-lines muted">{{ card.work }}</p>{% endif %}
+        <div class="detail line wrapping">
           {% if column.shows_status %}<span class="badge">{{ card.status_name }}</span>{% endif %}
+          <span class="age muted">{{ card.age }}</span>
           {% if card.assignee %}<span class="assignee clipped"><svg viewBox="0 0 24 24" aria-hidden="true"><circle cx="12" cy="7" r="5"/><path d="M2 23a10 9 0 0 1 20 0z"/></svg>{{ card.assignee }}</span>{% endif %}
         </div>
-        {% endif %}
       </li>
       {% empty %}
       <li class="vacant">{{ texts.empty_column }}</li>

@@ -8,7 +8,11 @@ const REQUEST_TIMEOUT_MS = 15000;
 const STALE_AFTER_MS = 2 * POLL_INTERVAL_MS + REQUEST_TIMEOUT_MS;
 const STALE_CHECK_INTERVAL_MS = 1000;
 const PAGE_INTERVAL_MS = 10000;
-const MIN_COLUMN_WIDTH_REM = 15;
+const MIN_COLUMN_WIDTH_REM = 13;
+// A card's text grows with its column, within limits.
+const COLUMN_WIDTH_EM = 14.5;
+const MIN_CARD_TEXT_REM = 0.85;
+const MAX_CARD_TEXT_REM = 1.25;
 
 let updatedAt;
 let columnPageIndex = 0;
@@ -30,10 +34,16 @@ function showPage(pages, pageIndex, pager) {
   });
 }
 
-/** Splits the columns into pages of nearly equal size that fit the screen's width. */
-function paginateColumns(columns) {
-  const remPixels = parseFloat(getComputedStyle(document.documentElement).fontSize);
-  const capacity = Math.floor(window.innerWidth / remPixels / MIN_COLUMN_WIDTH_REM) || 1;
+function convertToRem(pixels) {
+  return pixels / parseFloat(getComputedStyle(document.documentElement).fontSize);
+}
+
+/** If the columns exceed the screen's width, drops the empty ones and splits the rest evenly. */
+function paginateColumns(allColumns) {
+  const capacity = Math.floor(convertToRem(window.innerWidth) / MIN_COLUMN_WIDTH_REM) || 1;
+  const columns = allColumns.filter(
+    (column) => allColumns.length <= capacity || column.querySelector('.order')
+  );
   const pages = Array.from({ length: Math.ceil(columns.length / capacity) }, () => []);
   columns.forEach((column, index) => {
     pages[Math.floor((index * pages.length) / columns.length)].push(column);
@@ -64,9 +74,12 @@ function layOutBoard() {
   const columns = selectAll(document, '.column');
   if (columns.length === 0) return;
 
+  columns.forEach((column) => (column.hidden = true));
   showPage(paginateColumns(columns), columnPageIndex, document.getElementById('column-pager'));
   orderPageCount = 1;
   selectAll(document, '.column:not([hidden])').forEach((column) => {
+    const textRem = Math.max(convertToRem(column.clientWidth) / COLUMN_WIDTH_EM, MIN_CARD_TEXT_REM);
+    column.style.fontSize = `${Math.min(textRem, MAX_CARD_TEXT_REM)}rem`;
     const pages = paginateOrders(column.querySelector('.orders'));
     showPage(pages, orderPageIndex, column.querySelector('.pager'));
     orderPageCount = Math.max(orderPageCount, pages.length);

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { confirmAction } from '@/components/ui/ConfirmDialog';
 import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/locales/FormatProvider';
 
@@ -27,8 +28,8 @@ export function ApiKeyRow({ apiKey }: { apiKey: ApiKey }): ReactNode {
   }
 
   return (
-    <View className="flex-row items-center gap-2 py-3 pl-4 pr-2">
-      <View className="flex-1 gap-1">
+    <Row className="py-3 pl-4 pr-2">
+      <View className="shrink gap-1">
         <Text weight="semibold">{label}</Text>
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <Badge
@@ -49,6 +50,6 @@ export function ApiKeyRow({ apiKey }: { apiKey: ApiKey }): ReactNode {
         disabled={isPending}
         onPress={revokeKey}
       />
-    </View>
+    </Row>
   );
 }
