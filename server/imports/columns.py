@@ -87,7 +87,6 @@ def normalize_header(header: str) -> str:
 
 
 def match_columns(headers: Sequence[str], kind: str) -> Columns:
-    """Returns the recognized columns, or none when `headers` has no name column."""
     matches = [
         (*match, index)
         for index, header in enumerate(headers)
@@ -96,4 +95,4 @@ def match_columns(headers: Sequence[str], kind: str) -> Columns:
     columns: Columns = {}
     for field, _precedence, index in sorted(matches):
         columns.setdefault(field, []).append(index)
-    return columns if Field.NAME in columns else {}
+    return columns

@@ -15,7 +15,7 @@ from customers.models import Asset, Customer
 from imports.columns import Field
 from imports.errors import RowError, RowErrorCode
 from imports.report import check_lengths
-from imports.tables import Row
+from imports.tables import IDENTIFIER_FIELDS, Row
 
 MIN_PHONE_DIGIT_COUNT = 8
 TAX_ID_LENGTHS = (11, 14)
@@ -67,7 +67,7 @@ def parse_customer_row(row: Row, phone_region: str) -> CustomerEntry:
 
 def _check_notation(row: Row) -> None:
     """Excel writes a long number to CSV as 5,51199E+12, which has lost digits."""
-    for field in (Field.PHONE, Field.TAX_ID, Field.SERIAL):
+    for field in IDENTIFIER_FIELDS:
         for text in row.texts.get(field, ()):
             if SCIENTIFIC_NOTATION_PATTERN.fullmatch(text):
                 raise RowError(RowErrorCode.SCIENTIFIC_NOTATION, text)

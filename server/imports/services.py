@@ -1,11 +1,11 @@
 """A preview and an import share one path. Rows are parsed before the workspace is locked."""
 
-from collections.abc import Collection
 from contextlib import AbstractContextManager, nullcontext
 from functools import partial
 
 from catalog.models import CatalogItem
 from customers.models import Asset, Customer
+from imports.bulk_save import save_records
 from imports.catalog_merge import CatalogMerge
 from imports.catalog_rows import CatalogRowParser
 from imports.columns import ImportKind
@@ -15,7 +15,7 @@ from imports.report import Report
 from imports.tables import read_table
 from workspaces.actors import Actor
 from workspaces.models import Permission, Workspace
-from workspaces.writes import INSERT_BATCH_SIZE, Record, Write, begin_write
+from workspaces.writes import Write, begin_write
 
 
 def import_customers(*, actor: Actor, content: bytes, dry_run: bool = False) -> Report:
@@ -26,8 +26,8 @@ def import_customers(*, actor: Actor, content: bytes, dry_run: bool = False) -> 
         merge = CustomerMerge(workspace)
         report.merge_entries(entries, merge.merge_entry)
         if write:
-            _upsert_records(write, Customer, merge.changed_customers.values())
-            _upsert_records(write, Asset, merge.changed_assets.values())
+            save_records(write, Customer, merge.changed_customers.values())
+            save_records(write, Asset, merge.changed_assets.values())
     return report
 
 
@@ -41,22 +41,9 @@ def import_catalog(*, actor: Actor, content: bytes, dry_run: bool = False) -> Re
         merge = CatalogMerge(workspace, parser.default_type)
         report.merge_entries(entries, merge.merge_entry)
         if write:
-            _upsert_records(write, CatalogItem, merge.changed_items)
+            save_records(write, CatalogItem, merge.changed_items)
     return report
 
 
 def _begin_import(actor: Actor, dry_run: bool) -> AbstractContextManager[Write | None]:
     return nullcontext() if dry_run else begin_write(actor)
-
-
-def _upsert_records(write: Write, model: type[Record], records: Collection[Record]) -> None:
-    """Unlike `Write.save_all`, this updates in bulk too, and relies on the rows' validation."""
-    for record in records:
-        record.version, record.updated_at = write.workspace.sync_version, write.time
-    model._default_manager.bulk_create(
-        records,
-        INSERT_BATCH_SIZE,
-        update_conflicts=True,
-        unique_fields=["id"],
-        update_fields=[field.name for field in model._meta.fields if not field.primary_key],
-    )

@@ -19,6 +19,9 @@ HEADER_SEARCH_ROW_COUNT = 30
 EMPTY_VALUES = {"-", "--", "–", "—", "n/a", "n/d", "null"}
 FORMULA_ERRORS = {*ERROR_CODES, "#N/D", "#VALOR!", "#NOME?", "#NÚM!", "#NULO!"}
 INVISIBLE_PATTERN = re.compile("[\x00-\x08\x0e-\x1f\u200b\u200e\u200f\u202a-\u202e\ufeff]")
+IDENTIFIER_FIELDS = (Field.PHONE, Field.TAX_ID, Field.SERIAL)
+# An identifier in a cell with a number format: "11987654321.0" or "11,987,654,321".
+FORMATTED_INTEGER_PATTERN = re.compile(r"(\d{8,}|\d{1,3}(?:[.,]\d{3}){3,})(?:[.,]00?)?")
 TOTAL_PATTERN = re.compile(r"(sub|grand )?tota(l|is|ls)( geral| de \w+)?[:\s\d]*", re.IGNORECASE)
 
 
@@ -52,7 +55,7 @@ class Row:
     def validate_cells(self) -> None:
         if self.extra_text:
             raise RowError(RowErrorCode.EXTRA_CELLS, self.extra_text)
-        if Field.NAME not in self.texts:
+        if not any(map(str.isalnum, self.get_text(Field.NAME))):
             raise RowError(RowErrorCode.MISSING_NAME)
         for texts in self.texts.values():
             if errors := FORMULA_ERRORS.intersection(texts):
@@ -100,14 +103,19 @@ def _find_header(sheets: list[Sheet], kind: str) -> Header:
     evident_kinds = [
         each_kind
         for each_kind, candidates in headers.items()
-        if any(len(header.columns) > 1 for header in candidates)
+        if any(Field.NAME in header.columns and len(header.columns) > 1 for header in candidates)
     ]
     if evident_kinds and kind not in evident_kinds:
         raise FileError("import_wrong_kind", f"`file` has the columns of `{evident_kinds[0]}`.")
-    if not headers[kind]:
+    header = max(headers[kind], key=_score_header, default=None)
+    if header is None or Field.NAME not in header.columns:
         message = f"The first {HEADER_SEARCH_ROW_COUNT} rows have no `Nome` or `Name` header."
         raise FileError("import_missing_header", message)
-    return max(headers[kind], key=lambda header: (len(header.columns), len(header.titles)))
+    return header
+
+
+def _score_header(header: Header) -> tuple[int, bool, int]:
+    return len(header.columns), Field.NAME in header.columns, len(header.titles)
 
 
 def _read_first_rows(sheet: Sheet) -> Iterator[list[str]]:
@@ -131,6 +139,11 @@ def _read_rows(header: Header) -> Iterator[Row]:
             yield row
 
 
+def _remove_number_format(text: str) -> str:
+    match = FORMATTED_INTEGER_PATTERN.fullmatch(text)
+    return re.sub(r"\D", "", match[1]) if match else text
+
+
 def _build_row(header: Header, row_number: int, cells: Sequence[object]) -> Row:
     texts: dict[Field, list[str]] = {}
     numeric_fields = set()
@@ -139,6 +152,8 @@ def _build_row(header: Header, row_number: int, cells: Sequence[object]) -> Row:
             if index < len(cells) and (text := format_cell(cells[index])):
                 if field not in texts and type(cells[index]) in (int, float):
                     numeric_fields.add(field)
+                if field in IDENTIFIER_FIELDS:
+                    text = _remove_number_format(text)
                 texts.setdefault(field, []).append(text)
     extra_cells = cells[len(header.titles) : MAX_COLUMN_COUNT]
     return Row(row_number, texts, numeric_fields, " ".join(map(format_cell, extra_cells)).strip())

@@ -80,6 +80,13 @@ def test_tax_id_regains_its_leading_zero(post_import, workspace):
     assert workspace.customers.get().tax_id == "01234567890"
 
 
+@pytest.mark.parametrize("phone", ["11987654321.0", "11,987,654,321", "11.987.654.321,00"])
+def test_phone_loses_its_number_format(post_import, workspace, phone):
+    post_import("customers", f"Nome;Telefone\nAna;{phone}")
+
+    assert workspace.customers.get().phone == "+5511987654321"
+
+
 def test_second_phone_goes_to_the_notes(post_import, workspace):
     post_import("customers", "Nome;Telefone;Celular\nAna;11 3333-4444;11 98765-4321")
 

@@ -47,6 +47,7 @@ EQUIVALENT_FILES = {
 REFUSED_FILES = {
     "empty": (b"", "import_missing_header"),
     "no header": ("Vela;39,90", "import_missing_header"),
+    "no name column": ("Tipo;Preço\nServiço;10\nPeça;20", "import_missing_header"),
     "header only": ("Nome;Preço\n", "import_no_rows"),
     "customers": ("Nome;Telefone\nAna;11987654321", "import_wrong_kind"),
     "unclosed quote": ('Nome;Preço\n"Vela;1\nCabo;2', "import_unclosed_quote"),
