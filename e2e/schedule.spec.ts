@@ -1,5 +1,5 @@
 import { expect, getFakeCalls, pressButton, test } from './support/fixtures';
-import { getVisibleText, searchAndOpenOrder } from './support/orders';
+import { getVisibleText, openOrderByNumber } from './support/orders';
 import { getTimeToday, openSchedule, pressSlot, pushRecord } from './support/schedule';
 import { startAsGuest, startInDemoShop } from './support/startApp';
 
@@ -82,7 +82,7 @@ test('a change on another phone moves the reminder', async ({ page, t }) => {
 
 test('a tapped reminder opens its order on a cold start', async ({ page, t }) => {
   await startInDemoShop(page);
-  await searchAndOpenOrder(page, t, 'Ana Souza');
+  await openOrderByNumber(page, t, 8);
   await pressButton(page, t('schedule:orderSection.add'));
   await page.getByLabel(t('schedule:form.reminder'), { exact: true }).selectOption('15 min before');
   await pressButton(page, t('actions.save'));

@@ -1,8 +1,9 @@
+import { buildRecord } from '@/store/testing/buildRecord';
+
 import { pressButton, test } from '../support/fixtures';
 import { overrideFirstPull } from '../support/orders';
 import { openSettingsRow } from '../support/settings';
 import { startAsGuest, startInDemoShop } from '../support/startApp';
-import { buildRecord } from '@/store/testing/buildRecord';
 
 test('contracts on the Free plan', async ({ page, t, capture }) => {
   await startAsGuest(page);

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
 import { SkeletonList } from '@/components/ui/SkeletonList';
-import { Button } from '@/components/ui/Button';
 
 import { EmptyState } from './EmptyState';
 

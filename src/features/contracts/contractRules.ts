@@ -1,5 +1,6 @@
 import type { Duration } from 'date-fns';
 import { add } from 'date-fns/add';
+import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -8,6 +9,7 @@ import { type Day, convertToDay } from '@/features/schedule/calendar';
 
 export const RECURRENCES = ['weekly', 'monthly', 'quarterly', 'semiannual', 'yearly'] as const;
 
+const MAX_DAYS_IN_MONTH = 31;
 const PERIOD_LENGTHS: Record<NonNullable<Contract['recurrence']>, Duration> = {
   weekly: { weeks: 1 },
   monthly: { months: 1 },
@@ -29,7 +31,11 @@ export function getNextOrderDay(contract: ContractTerms, today: Day): Day | null
   const getPeriodStart = (index: number): Date =>
     add(parseISO(contract.startDate), { weeks: weeks * index, months: months * index });
 
-  for (let index = 0; ; index++) {
+  // A lower bound of the current period's index, which skips the contract's past.
+  const elapsedDays = differenceInCalendarDays(parseISO(today), parseISO(contract.startDate));
+  const firstIndex = Math.floor(elapsedDays / (weeks * daysInWeek + months * MAX_DAYS_IN_MONTH));
+
+  for (let index = Math.max(firstIndex, 0); ; index++) {
     const start = getPeriodStart(index);
     const nextStart = getPeriodStart(index + 1);
     const day = convertToDay(start);

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import type { Appointment, Customer, Member } from '@/domain/records';
 import { formatOrderNumber, summarizeItems } from '@/features/orders/orderLabels';
 import type { Formatters } from '@/locales/formatters';
-import { Store } from '@/store/Store';
+import { type Store } from '@/store/Store';
 import type { RecordReader } from '@/store/records/RecordSet';
 import type { Tone } from '@/theme/tokens';
 

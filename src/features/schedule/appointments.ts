@@ -1,6 +1,6 @@
 import { hasFeature } from '@/domain/plans';
 import type { Appointment } from '@/domain/records';
-import { Store } from '@/store/Store';
+import { type Store } from '@/store/Store';
 
 import { type Day, getInstant, shiftDay } from './calendar';
 

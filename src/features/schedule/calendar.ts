@@ -34,10 +34,17 @@ export function getDay(instant: Date | number | string, timeZone: string): Day {
   return formatInTimeZone(instant, timeZone, 'yyyy-MM-dd');
 }
 
-/** The wall-clock time of `instant`, in minutes from midnight. */
+/** The wall-clock time of `instant`. `minute` counts from midnight. */
+export function getWallClock(
+  instant: number | string,
+  timeZone: string,
+): { day: Day; minute: number } {
+  const [day = '', hour, minute] = formatInTimeZone(instant, timeZone, 'yyyy-MM-dd H m').split(' ');
+  return { day, minute: Number(hour) * minutesInHour + Number(minute) };
+}
+
 export function getMinuteOfDay(instant: number | string, timeZone: string): number {
-  const [hour, minute] = formatInTimeZone(instant, timeZone, 'H:m').split(':');
-  return Number(hour) * minutesInHour + Number(minute);
+  return getWallClock(instant, timeZone).minute;
 }
 
 export function getInstant(day: Day, hour: number, timeZone: string): Date {

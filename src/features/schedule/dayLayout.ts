@@ -3,7 +3,7 @@ import { minutesInDay } from 'date-fns/constants';
 import type { Appointment } from '@/domain/records';
 
 import type { DaySchedule } from './appointments';
-import { type Day, getDay, getMinuteOfDay } from './calendar';
+import { type Day, getWallClock } from './calendar';
 
 /** A shorter appointment is drawn this long, so that its title fits. */
 const MIN_BLOCK_MINUTES = 30;
@@ -17,13 +17,14 @@ export interface Block {
 }
 
 function buildBlock(appointment: Appointment, day: Day, timeZone: string): Block {
-  const { start, end } = appointment;
+  const start = getWallClock(Date.parse(appointment.start), timeZone);
+  const end = getWallClock(Date.parse(appointment.end), timeZone);
   const startMinute = Math.min(
-    getDay(start, timeZone) < day ? 0 : getMinuteOfDay(start, timeZone),
+    start.day < day ? 0 : start.minute,
     minutesInDay - MIN_BLOCK_MINUTES,
   );
   const endMinute = Math.max(
-    getDay(end, timeZone) > day ? minutesInDay : getMinuteOfDay(end, timeZone),
+    end.day > day ? minutesInDay : end.minute,
     startMinute + MIN_BLOCK_MINUTES,
   );
   return { appointment, startMinute, endMinute, columnIndex: 0, columnCount: 1 };

@@ -16,8 +16,8 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useRecord } from '@/store/hooks';
 
 import { getNextOrderDay, hasEnded } from '../contractRules';
-import { useToday } from '../hooks/useToday';
 import { ContractBadge } from './ContractRow';
+import { useToday } from '../hooks/useToday';
 
 export function ContractSummary({ contract }: { contract: Contract }): ReactNode {
   const { t } = useTranslation('contracts');

@@ -7,8 +7,8 @@ import { Section } from '@/components/ui/Section';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useFeature, useRecordsBy } from '@/store/hooks';
 
-import { useToday } from '../hooks/useToday';
 import { ContractRow } from './ContractRow';
+import { useToday } from '../hooks/useToday';
 
 /** Renders nothing on a plan without contracts. */
 export function CustomerContractsSection({ customerId }: { customerId: string }): ReactNode {

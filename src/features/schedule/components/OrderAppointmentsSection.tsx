@@ -9,8 +9,8 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useRecordsBy } from '@/store/hooks';
 
 import { sortAppointments } from '../appointments';
-import { useSchedulableMembers } from '../hooks/useSchedulableMembers';
 import { AppointmentRow } from './AppointmentRow';
+import { useSchedulableMembers } from '../hooks/useSchedulableMembers';
 
 export function OrderAppointmentsSection({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation('schedule');

@@ -8,9 +8,9 @@ import { useFormatters } from '@/locales/FormatProvider';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useIsHistoryLoaded, useStore, useStoreSelector } from '@/store/hooks';
 
-import { useNotificationPermission } from '../hooks/useNotificationPermission';
 import { ReminderScheduler } from './ReminderScheduler';
 import { planReminders } from './reminderPlan';
+import { useNotificationPermission } from '../hooks/useNotificationPermission';
 
 function useReminderScheduling(): void {
   const { notifier } = useAdapters();

@@ -11,10 +11,10 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useTheme } from '@/theme/ThemeProvider';
 import { TEXT_VARIANTS, TONES } from '@/theme/tokens';
 
+import { CALENDAR_TEXT_SCALE, convertMinutesToPoints } from './metrics';
 import { formatTimeRange } from '../../appointmentSummary';
 import type { Block } from '../../dayLayout';
 import { useAppointmentSummary } from '../../hooks/useAppointmentSummary';
-import { CALENDAR_TEXT_SCALE, convertMinutesToPoints } from './metrics';
 
 const BLOCK_GAP = 2;
 const VERTICAL_PADDING = 3;

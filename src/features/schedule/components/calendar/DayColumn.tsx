@@ -6,11 +6,11 @@ import { twMerge } from 'tailwind-merge';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatters } from '@/locales/FormatProvider';
 
+import { AppointmentBlock } from './AppointmentBlock';
+import { HOUR_HEIGHT, convertMinutesToPoints } from './metrics';
 import type { DaySchedule } from '../../appointments';
 import { formatDay, getInstant } from '../../calendar';
 import { layOutDay } from '../../dayLayout';
-import { AppointmentBlock } from './AppointmentBlock';
-import { HOUR_HEIGHT, convertMinutesToPoints } from './metrics';
 
 interface DayColumnProps {
   schedule: DaySchedule;

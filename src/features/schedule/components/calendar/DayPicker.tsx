@@ -11,10 +11,10 @@ import { useStore } from '@/store/hooks';
 import { useTheme } from '@/theme/ThemeProvider';
 import { TONES } from '@/theme/tokens';
 
+import { CALENDAR_TEXT_SCALE } from './metrics';
 import { summarizeAppointment } from '../../appointmentSummary';
 import type { DaySchedule } from '../../appointments';
 import { type Day, formatDay } from '../../calendar';
-import { CALENDAR_TEXT_SCALE } from './metrics';
 
 const MAX_DOT_COUNT = 3;
 const MONTH_PREFIX_LENGTH = 'yyyy-MM'.length;

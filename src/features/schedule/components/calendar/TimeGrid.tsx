@@ -8,10 +8,10 @@ import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingButton';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/locales/FormatProvider';
 
-import type { DaySchedule } from '../../appointments';
-import { HOURS, WORKDAY_START_HOUR, getDay, getMinuteOfDay } from '../../calendar';
 import { DayColumn } from './DayColumn';
 import { HOUR_AXIS_WIDTH, HOUR_HEIGHT, convertMinutesToPoints } from './metrics';
+import type { DaySchedule } from '../../appointments';
+import { HOURS, WORKDAY_START_HOUR, getDay, getMinuteOfDay } from '../../calendar';
 
 const SCROLL_MARGIN_MINUTES = 15;
 const VISIBLE_PAST_MINUTES = 90;

@@ -10,8 +10,8 @@ import { formatOrderNumber, summarizeItems } from '@/features/orders/orderLabels
 import { OrderPicker } from '@/features/share-intake/components/OrderPicker';
 import { useRecord, useRecords, useRecordsBy, useStore } from '@/store/hooks';
 
-import type { AppointmentFields } from '../../appointmentForm';
 import { CustomerPickerField } from './CustomerPickerField';
+import type { AppointmentFields } from '../../appointmentForm';
 
 const MAX_TITLE_LENGTH = 200;
 

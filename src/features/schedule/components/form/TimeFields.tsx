@@ -11,10 +11,10 @@ import { SelectField } from '@/components/ui/SelectField';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/locales/FormatProvider';
 
+import type { FieldGroupProps } from './SubjectFields';
 import { buildInterval, listDurationOptions, listReminderOptions } from '../../appointmentForm';
 import { formatEnd } from '../../appointmentSummary';
 import { getReminderTime } from '../../reminders/reminderPlan';
-import type { FieldGroupProps } from './SubjectFields';
 
 export function TimeFields({ fields, onChange }: FieldGroupProps): ReactNode {
   const { t } = useTranslation('schedule');
