@@ -31,10 +31,10 @@ export function AppointmentBlock({ block, isNarrow }: AppointmentBlockProps): Re
   const navigation = useAppNavigation();
   const { colors, textScale } = useTheme();
   const { title, details, memberName, tone, isCancelled } = useAppointmentSummary(appointment);
-  const time = [formatTimeRange(appointment, useFormatters()), memberName]
-    .filter(Boolean)
-    .join(' · ');
-  const allLines = [title, isCancelled ? t('cancelled') : details, time].filter(Boolean);
+  const time = formatTimeRange(appointment, useFormatters());
+  const allLines = [title, isCancelled ? t('cancelled') : details, time, memberName].filter(
+    Boolean,
+  );
 
   const color = TONES[tone].text;
   const maxScale = isNarrow ? 1 : CALENDAR_TEXT_SCALE;

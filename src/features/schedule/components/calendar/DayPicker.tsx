@@ -17,6 +17,8 @@ import type { DaySchedule } from '../../appointments';
 import { type Day, formatDay } from '../../calendar';
 
 const MAX_DOT_COUNT = 3;
+// date-fns's own short form of "sábado" has no accent.
+const WEEKDAY_LENGTH = 3;
 const MONTH_PREFIX_LENGTH = 'yyyy-MM'.length;
 const DAY_STYLES = {
   selected: { className: 'bg-inverse', color: 'on-inverse', weight: 'bold' },
@@ -105,7 +107,7 @@ export function DayPicker({ schedules, today, selectedDay, onSelect }: DayPicker
             maxScale={CALENDAR_TEXT_SCALE}
             className="flex-1 text-center"
           >
-            {formatDay(day, t('patterns.weekday'), dateLocale)}
+            {formatDay(day, 'EEEE', dateLocale).slice(0, WEEKDAY_LENGTH)}
           </Text>
         ))}
       </View>
