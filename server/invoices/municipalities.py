@@ -1,15 +1,20 @@
-"""IBGE's municipalities, from the table that the DANFSe library prints their names with."""
+"""IBGE's municipalities, from the table that the DANFSe library prints their names with.
+
+The library is slow to load, so it is imported on first use.
+"""
 
 import re
 import unicodedata
 from dataclasses import dataclass
 from functools import cache
-
-from brazilfiscalreport.danfse.danfse import municipio_ibge, uf_from_ibge_code
+from threading import Lock
 
 MAX_RESULT_COUNT = 10
 # A code is two digits for the state and five for the municipality.
 CODES_PER_STATE = 100_000
+
+# Each keystroke is a request, and `cache` alone would let each of the first ones build the index.
+_index_lock = Lock()
 
 
 @dataclass(frozen=True)
@@ -20,6 +25,8 @@ class Municipality:
 
 
 def find_municipality(code: str) -> Municipality | None:
+    from brazilfiscalreport.danfse.danfse import municipio_ibge
+
     name, state = municipio_ibge(code)
     return Municipality(code, name, state) if name else None
 
@@ -29,7 +36,9 @@ def search_municipalities(query: str) -> list[Municipality]:
     key = _build_search_key(query)
     if municipality := find_municipality(key):
         return [municipality]
-    matches = [entry for entry in _build_search_index() if key and key in entry[0]]
+    with _index_lock:
+        index = _build_search_index()
+    matches = [entry for entry in index if key and key in entry[0]]
     matches.sort(key=lambda entry: (not entry[0].startswith(key), len(entry[0]), entry[0]))
     return [municipality for _, municipality in matches[:MAX_RESULT_COUNT]]
 
@@ -41,10 +50,14 @@ def _build_search_key(text: str) -> str:
 @cache
 def _build_search_index() -> list[tuple[str, Municipality]]:
     """The library offers only a look-up by code, so each state's codes are enumerated once."""
-    states = [state for state in range(10, 100) if uf_from_ibge_code(str(state))]
-    return [
-        (_build_search_key(municipality.name + municipality.state), municipality)
-        for state in states
-        for code in range(state * CODES_PER_STATE, (state + 1) * CODES_PER_STATE)
-        if (municipality := find_municipality(str(code)))
-    ]
+    from brazilfiscalreport.danfse.danfse import municipio_ibge, uf_from_ibge_code
+
+    index = []
+    for prefix in range(10, 100):
+        if not uf_from_ibge_code(str(prefix)):
+            continue
+        for code in map(str, range(prefix * CODES_PER_STATE, (prefix + 1) * CODES_PER_STATE)):
+            name, state = municipio_ibge(code)
+            if name:
+                index.append((_build_search_key(name + state), Municipality(code, name, state)))
+    return index
