@@ -1,6 +1,7 @@
 """Runs the development server on a temporary database: `python -m dev.e2e_server PORT`."""
 
 import os
+import signal
 import subprocess
 import sys
 from contextlib import suppress
@@ -22,5 +23,7 @@ def run_server(port: str) -> None:
 
 
 if __name__ == "__main__":
+    # SIGTERM then stops uvicorn and drops the database, as Ctrl+C does.
+    signal.signal(signal.SIGTERM, signal.default_int_handler)
     with suppress(KeyboardInterrupt):
         run_server(port=sys.argv[1])
