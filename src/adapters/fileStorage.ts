@@ -45,7 +45,11 @@ export const deviceFileStorage: FileStorage = {
     const directory = new Directory(Paths.document, path);
     if (directory.exists) directory.delete();
   },
-  getSize: async (path) => new File(Paths.document, path).size,
+  async getSize(path) {
+    // Despite its type, `size` is null on iOS for a file that does not exist.
+    const file = new File(Paths.document, path);
+    return file.exists ? file.size : 0;
+  },
   getUri: (path) => new File(Paths.document, path).uri,
   readBase64: (uri) => new File(uri).base64(),
   async appendToForm(form, fieldName, { uri, name, mime }) {
