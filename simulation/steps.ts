@@ -15,7 +15,7 @@ import { generateMutation } from './mutations';
 const MAX_EDITS_PER_STEP = 10;
 const MAX_SERVER_KILL_DELAY_MS = 80;
 
-export interface StepContext {
+interface StepContext {
   world: World;
   phone: Phone;
   phones: Phone[];

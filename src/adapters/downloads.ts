@@ -1,6 +1,6 @@
 import { DownloadTask, File, Paths } from 'expo-file-system';
 
-export interface DownloadOptions {
+interface DownloadOptions {
   headers: Record<string, string>;
   signal: AbortSignal;
   onProgress: (progress: { bytesWritten: number }) => void;

@@ -1,6 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-export interface DownscaleOptions {
+interface DownscaleOptions {
   maxSidePixels: number;
   /** Defaults to JPEG. PNG keeps a logo's transparency. */
   format?: 'jpeg' | 'png';

@@ -17,7 +17,7 @@ export interface StoreTransaction {
   token: string;
 }
 
-export type StorePurchaseResult =
+type StorePurchaseResult =
   ({ status: 'purchased' } & StoreTransaction) | { status: 'pending' | 'cancelled' };
 
 /** The native module in modules/in-app-billing: StoreKit 2 on iOS, Play Billing on Android. */

@@ -1,7 +1,7 @@
 /** Money is an integer number of cents. A quantity is a decimal string, such as "3.5". */
 
 export const MAX_AMOUNT_CENTS = 999_999_999;
-export const MAX_QUANTITY = 99_999;
+const MAX_QUANTITY = 99_999;
 
 const QUANTITY_DECIMAL_PLACES = 3;
 const QUANTITY_SCALE = 10n ** BigInt(QUANTITY_DECIMAL_PLACES);
@@ -33,6 +33,12 @@ export function parseQuantity(text: string): string | null {
 
   const quantity = Number(`0${match[1]}.${match[2] ?? ''}`);
   return quantity > 0 && quantity <= MAX_QUANTITY ? String(quantity) : null;
+}
+
+/** Returns null when the result is not above 0. */
+export function addToQuantity(quantity: string, amount: number): string | null {
+  const sum = Number((Number(quantity) + amount).toFixed(QUANTITY_DECIMAL_PLACES));
+  return sum > 0 ? String(sum) : null;
 }
 
 /** Returns `quantity` × `unitPriceCents`, rounded half up to a cent. */

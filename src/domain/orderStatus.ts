@@ -10,7 +10,7 @@ export const PROGRESS_STATUSES: readonly OrderStatus[] = [
 ];
 export const ORDER_STATUSES: readonly OrderStatus[] = [...PROGRESS_STATUSES, 'cancelled'];
 
-export const STATUS_TRANSITIONS: Record<OrderStatus, readonly OrderStatus[]> = {
+const STATUS_TRANSITIONS: Record<OrderStatus, readonly OrderStatus[]> = {
   quote: ['approved', 'cancelled'],
   approved: ['in_progress', 'cancelled'],
   in_progress: ['completed', 'cancelled'],

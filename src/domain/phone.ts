@@ -5,6 +5,7 @@ import {
 } from 'libphonenumber-js/max';
 
 const DEFAULT_COUNTRY: CountryCode = 'BR';
+const PHONE_QUERY_PATTERN = /^[\d\s()+-]+$/;
 /** An area code and a Brazilian mobile number as it was before the ninth digit was added. */
 const EIGHT_DIGIT_MOBILE_PATTERN = /^\+55(\d{2})([6-9]\d{7})$/;
 
@@ -12,6 +13,11 @@ const EIGHT_DIGIT_MOBILE_PATTERN = /^\+55(\d{2})([6-9]\d{7})$/;
 export function getPhoneCountry(currency: string): CountryCode {
   const country = currency.slice(0, 2);
   return isSupportedCountry(country) ? country : DEFAULT_COUNTRY;
+}
+
+/** Whether a search query has only the characters of a phone number. */
+export function isPhoneQuery(query: string): boolean {
+  return PHONE_QUERY_PATTERN.test(query);
 }
 
 /** Returns a typed phone number in E.164, or null when it is not a valid number. */

@@ -1,4 +1,4 @@
-export type PlateFormat = 'mercosul' | 'old_brazilian' | 'other';
+type PlateFormat = 'mercosul' | 'old_brazilian' | 'other';
 
 const MERCOSUL_PATTERN = /^[A-Z]{3}\d[A-Z]\d{2}$/;
 const OLD_BRAZILIAN_PATTERN = /^[A-Z]{3}\d{4}$/;

@@ -50,6 +50,10 @@ export type AnyRecord = RecordOf<Collection>;
 /** The `version` of a record that the server has not stored. */
 export const LOCAL_VERSION = 0;
 
+export const LINES_OF_WORK: readonly LineOfWork[] = ['automotive', 'electronics', 'equipment'];
+export const ITEM_TYPES: readonly ItemType[] = ['service', 'part'];
+export const DEFAULT_UNIT = 'un';
+
 export const ASSET_KIND_BY_LINE_OF_WORK: Record<LineOfWork, AssetKind> = {
   automotive: 'vehicle',
   electronics: 'device',

@@ -1,6 +1,8 @@
 import type { Locale as DateLocale } from 'date-fns';
+import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { ptBR } from 'date-fns/locale/pt-BR';
+import { parseISO } from 'date-fns/parseISO';
 import { formatInTimeZone } from 'date-fns-tz';
 
 import type { Locale } from './i18n';
@@ -22,6 +24,8 @@ export interface Formatters extends FormatSettings {
   formatQuantity: (quantity: string) => string;
   /** Formats an instant in the workspace's time zone, by a date-fns pattern. */
   formatDate: (instant: Date | string, pattern?: string) => string;
+  /** Formats a `YYYY-MM-DD` day or a `YYYY-MM` month, to which no time zone applies. */
+  formatDay: (day: string, pattern?: string) => string;
 }
 
 export function createFormatters(settings: FormatSettings): Formatters {
@@ -41,5 +45,6 @@ export function createFormatters(settings: FormatSettings): Formatters {
     formatQuantity: (quantity) => quantityFormat.format(Number(quantity)),
     formatDate: (instant, pattern = 'P') =>
       formatInTimeZone(instant, timeZone, pattern, { locale: dateLocale }),
+    formatDay: (day, pattern = 'P') => format(parseISO(day), pattern, { locale: dateLocale }),
   };
 }

@@ -3,7 +3,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { ScreenErrorBoundary } from '@/components/common/ScreenErrorBoundary';
 import { accountRoutes } from '@/features/account/routes';
-import { attachmentsRoutes } from '@/features/attachments/routes';
 import { catalogRoutes } from '@/features/catalog/routes';
 import { checklistsRoutes } from '@/features/checklists/routes';
 import { contractsRoutes } from '@/features/contracts/routes';
@@ -40,7 +39,6 @@ export const RootStack = createNativeStackNavigator({
     Onboarding: { screen: OnboardingScreen, if: useNeedsOnboarding },
     Tabs: { screen: MainTabs, if: useHasWorkspace },
     ...accountRoutes,
-    ...attachmentsRoutes,
     ...catalogRoutes,
     ...checklistsRoutes,
     ...contractsRoutes,

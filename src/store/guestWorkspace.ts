@@ -4,7 +4,7 @@ import type { Store } from './Store';
 import { buildDefaultRecord } from './mutations/recordDefaults';
 import { convertToChanges } from './records/collections';
 
-export type GuestProfile = Pick<Workspace, 'lineOfWork' | 'locale' | 'timeZone'> &
+type GuestProfile = Pick<Workspace, 'lineOfWork' | 'locale' | 'timeZone'> &
   Partial<Pick<Workspace, 'name' | 'currency'>>;
 
 /** Finishes onboarding: gives the guest's store a workspace and an owner. */

@@ -80,6 +80,10 @@ export function useCurrentMember(): Member {
   return useStoreSelector((store) => store.member ?? DEFAULT_MEMBER);
 }
 
+export function useIsOwner(): boolean {
+  return useCurrentMember().role === 'owner';
+}
+
 export function usePermission(permission: Permission): boolean {
   return hasPermission(useCurrentMember(), permission);
 }

@@ -29,7 +29,7 @@ interface DeviceState {
   isForeground: boolean;
 }
 
-export interface DataState extends DeviceState {
+interface DataState extends DeviceState {
   store: Store;
   engine: SyncEngine;
 }
@@ -128,12 +128,6 @@ export class DataLayer {
     await this.sessions.saveSession(null);
     this.replaceStore(guestStore);
     if (eraseData && !previousStore.isGuest) await previousStore.erase();
-  }
-
-  /** Deletes everything that the guest created, which returns the app to onboarding. */
-  async eraseGuestData(): Promise<void> {
-    await (await this.openStore(GUEST_IDENTITY)).erase();
-    if (this.store.isGuest) this.replaceStore(await Store.open(GUEST_IDENTITY, this.dependencies));
   }
 
   /** `store` is shown only after the merge, so a repeated step never overwrites a later edit. */

@@ -31,6 +31,10 @@ export function useSession(): Session | null {
   return isGuest ? null : session;
 }
 
+export function useIsSignedIn(): boolean {
+  return useSession()?.status === 'active';
+}
+
 export function useApiClient(): ApiClient {
   return useDataLayer().apiClient;
 }

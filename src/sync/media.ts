@@ -15,7 +15,7 @@ import { useDataLayer, useSession, useUploadState } from './hooks';
 /** An attachment, or the result of `useLogo`. */
 export type Media = Pick<Attachment, 'id' | 'name' | 'mime' | 'url' | 'thumbnailUrl'>;
 
-export interface MediaSource {
+interface MediaSource {
   uri: string;
   headers?: Record<string, string>;
   cacheKey?: string;
@@ -72,7 +72,7 @@ export function useDownloadMedia(): (media: Media) => Promise<string> {
   return useCallback((media) => downloadMedia(dataLayer, media), [dataLayer]);
 }
 
-export type UploadStatus =
+type UploadStatus =
   /** `local` is a guest's file; `remote_pending` waits on the phone that added it. */
   | { state: 'uploaded' | 'local' | 'queued' | 'remote_pending' }
   | { state: 'uploading'; progress: number }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { twMerge } from 'tailwind-merge';
 
+import { getInitials } from '@/domain/text';
+
 import { Text } from './Text';
 import { TintedView } from './TintedView';
-import { getInitials } from './getInitials';
 
 const SIZES = {
   medium: { className: 'h-10 w-10', text: 'secondary' },

@@ -20,7 +20,7 @@ type QuoteField = 'quoteValidityDays' | 'paymentTerms' | 'warrantyDays' | 'warra
 type ChoiceField = 'lineOfWork' | 'locale' | 'currency' | 'timeZone';
 
 export type Profile = Pick<Workspace, TextField | QuoteField | ChoiceField>;
-export type ProfileValues = Record<TextField | QuoteField, string> & Pick<Workspace, ChoiceField>;
+type ProfileValues = Record<TextField | QuoteField, string> & Pick<Workspace, ChoiceField>;
 export type ProfileControl = Control<ProfileValues, unknown, Profile>;
 
 function createDayCountSchema(min: number): z.ZodType<number, string> {

@@ -1,6 +1,6 @@
 import { normalizeSearchText } from '@/domain/search';
 
-export interface TranscriptSegment {
+interface TranscriptSegment {
   text: string;
   isUsed: boolean;
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MAX_LENGTHS } from '@/domain/fieldLimits';
 import type { Attachment } from '@/domain/records';
 import type { Store } from '@/store/Store';
 import type { SourceFile } from '@/store/storage/LocalFiles';
@@ -14,9 +15,8 @@ export const attachmentFieldsSchema = z.object({
   size: z.number(),
   internal: z.boolean(),
 });
-export type AttachmentFields = z.infer<typeof attachmentFieldsSchema>;
+type AttachmentFields = z.infer<typeof attachmentFieldsSchema>;
 
-const MAX_NAME_LENGTH = 255;
 const PHOTO_MIME_PATTERN = /^image\/(jpe?g|png|webp|hei[cf]|\*)$/;
 
 /** Files are stored one at a time, because each photo is decoded at full size. */
@@ -42,7 +42,7 @@ export function storeAttachmentFile(
     await onStored({
       id,
       createdAt,
-      name: name.slice(-MAX_NAME_LENGTH),
+      name: name.slice(-MAX_LENGTHS.fileName),
       mime,
       size,
       internal: false,

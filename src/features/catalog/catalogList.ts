@@ -1,9 +1,6 @@
 import { sortByName } from '@/domain/names';
-import type { CatalogItem, ItemType } from '@/domain/records';
+import { ITEM_TYPES, type CatalogItem, type ItemType } from '@/domain/records';
 import { filterByQuery } from '@/domain/search';
-
-export const ITEM_TYPES: readonly ItemType[] = ['service', 'part'];
-export const DEFAULT_UNIT = 'un';
 
 export interface CatalogFilter {
   query: string;
@@ -11,7 +8,7 @@ export interface CatalogFilter {
   type: ItemType | null;
 }
 
-export type CatalogEntry =
+type CatalogEntry =
   | { type: 'group'; itemType: ItemType; itemCount: number }
   | { type: 'item'; item: CatalogItem; isFirst: boolean; isLast: boolean };
 

@@ -5,9 +5,6 @@ import { isSameName } from '@/domain/search';
 export const CHECKLIST_STATES = ['ok', 'fail', 'na'] as const;
 export type ChecklistState = (typeof CHECKLIST_STATES)[number];
 
-export const MAX_CHECKLIST_ITEM_LENGTH = 500;
-export const MAX_CHECKLIST_NOTE_LENGTH = 2000;
-
 const LIST_MARKER_PATTERN = /^([-*•]|\d+[.)])\s+/;
 
 export const checklistEntryFieldsSchema = z.object({

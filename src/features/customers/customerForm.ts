@@ -8,7 +8,7 @@ import {
   requiredTextSchema,
   taxIdSchema,
 } from '@/components/common/formSchemas';
-import { formatPhone, getPhoneCountry } from '@/domain/phone';
+import { formatPhone, getPhoneCountry, isPhoneQuery } from '@/domain/phone';
 import type { Customer } from '@/domain/records';
 import { formatTaxId } from '@/domain/taxId';
 
@@ -19,8 +19,6 @@ export type CustomerFields = Pick<
 /** The form's text, as typed. */
 export type CustomerValues = Record<keyof CustomerFields, string>;
 export type CustomerForm = UseFormReturn<CustomerValues, unknown, CustomerFields>;
-
-const PHONE_QUERY_PATTERN = /^[\d\s()+-]+$/;
 
 /** `currency` decides the country of a phone number typed with no country code. */
 export function createCustomerSchema(currency: string): z.ZodType<CustomerFields, CustomerValues> {
@@ -50,5 +48,5 @@ export function formatCustomerValues(
 
 /** Reads a search that found nobody as the new customer's phone or name. */
 export function parseCustomerQuery(query: string): Partial<CustomerFields> {
-  return PHONE_QUERY_PATTERN.test(query) ? { phone: query.trim() } : { name: query.trim() };
+  return isPhoneQuery(query) ? { phone: query.trim() } : { name: query.trim() };
 }

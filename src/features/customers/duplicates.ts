@@ -11,7 +11,7 @@ import type { CustomerValues } from './customerForm';
 const IDENTIFYING_FIELDS = ['taxId', 'phone', 'email', 'name'] as const;
 type IdentifyingField = (typeof IDENTIFYING_FIELDS)[number];
 
-export interface DuplicateCustomer {
+interface DuplicateCustomer {
   customer: Customer;
   field: IdentifyingField;
 }

@@ -10,7 +10,7 @@ interface PromptState<Question> {
   question: Question | null;
 }
 
-export interface Prompt<Question, Answer> {
+interface Prompt<Question, Answer> {
   /** Resolves to null when the user closes the sheet. */
   requestAnswer: (question: Question) => Promise<Answer | null>;
   submitAnswer: (answer: Answer | null) => void;

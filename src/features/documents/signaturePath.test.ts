@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 
-import { extendStroke, hasStroke, MAX_PATH_LENGTH, startStroke } from './signaturePath';
+import { MAX_LENGTHS } from '@/domain/fieldLimits';
+
+import { extendStroke, hasStroke, startStroke } from './signaturePath';
 
 test('points are scaled from the pad to the box, and kept inside it', () => {
   const path = extendStroke(startStroke('', { x: 150, y: 30 }, 300), { x: 999, y: -5 }, 300);
@@ -13,7 +15,7 @@ test('a tap is no signature', () => {
 });
 
 test("a path stops growing at the server's limit", () => {
-  const path = 'M1 1'.padEnd(MAX_PATH_LENGTH, 'L1 1');
+  const path = 'M1 1'.padEnd(MAX_LENGTHS.signaturePath, 'L1 1');
 
   expect(extendStroke(path, { x: 1, y: 1 }, 300)).toBe(path);
 });

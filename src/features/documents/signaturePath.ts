@@ -1,13 +1,13 @@
 /** A signature is SVG path data in a fixed box, whatever the size of the pad that drew it. */
 
+import { MAX_LENGTHS } from '@/domain/fieldLimits';
+
 export const SIGNATURE_WIDTH = 600;
 export const SIGNATURE_HEIGHT = 360;
 export const SIGNATURE_VIEW_BOX = `0 0 ${SIGNATURE_WIDTH} ${SIGNATURE_HEIGHT}`;
 export const SIGNATURE_STROKE_WIDTH = 5;
-/** The server's limit for `signaturePath`. */
-export const MAX_PATH_LENGTH = 100_000;
 
-export interface PadPoint {
+interface PadPoint {
   x: number;
   y: number;
 }
@@ -19,7 +19,7 @@ function formatPoint({ x, y }: PadPoint, padWidth: number): string {
 }
 
 function appendCommand(path: string, command: string): string {
-  return path.length + command.length > MAX_PATH_LENGTH ? path : path + command;
+  return path.length + command.length > MAX_LENGTHS.signaturePath ? path : path + command;
 }
 
 /** The zero-length line makes a tap show as a dot. */

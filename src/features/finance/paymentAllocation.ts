@@ -1,7 +1,7 @@
 import { calculateBalance } from '@/domain/balance';
 import type { Order } from '@/domain/records';
 
-export interface Allocation {
+interface Allocation {
   order: Order;
   amountCents: number;
 }

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import type { Order } from '@/domain/records';
 
 /** `complete` also takes the order through its remaining statuses; `request` asks for a Pix. */
-export type PaymentSheetMode = 'record' | 'complete' | 'request';
+type PaymentSheetMode = 'record' | 'complete' | 'request';
 
 interface PaymentSheetState {
   visible: boolean;

@@ -2,7 +2,7 @@ import type { LineOfWork } from '@/domain/records';
 
 import type { Issuer } from './invoiceTypes';
 
-export type ServiceCodes = Pick<Issuer, 'serviceCode' | 'nbsCode'>;
+type ServiceCodes = Pick<Issuer, 'serviceCode' | 'nbsCode'>;
 
 /** The usual national service code and NBS code of each kind of work. */
 export const SERVICE_PRESETS = {

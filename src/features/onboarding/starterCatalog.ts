@@ -1,9 +1,7 @@
 import { t } from 'i18next';
 
-import type { ItemType, LineOfWork } from '@/domain/records';
+import { ITEM_TYPES, type ItemType, type LineOfWork } from '@/domain/records';
 import type { Store } from '@/store/Store';
-
-const ITEM_TYPES: ItemType[] = ['service', 'part'];
 
 /** Common item names of a line of work. They have no price: only the user sets one. */
 export function listStarterItems(lineOfWork: LineOfWork): { type: ItemType; name: string }[] {

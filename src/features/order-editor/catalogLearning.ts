@@ -53,10 +53,7 @@ export function buildAliasPatches(
   });
 }
 
-export interface CatalogSuggestion extends Pick<
-  CatalogItem,
-  'name' | 'type' | 'unit' | 'priceCents'
-> {
+interface CatalogSuggestion extends Pick<CatalogItem, 'name' | 'type' | 'unit' | 'priceCents'> {
   /** The unpriced catalog item that takes the price, or null for a new item. */
   id: string | null;
 }

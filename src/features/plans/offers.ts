@@ -6,7 +6,7 @@ const MONTHS_PER_YEAR = 12;
 // Stores round to their own price points: 10 × 9.99 is sold as 99.99.
 const PRICE_ROUNDING_IN_MONTHS = 0.05;
 
-export type PlanChange = 'none' | 'subscribe' | 'upgrade' | 'downgrade' | 'period';
+type PlanChange = 'none' | 'subscribe' | 'upgrade' | 'downgrade' | 'period';
 
 /** Returns the lowest higher plan with room for one more order, or undefined on the highest. */
 export function suggestUpgrade(currentPlan: Plan, orderCount: number): PaidPlan | undefined {

@@ -1,29 +1,21 @@
 /** Words an answer's query, so that the user can check how the question was understood. */
 
-import { format } from 'date-fns/format';
 import { isFirstDayOfMonth } from 'date-fns/isFirstDayOfMonth';
 import { isLastDayOfMonth } from 'date-fns/isLastDayOfMonth';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { parseISO } from 'date-fns/parseISO';
 import { t } from 'i18next';
 
+import { capitalizeFirstLetter, joinDetails } from '@/domain/text';
+import { formatMonth } from '@/features/finance/monthLabels';
 import type { Formatters } from '@/locales/formatters';
 
 import type { FinanceAnswerRow, FinanceQuery, Period } from './financeQuery';
 
 const METHODS = ['pix', 'cash', 'card', 'transfer', 'link'] as const;
 
-/** A `YYYY-MM-DD` day is not an instant, so no time zone applies to it. */
-function formatDay(day: string, { dateLocale }: Formatters, pattern = 'P'): string {
-  return format(parseISO(day), pattern, { locale: dateLocale });
-}
-
-function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
 function formatMonthOfDay(day: string, formatters: Formatters): string {
-  return capitalize(formatDay(day, formatters, t('finance:monthPattern')));
+  return capitalizeFirstLetter(formatMonth(day, formatters));
 }
 
 function isWholeMonth(start: Date, end: Date): boolean {
@@ -32,12 +24,12 @@ function isWholeMonth(start: Date, end: Date): boolean {
 
 export function describePeriod({ start, end }: Period, formatters: Formatters): string {
   const days = {
-    start: start && formatDay(start, formatters),
-    end: end && formatDay(end, formatters),
+    start: start && formatters.formatDay(start),
+    end: end && formatters.formatDay(end),
   };
   if (!start) return end ? t('reports:period.until', days) : t('reports:period.allTime');
   if (!end) return t('reports:period.since', days);
-  if (start === end) return formatDay(start, formatters, 'PPP');
+  if (start === end) return formatters.formatDay(start, 'PPP');
   if (isWholeMonth(parseISO(start), parseISO(end))) return formatMonthOfDay(start, formatters);
   return t('reports:period.range', days);
 }
@@ -73,8 +65,8 @@ export function formatRowTitle(
 ): string {
   if (key === null) return t(grouping === 'customer' ? 'orders:noCustomer' : 'reports:unassigned');
   if (grouping === 'month') return formatMonthOfDay(key, formatters);
-  if (grouping === 'week') return t('reports:period.week', { start: formatDay(key, formatters) });
-  if (grouping === 'day') return formatDay(key, formatters);
+  if (grouping === 'week') return t('reports:period.week', { start: formatters.formatDay(key) });
+  if (grouping === 'day') return formatters.formatDay(key);
   const method = METHODS.find((candidate) => grouping === 'method' && candidate === key);
   return method ? t(`finance:methods.${method}`) : (name ?? key);
 }
@@ -91,5 +83,5 @@ export function formatRowDetail(
     t('finance:orderCount', { count: orderCount }),
     metric === 'debts' && since && t('reports:answer.since', { date: formatDate(since) }),
   ];
-  return parts.filter(Boolean).join(' · ');
+  return joinDetails(parts);
 }

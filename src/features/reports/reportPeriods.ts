@@ -10,7 +10,7 @@ import type { Period } from './financeQuery';
 
 export const DAY_PATTERN = 'yyyy-MM-dd';
 export const PERIOD_PRESETS = ['thisMonth', 'lastMonth', 'thisYear', 'lastYear', 'all'] as const;
-export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
+type PeriodPreset = (typeof PERIOD_PRESETS)[number];
 
 const MONTH = { getStart: startOfMonth, getEnd: endOfMonth };
 const YEAR = { getStart: startOfYear, getEnd: endOfYear };

@@ -2,6 +2,7 @@ import { t } from 'i18next';
 
 import type { IconName } from '@/components/ui/Icon';
 import { getOrderId, type Mutation, type MutationOf, type MutationType } from '@/domain/mutations';
+import { joinDetails } from '@/domain/text';
 import { formatOrderNumber } from '@/features/orders/orderLabels';
 import type { Formatters } from '@/locales/formatters';
 import type { RecordReader } from '@/store/records/RecordSet';
@@ -65,7 +66,7 @@ function describeSubject(mutation: Mutation, records: RecordReader): string {
   const save = mutation.type === 'saveOrder' ? mutation : undefined;
   const customer = records.get('customers', save?.order.customerId ?? order?.customerId);
   const parts = [order?.number && formatOrderNumber(order), save?.customer?.name ?? customer?.name];
-  return parts.filter(Boolean).join(' · ');
+  return joinDetails(parts);
 }
 
 function listOrderEdits(

@@ -1,4 +1,4 @@
-import { type Collection, LOCAL_VERSION, type RecordOf } from '@/domain/records';
+import { DEFAULT_UNIT, LOCAL_VERSION, type Collection, type RecordOf } from '@/domain/records';
 
 type RecordDefaults = {
   [Name in Collection]: Omit<RecordOf<Name>, 'id' | 'createdAt' | 'version'>;
@@ -22,7 +22,7 @@ const RECORD_DEFAULTS: RecordDefaults = {
     customerId: null, kind: 'vehicle', label: '', plate: null, serial: null, deletedAt: null,
   },
   catalogItems: {
-    type: 'service', name: '', priceCents: 0, unit: 'un', aliases: [], assetAliases: [],
+    type: 'service', name: '', priceCents: 0, unit: DEFAULT_UNIT, aliases: [], assetAliases: [],
   },
   checklistTemplates: { name: '', items: [] },
   stages: { name: '', position: 0 },
@@ -40,7 +40,7 @@ const RECORD_DEFAULTS: RecordDefaults = {
     contractId: null, contractPeriod: null,
   },
   orderItems: {
-    orderId: '', catalogItemId: null, type: 'service', name: '', qty: '1', unit: 'un',
+    orderId: '', catalogItemId: null, type: 'service', name: '', qty: '1', unit: DEFAULT_UNIT,
     unitPriceCents: 0, priceMissing: false, aiFilled: false, position: 0,
   },
   orderEvents: {

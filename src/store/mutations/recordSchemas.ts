@@ -2,6 +2,7 @@
 
 import { z, type ZodString, type ZodType } from 'zod';
 
+import { MAX_LENGTHS } from '@/domain/fieldLimits';
 import type { Collection } from '@/domain/records';
 
 const MAX_CENTS = 99_999_999_999;
@@ -18,44 +19,53 @@ const smallInteger = z.int().min(0).max(MAX_SMALL_INTEGER);
 const instant = z.iso.datetime({ offset: true });
 const quantity = z.string().regex(QUANTITY_PATTERN).transform(Number).pipe(z.number().positive());
 const contactFields = {
-  phone: limitText(40).nullable(),
-  email: limitText(254).nullable(),
-  taxId: limitText(32).nullable(),
-  address: limitText(500),
+  phone: limitText(MAX_LENGTHS.phone).nullable(),
+  email: limitText(MAX_LENGTHS.email).nullable(),
+  taxId: limitText(MAX_LENGTHS.taxId).nullable(),
+  address: limitText(MAX_LENGTHS.address),
 };
 
 /** Each schema lists only the constrained fields, and outputs them normalized. */
 export const RECORD_SCHEMAS: Partial<Record<Collection, ZodType<object>>> = {
   workspaces: z.object({
     ...contactFields,
-    name: limitText(200),
-    city: limitText(200),
+    name: limitText(MAX_LENGTHS.name),
+    city: limitText(MAX_LENGTHS.city),
     quoteValidityDays: smallInteger,
-    paymentTerms: limitText(2000),
+    paymentTerms: limitText(MAX_LENGTHS.terms),
     warrantyDays: smallInteger,
-    warrantyText: limitText(2000),
+    warrantyText: limitText(MAX_LENGTHS.terms),
   }),
-  customers: z.object({ ...contactFields, name: limitText(200).min(1), notes: limitText(20_000) }),
+  customers: z.object({
+    ...contactFields,
+    name: limitText(MAX_LENGTHS.name).min(1),
+    notes: limitText(MAX_LENGTHS.notes),
+  }),
   assets: z.object({
-    label: limitText(200),
-    plate: limitText(20).nullable(),
-    serial: limitText(100).nullable(),
+    label: limitText(MAX_LENGTHS.assetLabel),
+    plate: limitText(MAX_LENGTHS.plate).nullable(),
+    serial: limitText(MAX_LENGTHS.serial).nullable(),
   }),
   catalogItems: z.object({
-    name: limitText(500).min(1),
+    name: limitText(MAX_LENGTHS.itemName).min(1),
     priceCents: cents,
-    unit: limitText(20),
-    aliases: limitText(500).min(1).array(),
-    assetAliases: z.object({ phrase: limitText(500).min(1), assetLabel: limitText(200) }).array(),
+    unit: limitText(MAX_LENGTHS.unit),
+    aliases: limitText(MAX_LENGTHS.itemName).min(1).array(),
+    assetAliases: z
+      .object({
+        phrase: limitText(MAX_LENGTHS.itemName).min(1),
+        assetLabel: limitText(MAX_LENGTHS.assetLabel),
+      })
+      .array(),
   }),
   checklistTemplates: z.object({
-    name: limitText(200).min(1),
-    items: limitText(500).min(1).array(),
+    name: limitText(MAX_LENGTHS.name).min(1),
+    items: limitText(MAX_LENGTHS.checklistItem).min(1).array(),
   }),
-  stages: z.object({ name: limitText(200).min(1), position: z.int32() }),
+  stages: z.object({ name: limitText(MAX_LENGTHS.name).min(1), position: z.int32() }),
   contracts: z
     .object({
-      title: limitText(200).min(1),
+      title: limitText(MAX_LENGTHS.title).min(1),
       startDate: z.iso.date(),
       endDate: z.iso.date().nullable(),
       valueCents: cents,
@@ -64,28 +74,32 @@ export const RECORD_SCHEMAS: Partial<Record<Collection, ZodType<object>>> = {
   orders: z.object({
     discountCents: cents,
     totalCents: cents,
-    customerNotes: limitText(20_000),
-    internalNotes: limitText(20_000),
-    signaturePath: limitText(100_000).regex(SVG_PATH_PATTERN),
-    signerName: limitText(200),
+    customerNotes: limitText(MAX_LENGTHS.notes),
+    internalNotes: limitText(MAX_LENGTHS.notes),
+    signaturePath: limitText(MAX_LENGTHS.signaturePath).regex(SVG_PATH_PATTERN),
+    signerName: limitText(MAX_LENGTHS.name),
   }),
   orderItems: z.object({
-    name: limitText(500).min(1),
+    name: limitText(MAX_LENGTHS.itemName).min(1),
     qty: quantity.transform(String),
-    unit: limitText(20),
+    unit: limitText(MAX_LENGTHS.unit),
     unitPriceCents: cents,
     position: z.int32(),
   }),
   checklistEntries: z.object({
-    item: limitText(500).min(1),
-    note: limitText(2000),
+    item: limitText(MAX_LENGTHS.checklistItem).min(1),
+    note: limitText(MAX_LENGTHS.checklistNote),
     position: z.int32(),
   }),
-  attachments: z.object({ name: limitText(255), mime: limitText(255).min(1), size: z.int32() }),
+  attachments: z.object({
+    name: limitText(MAX_LENGTHS.fileName),
+    mime: limitText(MAX_LENGTHS.mime).min(1),
+    size: z.int32(),
+  }),
   appointments: z
     .object({
-      title: limitText(200),
-      notes: limitText(20_000),
+      title: limitText(MAX_LENGTHS.title),
+      notes: limitText(MAX_LENGTHS.notes),
       start: instant,
       end: instant,
       reminderMinutes: smallInteger.nullable(),

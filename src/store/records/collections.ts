@@ -11,8 +11,6 @@ export const ORDER_ROW_COLLECTIONS = [
   'invoices',
 ] as const satisfies Collection[];
 
-export type OrderRowCollection = (typeof ORDER_ROW_COLLECTIONS)[number];
-
 /** Every collection, each after those that it refers to. */
 export const COLLECTIONS: readonly Collection[] = [
   'workspaces',

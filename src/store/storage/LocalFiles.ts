@@ -6,7 +6,7 @@ import type { NamespacedStorage } from './NamespacedStorage';
 
 /** The id of a business logo that is not uploaded yet. */
 export const LOGO_FILE_ID = 'logo';
-const MAX_FILE_BYTES = 25 * 1024 * 1024;
+export const MAX_FILE_BYTES = 25 * 1024 * 1024;
 
 const KEY_PREFIX = 'files/';
 const MAX_PHOTO_SIDE_PIXELS = 1920;

@@ -7,7 +7,7 @@ const BATCH_SIZE = 250;
 
 export type StorageEntry = readonly [key: string, value: unknown];
 
-export interface ReadResult<Value> {
+interface ReadResult<Value> {
   values: Map<string, Value>;
   /** The keys that exist, but whose value cannot be read or is invalid. */
   unreadableKeys: string[];

@@ -7,7 +7,7 @@ const FORMAT_VERSION_KEY = 'formatVersion';
 const FIRST_FORMAT_VERSION = 1;
 
 /** Converts a namespace to the next format. It runs again after a kill, so it is idempotent. */
-export type Migration = (storage: NamespacedStorage) => Promise<void>;
+type Migration = (storage: NamespacedStorage) => Promise<void>;
 
 /** To change the stored format, append a migration: the first converts version 1 to 2. */
 const MIGRATIONS: readonly Migration[] = [];

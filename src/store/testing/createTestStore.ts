@@ -6,7 +6,7 @@ import { buildRecord } from './buildRecord';
 import { createMemoryDependencies } from './memoryAdapters';
 import { convertToChanges, type RecordsByCollection } from '../records/collections';
 
-export const MEMBER_IDENTITY = {
+const MEMBER_IDENTITY = {
   userId: '11111111-1111-4111-8111-111111111111',
   workspaceId: '22222222-2222-4222-8222-222222222222',
   memberId: '33333333-3333-4333-8333-333333333333',

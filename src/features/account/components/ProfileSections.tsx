@@ -9,13 +9,13 @@ import { Card } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Field } from '@/components/ui/Field';
 import { Section } from '@/components/ui/Section';
-import type { LineOfWork } from '@/domain/records';
+import { MAX_LENGTHS } from '@/domain/fieldLimits';
+import { LINES_OF_WORK } from '@/domain/records';
 
 import type { ProfileControl } from '../businessProfileForm';
 import { LogoField } from './LogoField';
 
-const LINES_OF_WORK: LineOfWork[] = ['automotive', 'electronics', 'equipment'];
-const MAX_LENGTHS = { name: 200, address: 500, dayCount: 4, terms: 2000 };
+const MAX_DAY_COUNT_DIGITS = 4;
 
 export function IdentitySection({ control }: { control: ProfileControl }): ReactNode {
   const { t } = useTranslation(['account', 'common']);
@@ -88,7 +88,7 @@ export function ContactSection({ control }: { control: ProfileControl }): ReactN
           control={control}
           name="city"
           label={t('profile.city')}
-          maxLength={MAX_LENGTHS.name}
+          maxLength={MAX_LENGTHS.city}
           autoCapitalize="words"
         />
       </Card>
@@ -98,7 +98,7 @@ export function ContactSection({ control }: { control: ProfileControl }): ReactN
 
 export function QuoteSection({ control }: { control: ProfileControl }): ReactNode {
   const { t } = useTranslation('account');
-  const dayCountProps = { control, inputMode: 'numeric', maxLength: MAX_LENGTHS.dayCount } as const;
+  const dayCountProps = { control, inputMode: 'numeric', maxLength: MAX_DAY_COUNT_DIGITS } as const;
   const termsProps = { control, multiline: true, maxLength: MAX_LENGTHS.terms };
 
   return (

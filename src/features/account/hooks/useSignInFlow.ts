@@ -10,7 +10,7 @@ import { findMergeTarget, needsWorkspaceChoice } from '../signInRules';
 import { formatWorkspaceName } from '../workspaceName';
 import { settlePendingAction } from './useRequireAccount';
 
-export type SignInStep =
+type SignInStep =
   | { name: 'method' }
   | { name: 'code'; resendAt: number }
   | { name: 'workspace'; result: SignInResult }

@@ -11,7 +11,7 @@ import { StackHeader } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/Toast';
 import { pickChangedFields } from '@/domain/patches';
-import { useCurrentMember, useDispatch, useWorkspace } from '@/store/hooks';
+import { useDispatch, useIsOwner, useWorkspace } from '@/store/hooks';
 
 import { createProfileSchema, formatProfile, type Profile } from '../businessProfileForm';
 import { OwnerRequired } from '../components/OwnerRequired';
@@ -21,7 +21,7 @@ import { RegionSection } from '../components/RegionSection';
 export function BusinessProfileScreen(): ReactNode {
   const { t } = useTranslation(['account', 'common']);
   const dispatch = useDispatch();
-  const isOwner = useCurrentMember().role === 'owner';
+  const isOwner = useIsOwner();
   const [original] = useState(useWorkspace());
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createProfileSchema(original.currency)),

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
+import { joinDetails } from '@/domain/text';
 
 import type { Alias } from '../catalogList';
 
@@ -20,7 +21,7 @@ export function AliasChips({ aliases, onRemove }: AliasChipsProps): ReactNode {
     <Field label={t('aliases.label')} hint={t('aliases.hint')}>
       <View className="flex-row flex-wrap gap-2">
         {aliases.map((alias) => {
-          const label = [`“${alias.phrase}”`, alias.assetLabel].filter(Boolean).join(' · ');
+          const label = joinDetails([`“${alias.phrase}”`, alias.assetLabel]);
           return (
             <Chip
               key={label}

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { ITEM_TYPES } from '@/domain/records';
 
-import { ITEM_TYPES, type CatalogFilter } from '../catalogList';
+import { type CatalogFilter } from '../catalogList';
 
 interface CatalogFiltersProps {
   filter: CatalogFilter;

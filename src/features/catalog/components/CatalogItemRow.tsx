@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Money } from '@/components/common/Money';
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
-import type { CatalogItem } from '@/domain/records';
+import { DEFAULT_UNIT, type CatalogItem } from '@/domain/records';
+import { joinDetails } from '@/domain/text';
 
-import { DEFAULT_UNIT, listAliases } from '../catalogList';
+import { listAliases } from '../catalogList';
 
 export function CatalogItemRow({
   item,
@@ -26,7 +27,7 @@ export function CatalogItemRow({
   return (
     <ListRow
       title={name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       trailing={
         priceCents > 0 ? (
           <Money cents={priceCents} />

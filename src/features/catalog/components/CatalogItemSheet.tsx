@@ -11,18 +11,17 @@ import { FormSheet, type SheetVisibilityProps } from '@/components/common/FormSh
 import { allowBlank, moneySchema, requiredTextSchema } from '@/components/common/formSchemas';
 import { showErrorToast } from '@/components/common/showErrorToast';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { MAX_LENGTHS } from '@/domain/fieldLimits';
 import { pickChangedFields } from '@/domain/patches';
-import type { CatalogItem, ItemType } from '@/domain/records';
+import { ITEM_TYPES, type CatalogItem, type ItemType } from '@/domain/records';
 import { isSameName } from '@/domain/search';
 import { useFormatters } from '@/locales/FormatProvider';
 import { useDispatch, usePermission, useRecord, useRecords } from '@/store/hooks';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { AliasChips } from './AliasChips';
-import { ITEM_TYPES, listAliases, removeAliases, type Alias } from '../catalogList';
+import { listAliases, removeAliases, type Alias } from '../catalogList';
 import { useDeleteCatalogItem } from '../hooks/useDeleteCatalogItem';
-
-const MAX_LENGTHS = { name: 500, unit: 20 };
 
 const formSchema = z.object({
   type: z.custom<ItemType>(),
@@ -109,7 +108,7 @@ export function CatalogItemSheet({
         name="name"
         label={t('form.name')}
         autoFocus={item.name === ''}
-        maxLength={MAX_LENGTHS.name}
+        maxLength={MAX_LENGTHS.itemName}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus(canEditPrices ? 'priceCents' : 'unit')}

@@ -12,10 +12,8 @@ import { showErrorToast } from '@/components/common/showErrorToast';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import type { CatalogItem } from '@/domain/records';
+import { DEFAULT_UNIT, type CatalogItem } from '@/domain/records';
 import { useDispatch } from '@/store/hooks';
-
-import { DEFAULT_UNIT } from '../catalogList';
 
 const formSchema = z.object({ priceCents: moneySchema });
 

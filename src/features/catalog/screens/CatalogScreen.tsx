@@ -10,11 +10,12 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/Section';
 import { CardSegment, VirtualList } from '@/components/ui/VirtualList';
 import { useSheetState } from '@/components/ui/useSheetState';
+import { DEFAULT_UNIT } from '@/domain/records';
 import { NewOrderButton } from '@/features/orders/components/NewOrderButton';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useGenerateId, useIsHistoryLoaded, useRecords } from '@/store/hooks';
 
-import { DEFAULT_UNIT, listCatalogEntries, type CatalogFilter } from '../catalogList';
+import { listCatalogEntries, type CatalogFilter } from '../catalogList';
 import { CatalogFilters } from '../components/CatalogFilters';
 import { CatalogItemRow } from '../components/CatalogItemRow';
 import { CatalogItemSheet, type EditedItem } from '../components/CatalogItemSheet';

@@ -7,15 +7,11 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { TextInput } from '@/components/ui/TextInput';
 import { Touchable } from '@/components/ui/Touchable';
+import { MAX_LENGTHS } from '@/domain/fieldLimits';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { CHECKLIST_STATE_STYLES } from './checklistStateStyles';
-import {
-  CHECKLIST_STATES,
-  MAX_CHECKLIST_NOTE_LENGTH,
-  type ChecklistEntryFields,
-  type ChecklistState,
-} from '../checklist';
+import { CHECKLIST_STATES, type ChecklistEntryFields, type ChecklistState } from '../checklist';
 
 interface StateButtonProps {
   state: ChecklistState;
@@ -94,7 +90,7 @@ export function ChecklistEntryRow({ entry, onChange }: ChecklistEntryRowProps): 
             aria-label={t('noteFor', { item: entry.item })}
             placeholder={t('notePlaceholder')}
             autoFocus={isEditingNote}
-            maxLength={MAX_CHECKLIST_NOTE_LENGTH}
+            maxLength={MAX_LENGTHS.checklistNote}
             value={entry.note}
             onChangeText={(note) => onChange({ ...entry, note })}
             onFocus={() => setIsEditingNote(true)}

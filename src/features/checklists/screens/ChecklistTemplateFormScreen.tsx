@@ -15,19 +15,19 @@ import { Button } from '@/components/ui/Button';
 import { confirmAction } from '@/components/ui/ConfirmDialog';
 import { StackHeader } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
+import { MAX_LENGTHS } from '@/domain/fieldLimits';
 import { useDispatch, useGenerateId, usePermission, useRecord } from '@/store/hooks';
 
-import { MAX_CHECKLIST_ITEM_LENGTH, parseChecklistItems } from '../checklist';
+import { parseChecklistItems } from '../checklist';
 
-const MAX_NAME_LENGTH = 200;
 const VISIBLE_LINE_COUNT = 12;
 
 const templateSchema = z.object({
   name: requiredTextSchema,
   items: requiredTextSchema
     .transform(parseChecklistItems)
-    .refine((items) => items.every((item) => item.length <= MAX_CHECKLIST_ITEM_LENGTH), {
-      error: () => translate('checklists:form.itemTooLong', { limit: MAX_CHECKLIST_ITEM_LENGTH }),
+    .refine((items) => items.every((item) => item.length <= MAX_LENGTHS.checklistItem), {
+      error: () => translate('checklists:form.itemTooLong', { limit: MAX_LENGTHS.checklistItem }),
     }),
 });
 
@@ -87,7 +87,7 @@ export function ChecklistTemplateFormScreen({ route }: Props): ReactNode {
         name="name"
         label={t('form.name')}
         placeholder={t('form.namePlaceholder')}
-        maxLength={MAX_NAME_LENGTH}
+        maxLength={MAX_LENGTHS.name}
       />
       <FormTextField
         control={control}

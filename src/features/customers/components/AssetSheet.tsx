@@ -8,6 +8,7 @@ import { confirmAction } from '@/components/ui/ConfirmDialog';
 import { pickChangedFields } from '@/domain/patches';
 import { formatPlate } from '@/domain/plate';
 import type { Asset } from '@/domain/records';
+import { joinDetails } from '@/domain/text';
 import { AssetFields, useAssetForm } from '@/features/order-editor/components/parties/AssetFields';
 import { usePermission, useStore, useWorkspace } from '@/store/hooks';
 
@@ -36,7 +37,7 @@ export function AssetSheet({
     const isTransfer = asset.isNew && customerId !== asset.customerId;
     return confirmAction({
       title: t(`assets.duplicate.${lineOfWork}`),
-      message: details.filter(Boolean).join(' · '),
+      message: joinDetails(details),
       confirmLabel: t(isTransfer ? 'assets.transfer' : 'assets.saveAnyway'),
     });
   }

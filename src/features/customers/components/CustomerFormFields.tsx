@@ -6,12 +6,11 @@ import { FormTextField } from '@/components/common/FormField';
 import { EMAIL_INPUT_PROPS } from '@/components/common/emailInputProps';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
+import { MAX_LENGTHS } from '@/domain/fieldLimits';
 
 import { DuplicateWarning } from './DuplicateWarning';
 import { NinthDigitSuggestion } from './NinthDigitSuggestion';
 import type { CustomerForm } from '../customerForm';
-
-const MAX_LENGTHS = { name: 200, phone: 40, taxId: 32, address: 500, notes: 20_000 };
 
 interface CustomerFormFieldsProps {
   form: CustomerForm;

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { calculateOwed } from '@/domain/balance';
 import type { Order } from '@/domain/records';
+import { joinDetails } from '@/domain/text';
 import { OrderTotal } from '@/features/orders/components/OrderTotal';
 import { formatOrderNumber, summarizeItems } from '@/features/orders/orderLabels';
 import { useFormatters } from '@/locales/FormatProvider';
@@ -36,7 +37,7 @@ export function OrderHistoryRow({ order }: { order: Order }): ReactNode {
         <OrderTotal order={order} />
       </Row>
       <Text variant="secondary" color="text-muted">
-        {details.filter(Boolean).join(' · ')}
+        {joinDetails(details)}
       </Text>
       <View className="flex-row flex-wrap gap-1.5 pt-1.5">
         <StatusBadge status={order.status} />

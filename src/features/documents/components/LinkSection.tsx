@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import type { Order } from '@/domain/records';
-import { useCurrentMember } from '@/store/hooks';
+import { useIsOwner } from '@/store/hooks';
 
 import { useIsLinkSyncing } from '../hooks/useLinkAction';
 import { useLinkCommands } from '../hooks/useLinkCommands';
@@ -16,7 +16,7 @@ export function LinkSection({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation('documents');
   const { copyLink, viewLink, replaceLink } = useLinkCommands(order.id);
   const isSyncing = useIsLinkSyncing(order.id);
-  const isOwner = useCurrentMember().role === 'owner';
+  const isOwner = useIsOwner();
   if (order.status === 'cancelled' || !(order.linkUrl || isSyncing)) return null;
 
   return (

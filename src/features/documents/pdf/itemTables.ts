@@ -1,13 +1,11 @@
 import { calculateBalance } from '@/domain/balance';
 import { calculateLineTotal } from '@/domain/money';
-import type { ItemType, OrderItem } from '@/domain/records';
+import { ITEM_TYPES, type OrderItem } from '@/domain/records';
 import { calculateSubtotal } from '@/domain/totals';
 
 import { renderAmountRow } from './layout';
 import { html, type Markup, type MarkupValue } from './markup';
 import type { OrderContext } from '../orderContext';
-
-const ITEM_TYPES: ItemType[] = ['service', 'part'];
 
 interface ItemGroup {
   title: string;

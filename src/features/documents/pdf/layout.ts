@@ -1,11 +1,11 @@
 /** The parts that the order's PDF and the receipt share. */
 
-import { getInitials } from '@/components/ui/getInitials';
 import { formatPhone, getPhoneCountry } from '@/domain/phone';
 import { hasFeature } from '@/domain/plans';
 import { formatPlate } from '@/domain/plate';
 import type { Customer } from '@/domain/records';
 import { formatTaxId, parseTaxId } from '@/domain/taxId';
+import { getInitials, joinDetails } from '@/domain/text';
 
 import { html, type Markup, type MarkupValue } from './markup';
 import { DOCUMENT_STYLES } from './styles';
@@ -16,10 +16,6 @@ const A4_WIDTH_PIXELS = 794;
 const CPF_LENGTH = 11;
 
 type Detail = string | null | false;
-
-function joinDetails(details: Detail[]): string {
-  return details.filter(Boolean).join(' · ');
-}
 
 function renderDetails(details: Detail[]): Markup[] {
   return details.filter(Boolean).map((detail) => html`<small>${detail}</small>`);

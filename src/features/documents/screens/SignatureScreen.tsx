@@ -18,6 +18,7 @@ import { StackHeader } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
+import { MAX_LENGTHS } from '@/domain/fieldLimits';
 import type { Order } from '@/domain/records';
 import { useDispatch, useRecord, useRecordsBy } from '@/store/hooks';
 
@@ -25,7 +26,6 @@ import { SignaturePad } from '../components/SignaturePad';
 import { getDocumentKind } from '../orderContext';
 import { hasStroke } from '../signaturePath';
 
-const MAX_NAME_LENGTH = 200;
 const signerSchema = z.object({ signerName: requiredTextSchema });
 
 function SignatureForm({ order, header }: { order: Order; header: ReactNode }): ReactNode {
@@ -88,7 +88,7 @@ function SignatureForm({ order, header }: { order: Order; header: ReactNode }): 
         name="signerName"
         label={t('signature.name')}
         autoCapitalize="words"
-        maxLength={MAX_NAME_LENGTH}
+        maxLength={MAX_LENGTHS.name}
       />
     </ScrollScreen>
   );

@@ -13,16 +13,16 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import type { TextInputProps } from '@/components/ui/TextInput';
+import { MAX_LENGTHS } from '@/domain/fieldLimits';
 import type { PixKeyType } from '@/domain/records';
 import { OwnerRequired } from '@/features/account/components/OwnerRequired';
 import { FeatureGate } from '@/features/plans/components/FeatureGate';
-import { useCurrentMember, useFeature, useWorkspace } from '@/store/hooks';
+import { useFeature, useIsOwner, useWorkspace } from '@/store/hooks';
 
 import { PIX_KEY_TYPES, usePixKeyForm } from '../hooks/usePixKeyForm';
 import { PIX_CURRENCY } from '../paymentMethods';
 
 const MAX_KEY_LENGTH = 77;
-const MAX_CITY_LENGTH = 200;
 
 const KEY_INPUT_PROPS: Record<PixKeyType, TextInputProps> = {
   cnpj: { autoCapitalize: 'characters', placeholder: '00.000.000/0000-00' },
@@ -79,7 +79,7 @@ function PixKeyForm({ header }: { header: ReactNode }): ReactNode {
           label={t('pixKey.city')}
           hint={t('pixKey.cityHint')}
           autoCapitalize="words"
-          maxLength={MAX_CITY_LENGTH}
+          maxLength={MAX_LENGTHS.city}
         />
       </Card>
       <Section title={t('pixKey.steps.title')}>
@@ -101,7 +101,7 @@ function PixKeyForm({ header }: { header: ReactNode }): ReactNode {
 export function PixKeyScreen(): ReactNode {
   const { t } = useTranslation('finance');
   const { currency, pixKey } = useWorkspace();
-  const isOwner = useCurrentMember().role === 'owner';
+  const isOwner = useIsOwner();
   const isAvailable = useFeature('payment_requests') && currency === PIX_CURRENCY;
   const header = <StackHeader title={t('pixKey.title')} />;
   // Reminders quote a stored key on every plan, so it stays editable after a downgrade.

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useCurrentTime } from '@/components/common/useCurrentTime';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { capitalizeFirstLetter } from '@/domain/text';
 import { useFormatters } from '@/locales/FormatProvider';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useWorkspace } from '@/store/hooks';
@@ -28,7 +29,7 @@ export function HomeHeader(): ReactNode {
     <View className="min-h-16 flex-row items-center py-2 pl-5 pr-2">
       <View className="flex-1">
         <Text variant="caption" color="text-muted" numberOfLines={1} maxScale={MAX_TEXT_SCALE}>
-          {today.charAt(0).toUpperCase() + today.slice(1)}
+          {capitalizeFirstLetter(today)}
         </Text>
         <Text
           role="heading"

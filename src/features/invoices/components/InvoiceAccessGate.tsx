@@ -7,7 +7,7 @@ import { ScrollScreen } from '@/components/ui/Screen';
 import { SignInRequired } from '@/features/account/components/SignInRequired';
 import { FeatureGate } from '@/features/plans/components/FeatureGate';
 import { useFeature, useWorkspace } from '@/store/hooks';
-import { useSession } from '@/sync/hooks';
+import { useIsSignedIn } from '@/sync/hooks';
 
 import { INVOICE_CURRENCY } from '../invoiceRules';
 
@@ -32,7 +32,7 @@ export function InvoiceAccessGate({ children }: { children: ReactNode }): ReactN
   const { t } = useTranslation('invoices');
   const isBrazilian = useWorkspace().currency === INVOICE_CURRENCY;
   const hasFeature = useFeature('invoices');
-  const isSignedIn = useSession()?.status === 'active';
+  const isSignedIn = useIsSignedIn();
   if (isBrazilian && hasFeature && isSignedIn) return children;
 
   return (

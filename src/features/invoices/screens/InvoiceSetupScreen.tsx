@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { ErrorBanner } from '@/components/common/ErrorBanner';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { OwnerRequired } from '@/features/account/components/OwnerRequired';
-import { useCurrentMember } from '@/store/hooks';
+import { useIsOwner } from '@/store/hooks';
 
 import { InvoiceAccessGate, InvoiceFrame } from '../components/InvoiceAccessGate';
 import { SetupFlow } from '../components/setup/SetupFlow';
 import { useInvoiceSetup } from '../hooks/useInvoiceSetup';
 
 export function InvoiceSetupScreen(): ReactNode {
-  const isOwner = useCurrentMember().role === 'owner';
+  const isOwner = useIsOwner();
 
   return isOwner ? (
     <InvoiceAccessGate>

@@ -8,9 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import type { LineOfWork } from '@/domain/records';
-
-const LINES_OF_WORK: LineOfWork[] = ['automotive', 'electronics', 'equipment'];
+import { LINES_OF_WORK, type LineOfWork } from '@/domain/records';
 
 interface LineOfWorkPickerProps {
   value: LineOfWork;

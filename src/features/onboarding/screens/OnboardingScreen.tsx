@@ -13,6 +13,7 @@ import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { MAX_LENGTHS } from '@/domain/fieldLimits';
 import type { LineOfWork } from '@/domain/records';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { createGuestWorkspace } from '@/store/guestWorkspace';
@@ -83,7 +84,7 @@ export function OnboardingScreen(): ReactNode {
         value={businessName}
         onChangeText={setBusinessName}
         autoCapitalize="words"
-        maxLength={200}
+        maxLength={MAX_LENGTHS.name}
         returnKeyType="done"
       />
       <ListCard>

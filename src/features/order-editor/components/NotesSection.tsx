@@ -9,13 +9,13 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Section } from '@/components/ui/Section';
 import { TextInput } from '@/components/ui/TextInput';
 import { showToast } from '@/components/ui/Toast';
+import { MAX_LENGTHS } from '@/domain/fieldLimits';
 import { AiChip, AiHighlight } from '@/features/ai-fill/components/AiMark';
 
 import type { Editor } from '../Editor';
 import type { AddedNote } from '../draft/orderDraft';
 import { useAiFilledIndexes, useDraftField } from '../hooks/useDraft';
 
-const MAX_NOTE_LENGTH = 20_000;
 const INPUT_MIN_HEIGHT = 68;
 
 function AddedNoteField({ editor, note }: { editor: Editor; note: AddedNote }): ReactNode {
@@ -91,7 +91,7 @@ function NotesField({ editor, visibility }: NotesFieldProps): ReactNode {
             placeholder={t(`notes.${visibility}.placeholder`)}
             multiline
             minHeight={INPUT_MIN_HEIGHT}
-            maxLength={MAX_NOTE_LENGTH}
+            maxLength={MAX_LENGTHS.notes}
             value={typedText}
             onChangeText={(text) => editor.editDetails({ [field]: text })}
           />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
+import { joinDetails } from '@/domain/text';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useStore } from '@/store/hooks';
 import { useLocalValue } from '@/store/useLocalValue';
@@ -27,7 +28,7 @@ export function UnsavedDraftBanner(): ReactNode {
       tone="info"
       icon="time"
       title={t('unfinished.newOrder')}
-      message={[customer?.name, asset?.label, items[0]?.name].filter(Boolean).join(' · ')}
+      message={joinDetails([customer?.name, asset?.label, items[0]?.name])}
       actions={[
         { label: t('common:actions.continue'), onPress: () => navigation.navigate('OrderEditor') },
       ]}

@@ -29,7 +29,7 @@ export const draftHistorySchema = z.object({
   /** The fills that each undo set aside, latest undo last. */
   redoStack: fillSchema.array().array(),
 });
-export type DraftHistory = z.infer<typeof draftHistorySchema>;
+type DraftHistory = z.infer<typeof draftHistorySchema>;
 
 /** The fields that no fill changes. */
 export type DraftDetails = Omit<OrderDraft, DraftChange['field']>;

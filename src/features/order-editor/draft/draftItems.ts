@@ -1,12 +1,8 @@
-import type { CatalogItem, ItemType } from '@/domain/records';
+import { addToQuantity } from '@/domain/money';
+import { DEFAULT_UNIT, type CatalogItem } from '@/domain/records';
 
 import { buildItemChange, getNextPosition, type DraftChange } from './draftChanges';
 import type { DraftItem, OrderDraft } from './orderDraft';
-
-export const ITEM_TYPES: readonly ItemType[] = ['service', 'part'];
-export const DEFAULT_UNIT = 'un';
-
-const QUANTITY_DECIMAL_PLACES = 3;
 
 /** Returns an unpriced line for the end of `draft`. */
 export function createItem(
@@ -56,12 +52,6 @@ export function assignCatalogItem(item: DraftItem, catalogItem: CatalogItem): Dr
   const assignedItem = { ...item, catalogItemId, name, type, unit, candidateIds: undefined };
   const hasSpokenPrice = item.candidateIds && !item.priceMissing;
   return hasSpokenPrice ? assignedItem : applyCatalogPrice(assignedItem, catalogItem);
-}
-
-/** Returns null when the result is not above 0. */
-export function addToQuantity(quantity: string, amount: number): string | null {
-  const sum = Number((Number(quantity) + amount).toFixed(QUANTITY_DECIMAL_PLACES));
-  return sum > 0 ? String(sum) : null;
 }
 
 /** Adds `amount` to the line of `catalogItem`. Creates the line when absent, and removes it at 0. */

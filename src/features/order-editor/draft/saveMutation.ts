@@ -16,7 +16,7 @@ type Patch<Row> = Partial<Row> & { id: string };
 
 const FILL_SOURCES = { audio: 'voice', image: 'photo', text: 'text' } as const;
 
-export interface SaveEnvironment {
+interface SaveEnvironment {
   records: RecordReader;
   assetKind: AssetKind;
   /** The time of the Save, which new records take. */

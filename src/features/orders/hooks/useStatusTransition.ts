@@ -12,7 +12,7 @@ import { useFormatters } from '@/locales/FormatProvider';
 import type { Formatters } from '@/locales/formatters';
 import { useDispatch } from '@/store/hooks';
 
-export type TargetStatus = Exclude<OrderStatus, 'quote'>;
+type TargetStatus = Exclude<OrderStatus, 'quote'>;
 
 // A transition is irreversible, and puts the next step's button under the same finger.
 const DOUBLE_TAP_INTERVAL_MS = 600;

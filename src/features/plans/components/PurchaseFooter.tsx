@@ -5,8 +5,8 @@ import type { Offer, Subscription } from '@/adapters/billing';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { translateError } from '@/locales/translateError';
-import { useCurrentMember, useWorkspace } from '@/store/hooks';
-import { useIsOnline, useSession } from '@/sync/hooks';
+import { useIsOwner, useWorkspace } from '@/store/hooks';
+import { useIsOnline, useIsSignedIn } from '@/sync/hooks';
 
 import { useBilling, usePrices } from '../hooks/useBilling';
 import { useOpenManagementPage } from '../hooks/usePlanActions';
@@ -27,7 +27,7 @@ export function PurchaseFooter({
   const { t } = useTranslation('plans');
   const { store } = useBilling();
   const isOnline = useIsOnline();
-  const isOwner = useCurrentMember().role === 'owner';
+  const isOwner = useIsOwner();
   const openManagementPage = useOpenManagementPage();
 
   if (!isOwner) return <FooterNotice tone="info" icon="person" message={t('blocked.technician')} />;
@@ -48,7 +48,7 @@ export function PurchaseFooter({
 function PurchaseButton({ offer, isPurchasing, onPurchase }: PurchaseButtonProps): ReactNode {
   const { t } = useTranslation(['plans', 'common']);
   const prices = usePrices();
-  const isSignedIn = useSession()?.status === 'active';
+  const isSignedIn = useIsSignedIn();
   const change = getPlanChange(useWorkspace(), offer);
   const price = findPrice(prices.data ?? [], offer);
 

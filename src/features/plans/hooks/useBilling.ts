@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 
 import { useAdapters } from '@/adapters/adapters';
 import type { Billing, Price, Subscription } from '@/adapters/billing';
-import { useCurrentMember, useWorkspace } from '@/store/hooks';
-import { useApiClient, useIsOnline, useSession } from '@/sync/hooks';
+import { useIsOwner, useWorkspace } from '@/store/hooks';
+import { useApiClient, useIsOnline, useIsSignedIn } from '@/sync/hooks';
 
 export const PLAN_STATUS_QUERY_KEY = 'planStatus';
 const SUBSCRIPTION_POLL_INTERVAL_MS = 10_000;
@@ -18,8 +18,8 @@ export function useBilling(): Billing {
 /** True while the server's billing routes can be called: online, and signed in as the owner. */
 export function useCanManageBilling(): boolean {
   const isOnline = useIsOnline();
-  const isSignedIn = useSession()?.status === 'active';
-  return useCurrentMember().role === 'owner' && isSignedIn && isOnline;
+  const isSignedIn = useIsSignedIn();
+  return useIsOwner() && isSignedIn && isOnline;
 }
 
 export function usePrices(): UseQueryResult<Price[]> {

@@ -7,7 +7,7 @@ import { StackHeader } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
 import type { Plan } from '@/domain/records';
 import { translateError } from '@/locales/translateError';
-import { useCurrentMember, useMonthlyUsage, useWorkspace } from '@/store/hooks';
+import { useIsOwner, useMonthlyUsage, useWorkspace } from '@/store/hooks';
 
 import { CurrentPlanCard } from '../components/CurrentPlanCard';
 import { FooterNotice } from '../components/FooterNotice';
@@ -36,7 +36,7 @@ function useInitialOffer(requestedPlan: Plan | undefined): Offer {
 export function PlansScreen({ route }: PlansScreenProps): ReactNode {
   const { t } = useTranslation('plans');
   const workspace = useWorkspace();
-  const isOwner = useCurrentMember().role === 'owner';
+  const isOwner = useIsOwner();
   const subscription = useSubscription();
   const prices = usePrices();
   const purchase = usePurchase();

@@ -6,7 +6,7 @@ import { SignInRequired } from '@/features/account/components/SignInRequired';
 import { FinancePermissionGate } from '@/features/finance/components/FinancePermissionGate';
 import { FeatureGate } from '@/features/plans/components/FeatureGate';
 import { useFeature, usePermission } from '@/store/hooks';
-import { useSession } from '@/sync/hooks';
+import { useIsSignedIn } from '@/sync/hooks';
 
 interface FinanceFeatureScreenProps {
   feature: Feature;
@@ -23,7 +23,7 @@ export function FinanceFeatureScreen({
 }: FinanceFeatureScreenProps): ReactNode {
   const hasPermission = usePermission('finance');
   const hasFeature = useFeature(feature);
-  const isSignedIn = useSession()?.status === 'active';
+  const isSignedIn = useIsSignedIn();
   if (hasPermission && hasFeature && isSignedIn) return children;
 
   return (

@@ -15,8 +15,8 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { OwnerRequired } from '@/features/account/components/OwnerRequired';
 import { SignInRequired } from '@/features/account/components/SignInRequired';
-import { useCurrentMember } from '@/store/hooks';
-import { useSession } from '@/sync/hooks';
+import { useIsOwner } from '@/store/hooks';
+import { useIsSignedIn } from '@/sync/hooks';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { useWorkspaceExport } from '../hooks/useWorkspaceExport';
@@ -63,8 +63,8 @@ function ExportFooter({ includesFiles }: { includesFiles: boolean }): ReactNode 
 
 export function ExportScreen(): ReactNode {
   const { t } = useTranslation(['reports', 'settings']);
-  const isSignedIn = useSession()?.status === 'active';
-  const isOwner = useCurrentMember().role === 'owner';
+  const isSignedIn = useIsSignedIn();
+  const isOwner = useIsOwner();
   const [includesFiles, setIncludesFiles] = useState(true);
   const header = <StackHeader title={t('settings:rows.Export')} />;
 

@@ -13,7 +13,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { getMinimumPlan, hasFeature } from '@/domain/plans';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useCurrentMember, useWorkspace } from '@/store/hooks';
+import { useIsOwner, useWorkspace } from '@/store/hooks';
 
 import { AccountCard } from '../components/AccountCard';
 import { SETTINGS_GROUPS } from '../settingsGroups';
@@ -22,7 +22,7 @@ function SettingsSection({ group }: { group: (typeof SETTINGS_GROUPS)[number] })
   const { t } = useTranslation(['settings', 'plans']);
   const navigation = useAppNavigation();
   const { plan } = useWorkspace();
-  const isOwner = useCurrentMember().role === 'owner';
+  const isOwner = useIsOwner();
 
   const rows = group.rows.filter((row) => isOwner || !row.isOwnerOnly);
   if (rows.length === 0) return null;

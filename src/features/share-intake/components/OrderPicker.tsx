@@ -8,6 +8,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import type { Order } from '@/domain/records';
+import { joinDetails } from '@/domain/text';
 import { formatOrderNumber } from '@/features/orders/orderLabels';
 import { useOrderSearch, useRecord } from '@/store/hooks';
 
@@ -28,7 +29,7 @@ function OrderOption({ order, onPress }: { order: Order; onPress: () => void }):
       icon={customer ? undefined : 'document-text-outline'}
       leading={customer && <Avatar name={customer.name} />}
       title={customer?.name ?? t('noCustomer')}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       chevron={false}
       onPress={onPress}
     />

@@ -13,7 +13,7 @@ import { useStore } from '@/store/hooks';
 
 import { addSharedContent, type FileFailure } from '../addSharedContent';
 
-export interface ShareActions {
+interface ShareActions {
   addToOrder: (orderId: string) => void;
   /** With `capture`, AI fills the new order from it. */
   createOrder: (capture?: CaptureInput) => void;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Attachment } from '@/domain/records';
+import { joinDetails } from '@/domain/text';
 import { formatOrderNumber } from '@/features/orders/orderLabels';
 import { translateError } from '@/locales/translateError';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -17,7 +18,7 @@ export function FileRow({ attachment }: { attachment: Attachment }): ReactNode {
   const order = useRecord('orders', attachment.orderId);
   const customer = useRecord('customers', order?.customerId);
   const isPhoto = attachment.mime.startsWith('image/');
-  const subject = [order?.number && formatOrderNumber(order), customer?.name].filter(Boolean);
+  const subject = joinDetails([order?.number && formatOrderNumber(order), customer?.name]);
   const cause = status.state === 'failed' ? translateError(status) : null;
 
   return (
@@ -25,7 +26,7 @@ export function FileRow({ attachment }: { attachment: Attachment }): ReactNode {
       icon={isPhoto ? 'image-outline' : 'attach-outline'}
       tone={cause ? 'danger' : undefined}
       title={isPhoto ? t('unsent.photo') : attachment.name}
-      subtitle={[subject.join(' · '), cause].filter(Boolean).join('\n')}
+      subtitle={[subject, cause].filter(Boolean).join('\n')}
       trailing={
         status.state === 'uploading' && (
           <Badge tone="info" label={`${Math.round(status.progress * 100)}%`} />

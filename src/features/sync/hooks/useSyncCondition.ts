@@ -13,7 +13,7 @@ export const CONDITION_STYLES = {
   synced: { icon: 'cloud-done-outline', tone: 'success' },
 } satisfies Record<string, { icon: IconName; tone: Tone }>;
 
-export type SyncCondition = keyof typeof CONDITION_STYLES;
+type SyncCondition = keyof typeof CONDITION_STYLES;
 
 export function needsSignIn(condition: SyncCondition): boolean {
   return ['guest', 'session_expired', 'member_removed'].includes(condition);

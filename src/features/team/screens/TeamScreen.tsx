@@ -7,8 +7,8 @@ import { ScrollScreen } from '@/components/ui/Screen';
 import { OwnerRequired } from '@/features/account/components/OwnerRequired';
 import { SignInRequired } from '@/features/account/components/SignInRequired';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useCurrentMember, useRecords } from '@/store/hooks';
-import { useSession } from '@/sync/hooks';
+import { useIsOwner, useRecords } from '@/store/hooks';
+import { useIsSignedIn } from '@/sync/hooks';
 
 import { MemberSection } from '../components/MemberSection';
 import { SeatLimitNotice } from '../components/SeatLimitNotice';
@@ -35,8 +35,8 @@ function TeamList(): ReactNode {
 export function TeamScreen(): ReactNode {
   const { t } = useTranslation('team');
   const navigation = useAppNavigation();
-  const isOwner = useCurrentMember().role === 'owner';
-  const isSignedIn = useSession()?.status === 'active';
+  const isOwner = useIsOwner();
+  const isSignedIn = useIsSignedIn();
   const { usedCount, seatCount } = useSeatUsage();
   const canInvite = isSignedIn && isOwner && usedCount < seatCount;
 

@@ -52,7 +52,7 @@ function MonthBar({ group, maxCents, isSelected, onPress }: MonthBarProps): Reac
         maxScale={MAX_LABEL_SCALE}
         className="text-center"
       >
-        {formatMonth(month, formatters, 'MMM')}
+        {formatters.formatDay(month, 'MMM')}
       </Text>
     </Touchable>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
+import { joinDetails } from '@/domain/text';
 import { formatOrderNumber } from '@/features/orders/orderLabels';
 import { translateError } from '@/locales/translateError';
 import { useRecord } from '@/store/hooks';
@@ -28,7 +29,7 @@ function ResultRow({
   return (
     <ListRow
       {...style}
-      title={[formatOrderNumber(order), customer?.name].filter(Boolean).join(' · ')}
+      title={joinDetails([formatOrderNumber(order), customer?.name])}
       subtitle={
         outcome === 'failed'
           ? translateError(error)

@@ -5,7 +5,7 @@ import { ApiError, isConnectionError } from '@/api/ApiError';
 import { EmptyState } from '@/components/common/EmptyState';
 import { translateError } from '@/locales/translateError';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useCurrentMember } from '@/store/hooks';
+import { useIsOwner } from '@/store/hooks';
 
 const SETUP_ERROR_CODES = [
   'invoice_setup_missing',
@@ -23,7 +23,7 @@ export function PreviewFailure({
 }): ReactNode {
   const { t } = useTranslation(['invoices', 'common']);
   const navigation = useAppNavigation();
-  const isOwner = useCurrentMember().role === 'owner';
+  const isOwner = useIsOwner();
 
   if (error instanceof ApiError && SETUP_ERROR_CODES.includes(error.code)) {
     const action = {

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useCurrentMember } from '@/store/hooks';
+import { useIsOwner } from '@/store/hooks';
 
 export function TestModeBanner(): ReactNode {
   const { t } = useTranslation('invoices');
   const navigation = useAppNavigation();
-  const isOwner = useCurrentMember().role === 'owner';
+  const isOwner = useIsOwner();
   const action = {
     label: t('issue.switchMode'),
     onPress: () => navigation.navigate('InvoiceSetup'),

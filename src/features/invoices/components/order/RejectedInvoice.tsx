@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { TintedView } from '@/components/ui/TintedView';
 import type { Invoice } from '@/domain/records';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useCurrentMember } from '@/store/hooks';
+import { useIsOwner } from '@/store/hooks';
 
 import { findRejectionHint } from '../../invoiceRules';
 
@@ -19,7 +19,7 @@ export function RejectedInvoice({
 }): ReactNode {
   const { t } = useTranslation('invoices');
   const navigation = useAppNavigation();
-  const isOwner = useCurrentMember().role === 'owner';
+  const isOwner = useIsOwner();
 
   return (
     <>

@@ -10,13 +10,14 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { calculateLineTotal } from '@/domain/money';
+import { DEFAULT_UNIT } from '@/domain/records';
 import { AiChip, AiHighlight } from '@/features/ai-fill/components/AiMark';
 import { useFormatters } from '@/locales/FormatProvider';
 import { useStore } from '@/store/hooks';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import type { ItemSheetMode } from './ItemSheet';
-import { assignCatalogItem, DEFAULT_UNIT } from '../../draft/draftItems';
+import { assignCatalogItem } from '../../draft/draftItems';
 import type { DraftItem } from '../../draft/orderDraft';
 import { CandidateChips } from '../CandidateChips';
 

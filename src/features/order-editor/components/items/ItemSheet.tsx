@@ -18,8 +18,9 @@ import {
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { MAX_LENGTHS } from '@/domain/fieldLimits';
 import { calculateLineTotal, parseMoney, parseQuantity } from '@/domain/money';
-import type { CatalogItem } from '@/domain/records';
+import { ITEM_TYPES, type CatalogItem } from '@/domain/records';
 import { useFormatters } from '@/locales/FormatProvider';
 import type { Formatters } from '@/locales/formatters';
 import { usePermission } from '@/store/hooks';
@@ -27,10 +28,8 @@ import { useTheme } from '@/theme/ThemeProvider';
 
 import { CatalogSuggestionChips } from './CatalogSuggestionChips';
 import { QuantityField } from './QuantityField';
-import { assignCatalogItem, ITEM_TYPES, setItemPrice } from '../../draft/draftItems';
+import { assignCatalogItem, setItemPrice } from '../../draft/draftItems';
 import type { DraftItem } from '../../draft/orderDraft';
-
-const MAX_NAME_LENGTH = 500;
 
 const formSchema = z.object({
   name: requiredTextSchema,
@@ -110,7 +109,7 @@ export function ItemSheet({
               name="name"
               label={t('items.name')}
               autoFocus={item.name === ''}
-              maxLength={MAX_NAME_LENGTH}
+              maxLength={MAX_LENGTHS.itemName}
             />
             {(name !== baseItem.name || !baseItem.catalogItemId) && (
               <CatalogSuggestionChips query={name} onPick={pickCatalogItem} />

@@ -8,6 +8,7 @@ import { ListCard } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/Section';
 import { showToast } from '@/components/ui/Toast';
 import { useSheetState } from '@/components/ui/useSheetState';
+import { ITEM_TYPES } from '@/domain/records';
 import { calculateSubtotal } from '@/domain/totals';
 
 import { CatalogPickerSheet } from './CatalogPickerSheet';
@@ -15,7 +16,7 @@ import { ItemRow } from './ItemRow';
 import { ItemSheet, type ItemSheetMode } from './ItemSheet';
 import type { Editor } from '../../Editor';
 import { buildItemChange } from '../../draft/draftChanges';
-import { createItem, ITEM_TYPES } from '../../draft/draftItems';
+import { createItem } from '../../draft/draftItems';
 import type { DraftItem } from '../../draft/orderDraft';
 import { useAiFilledIndexes, useDraftField } from '../../hooks/useDraft';
 import { DiscountRow } from '../Totals';

@@ -6,10 +6,9 @@ import { twMerge } from 'tailwind-merge';
 import { Field, INPUT_FRAME_CLASS_NAME, type FieldProps } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextInput } from '@/components/ui/TextInput';
-import { parseQuantity } from '@/domain/money';
+import { addToQuantity, parseQuantity } from '@/domain/money';
+import { DEFAULT_UNIT } from '@/domain/records';
 import { useFormatters } from '@/locales/FormatProvider';
-
-import { addToQuantity, DEFAULT_UNIT } from '../../draft/draftItems';
 
 interface QuantityFieldProps extends Omit<FieldProps, 'label'> {
   unit: string;

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useSheetState } from '@/components/ui/useSheetState';
 import { formatPlate } from '@/domain/plate';
 import type { Asset } from '@/domain/records';
+import { joinDetails } from '@/domain/text';
 import { AiHighlight } from '@/features/ai-fill/components/AiMark';
 import { useRecord, useWorkspace } from '@/store/hooks';
 
@@ -33,7 +34,7 @@ function AssetIdentifiers({ asset }: { asset: DraftAsset }): ReactNode {
 }
 
 function describeAsset({ label, plate, serial }: Asset): string {
-  return [label, plate ? formatPlate(plate) : serial].filter(Boolean).join(' · ');
+  return joinDetails([label, plate ? formatPlate(plate) : serial]);
 }
 
 export function AssetField({ editor }: { editor: Editor }): ReactNode {

@@ -7,10 +7,9 @@ import { z } from 'zod';
 
 import { FormTextField } from '@/components/common/FormField';
 import { allowBlank } from '@/components/common/formSchemas';
+import { MAX_LENGTHS } from '@/domain/fieldLimits';
 import { formatPlate, normalizePlate } from '@/domain/plate';
 import { useWorkspace } from '@/store/hooks';
-
-const MAX_LENGTHS = { label: 200, plate: 20, serial: 100 };
 
 const formSchema = z
   .object({
@@ -57,7 +56,7 @@ export function AssetFields({ control, asset, onSubmit }: AssetFieldsProps): Rea
         placeholder={t(`asset.modelPlaceholder.${lineOfWork}`)}
         autoCapitalize="words"
         autoFocus={asset.label === ''}
-        maxLength={MAX_LENGTHS.label}
+        maxLength={MAX_LENGTHS.assetLabel}
       />
       {identifiers.map((name) => (
         <FormTextField

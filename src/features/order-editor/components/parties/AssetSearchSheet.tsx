@@ -11,6 +11,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { getPlateFormat, listPlateForms, normalizePlate } from '@/domain/plate';
 import type { Asset } from '@/domain/records';
 import { filterByQuery } from '@/domain/search';
+import { joinDetails } from '@/domain/text';
 import { useStore, useWorkspace } from '@/store/hooks';
 import type { RecordReader } from '@/store/records/RecordSet';
 
@@ -63,9 +64,7 @@ function AssetSearch({ customerId, onPick, onCreate }: AssetSearchProps): ReactN
             key={asset.id}
             icon={LINE_OF_WORK_ICONS[lineOfWork]}
             title={asset.label || t(`common:asset.${lineOfWork}`)}
-            subtitle={[records.get('customers', asset.customerId)?.name, asset.serial]
-              .filter(Boolean)
-              .join(' · ')}
+            subtitle={joinDetails([records.get('customers', asset.customerId)?.name, asset.serial])}
             trailing={asset.plate ? <Plate plate={asset.plate} /> : null}
             chevron={false}
             onPress={() => onPick(asset)}

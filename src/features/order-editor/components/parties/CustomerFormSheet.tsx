@@ -7,13 +7,12 @@ import { z } from 'zod';
 import { FormTextField } from '@/components/common/FormField';
 import { FormSheet, type SheetVisibilityProps } from '@/components/common/FormSheet';
 import { allowBlank, createPhoneSchema, requiredTextSchema } from '@/components/common/formSchemas';
+import { MAX_LENGTHS } from '@/domain/fieldLimits';
 import { formatPhone, getPhoneCountry } from '@/domain/phone';
 import { useWorkspace } from '@/store/hooks';
 
 import { ProposalActions } from './ProposalActions';
 import type { DraftCustomer } from '../../draft/orderDraft';
-
-const MAX_NAME_LENGTH = 200;
 
 interface CustomerFormSheetProps extends SheetVisibilityProps {
   customer: DraftCustomer;
@@ -56,7 +55,7 @@ export function CustomerFormSheet({
         label={t('customer.name')}
         autoCapitalize="words"
         autoFocus={customer.name === ''}
-        maxLength={MAX_NAME_LENGTH}
+        maxLength={MAX_LENGTHS.name}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('phone')}

@@ -7,16 +7,15 @@ import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
-import { formatPhone, getPhoneCountry } from '@/domain/phone';
+import { formatPhone, getPhoneCountry, isPhoneQuery } from '@/domain/phone';
 import type { Customer } from '@/domain/records';
+import { joinDetails } from '@/domain/text';
 import { useCustomerSearch, useStore, useWorkspace } from '@/store/hooks';
 import type { RecordReader } from '@/store/records/RecordSet';
 
 import type { DraftCustomer } from '../../draft/orderDraft';
 import { listCustomerAssets } from '../../draft/partyChanges';
 import { SearchResults } from '../SearchResults';
-
-const PHONE_QUERY_PATTERN = /^[\d\s()+-]+$/;
 
 interface CustomerSearchProps {
   /** Null leaves the order with no customer. */
@@ -45,7 +44,7 @@ function CustomerSearch({ onPick, onCreate }: CustomerSearchProps): ReactNode {
 
   function describeCustomer({ id, phone }: Customer): string {
     const assetLabels = listCustomerAssets(records, id).map(({ label }) => label);
-    return [phone && formatPhone(phone, country), ...assetLabels].filter(Boolean).join(' · ');
+    return joinDetails([phone && formatPhone(phone, country), ...assetLabels]);
   }
 
   return (
@@ -62,11 +61,7 @@ function CustomerSearch({ onPick, onCreate }: CustomerSearchProps): ReactNode {
         results={results}
         createLabel={t('customer.new')}
         onCreate={() =>
-          onCreate(
-            PHONE_QUERY_PATTERN.test(text)
-              ? { name: '', phone: text }
-              : { name: text, phone: null },
-          )
+          onCreate(isPhoneQuery(text) ? { name: '', phone: text } : { name: text, phone: null })
         }
         renderResult={(customer) => (
           <ListRow

@@ -11,6 +11,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { TintedView } from '@/components/ui/TintedView';
 import type { OrderEvent, OrderEventType } from '@/domain/records';
+import { joinDetails } from '@/domain/text';
 import { useFormatters } from '@/locales/FormatProvider';
 import { useRecord, useRecordsBy } from '@/store/hooks';
 import { TONES, type Tone } from '@/theme/tokens';
@@ -59,7 +60,7 @@ function EventRow({ event, isLast }: { event: OrderEvent; isLast: boolean }): Re
           {event.amountCents !== null && <Money variant="secondary" cents={event.amountCents} />}
         </View>
         <Text variant="caption" weight="regular" color="text-muted">
-          {[formatDate(event.createdAt, 'PP, p'), actor].filter(Boolean).join(' · ')}
+          {joinDetails([formatDate(event.createdAt, 'PP, p'), actor])}
         </Text>
         {event.comment ? <Text variant="secondary">“{event.comment}”</Text> : null}
       </View>

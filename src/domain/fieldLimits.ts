@@ -1,0 +1,22 @@
+/** The server's length limits for text fields, shared by the forms and the store's validation. */
+export const MAX_LENGTHS = {
+  address: 500,
+  assetLabel: 200,
+  checklistItem: 500,
+  checklistNote: 2000,
+  city: 200,
+  email: 254,
+  fileName: 255,
+  itemName: 500,
+  mime: 255,
+  name: 200,
+  notes: 20_000,
+  phone: 40,
+  plate: 20,
+  serial: 100,
+  signaturePath: 100_000,
+  taxId: 32,
+  terms: 2000,
+  title: 200,
+  unit: 20,
+} as const;
