@@ -5,12 +5,11 @@ from datetime import timedelta
 from drf_spectacular.contrib.rest_framework_simplejwt import SimpleJWTScheme
 from rest_framework.exceptions import AuthenticationFailed, NotAuthenticated
 from rest_framework.request import Request
-from rest_framework_simplejwt.authentication import JWTAuthentication
 from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import Token
 
 from accounts.models import User
-from workspaces.authentication import USER_ID_CLAIM
+from workspaces.authentication import USER_ID_CLAIM, BearerAuthentication
 
 
 class AccountToken(Token):
@@ -20,12 +19,11 @@ class AccountToken(Token):
     lifetime = timedelta(minutes=30)
 
 
-class AccountTokenAuthentication(JWTAuthentication):
+class AccountTokenAuthentication(BearerAuthentication):
     """Leaves a token of any other type to the next authentication class."""
 
     def authenticate(self, request: Request) -> tuple[User, Token] | None:  # type: ignore[override]
-        header = self.get_header(request)
-        encoded_token = self.get_raw_token(header) if header else None
+        encoded_token = self.get_encoded_token(request)
         if encoded_token is None:
             return None
         try:

@@ -17,7 +17,7 @@ from ai_fill.pipeline.grounding import Grounding
 from ai_fill.pipeline.operations import FillResult
 from ai_fill.pipeline.timing import collect_stage_durations, measure_stage
 from ai_fill.throttles import GuestFillThrottle
-from core.serializers import ErrorSerializer
+from core.serializers import declare_errors
 from workspaces.authentication import MemberAuthentication
 from workspaces.models import Member
 
@@ -47,7 +47,7 @@ class FillView(APIView):
         ),
         responses={
             200: serializers.Response,
-            **dict.fromkeys([400, 401, 403, 413, 415, 429, 503], ErrorSerializer),
+            **declare_errors(400, 401, 403, 413, 415, 429, 503),
         },
     )
     def post(self, request: Request) -> Response:

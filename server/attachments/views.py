@@ -17,7 +17,7 @@ from core.body_limit import MAX_FILE_BYTES, MAX_FILE_MEGABYTES
 from core.errors import ApplicationError
 from core.negotiation import IgnoreAcceptHeader
 from core.parsing import parse_body
-from core.serializers import ErrorSerializer
+from core.serializers import ErrorSerializer, declare_errors
 from workspaces.authentication import MemberAuthentication, get_actor, get_member
 from workspaces.permissions import IsMember
 
@@ -29,8 +29,7 @@ class MediaUploadView(APIView):
 
     @extend_schema(
         request=MediaUploadSerializer,
-        responses={200: MediaSerializer}
-        | dict.fromkeys([400, 401, 403, 404, 413, 415], ErrorSerializer),
+        responses={200: MediaSerializer} | declare_errors(400, 401, 403, 404, 413, 415),
     )
     def post(self, request: Request) -> Response:
         """Stores a photo, a file or the workspace's logo. Idempotent on `attachmentId`."""

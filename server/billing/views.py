@@ -19,14 +19,14 @@ from billing.serializers import (
 )
 from billing.stores.google_play import is_valid_push_token
 from core.parsing import parse_body
-from core.serializers import ErrorSerializer
+from core.serializers import ErrorSerializer, declare_errors
 from core.throttles import UserThrottle
 from workspaces.authentication import MemberAuthentication, get_actor
 from workspaces.models import Locale
 from workspaces.permissions import IsOwner
 
-OWNER_ERRORS = dict.fromkeys([401, 403], ErrorSerializer)
-VERIFICATION_ERRORS = dict.fromkeys([400, 409, 415, 503], ErrorSerializer)
+OWNER_ERRORS = declare_errors(401, 403)
+VERIFICATION_ERRORS = declare_errors(400, 409, 415, 503)
 
 
 class PurchaseThrottle(UserThrottle):

@@ -5,7 +5,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from core.parsing import parse_body
-from core.serializers import ErrorSerializer
+from core.serializers import declare_errors
 from imports.columns import ImportKind
 from imports.serializers import ImportReportSerializer, ImportUploadSerializer
 from imports.services import import_catalog, import_customers
@@ -20,8 +20,7 @@ class ImportView(APIView):
 
     @extend_schema(
         request=ImportUploadSerializer,
-        responses={200: ImportReportSerializer}
-        | dict.fromkeys([400, 401, 403, 413, 415], ErrorSerializer),
+        responses={200: ImportReportSerializer} | declare_errors(400, 401, 403, 413, 415),
     )
     def post(self, request: Request) -> Response:
         """Imports customers or catalog items from CSV or XLSX. A repeat changes nothing."""

@@ -12,8 +12,8 @@ from rest_framework.views import APIView
 
 from core.errors import ApplicationError
 from core.negotiation import IgnoreAcceptHeader
-from core.parsing import parse_body
-from core.serializers import ErrorSerializer
+from core.parsing import parse_body, parse_query
+from core.serializers import ErrorSerializer, declare_errors
 from invoices import serializers
 from invoices.danfse import render_danfse
 from invoices.models import Invoice
@@ -29,8 +29,8 @@ from workspaces.plans import Feature
 
 MAX_CERTIFICATE_BYTES = 100_000
 
-READ_ERRORS = dict.fromkeys([401, 403, 404], ErrorSerializer)
-CHANGE_ERRORS = READ_ERRORS | dict.fromkeys([400, 409, 413, 415], ErrorSerializer)
+READ_ERRORS = declare_errors(401, 403, 404)
+CHANGE_ERRORS = READ_ERRORS | declare_errors(400, 409, 413, 415)
 
 HasInvoices = require_feature(Feature.INVOICES)
 HasFinance = require_permission(Permission.FINANCE)
@@ -96,9 +96,8 @@ class MunicipalitiesView(MemberView):
     )
     def get(self, request: Request) -> Response:
         """Searches Brazil's municipalities by name or IBGE code."""
-        search = serializers.MunicipalitySearchSerializer(data=request.query_params)
-        search.is_valid(raise_exception=True)
-        municipalities = search_municipalities(search.validated_data["query"])
+        search = parse_query(request, serializers.MunicipalitySearchSerializer)
+        municipalities = search_municipalities(search["query"])
         return Response(serializers.MunicipalitySerializer(municipalities, many=True).data)
 
 

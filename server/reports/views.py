@@ -1,16 +1,17 @@
 from functools import partial
 from typing import Any
 
-from djangorestframework_camel_case.parser import CamelCaseJSONParser, CamelCaseMultiPartParser
+from djangorestframework_camel_case.parser import CamelCaseMultiPartParser
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from core.json_parser import CamelCaseJsonParser
 from core.negotiation import IgnoreAcceptHeader
-from core.parsing import parse_body
-from core.serializers import ErrorSerializer
+from core.parsing import parse_body, parse_query
+from core.serializers import declare_errors
 from reports import serializers
 from reports.archive import ZIP_MIME, generate_archive
 from reports.periods import Period
@@ -27,20 +28,20 @@ HasFinancePermission = require_permission(Permission.FINANCE)
 
 SPREADSHEET_RESPONSES: dict[Any, Any] = {
     (200, XLSX_MIME): OpenApiTypes.BINARY,
-    **dict.fromkeys([400, 401, 403, 413, 415], ErrorSerializer),
+    **declare_errors(400, 401, 403, 413, 415),
 }
 
 
 class FinanceQueryView(APIView):
     authentication_classes = [MemberAuthentication]
     permission_classes = [HasFinancePermission, require_feature(Feature.FINANCE_QUERY)]
-    parser_classes = [CamelCaseMultiPartParser, CamelCaseJSONParser]
+    parser_classes = [CamelCaseMultiPartParser, CamelCaseJsonParser]
 
     @extend_schema(
         request=serializers.FinanceQuestionSerializer,
         responses={
             200: serializers.FinanceQueryResultSerializer,
-            **dict.fromkeys([400, 401, 403, 413, 415, 429, 503], ErrorSerializer),
+            **declare_errors(400, 401, 403, 413, 415, 429, 503),
         },
     )
     def post(self, request: Request) -> Response:
@@ -95,16 +96,15 @@ class ExportView(DownloadView):
         parameters=[serializers.ExportOptionsSerializer],
         responses={
             (200, ZIP_MIME): OpenApiTypes.BINARY,
-            **dict.fromkeys([400, 401, 403], ErrorSerializer),
+            **declare_errors(400, 401, 403),
         },
     )
     def get(self, request: Request) -> DownloadResponse:
         """Returns everything in the workspace, on every plan."""
-        options = serializers.ExportOptionsSerializer(data=request.query_params)
-        options.is_valid(raise_exception=True)
+        options = parse_query(request, serializers.ExportOptionsSerializer)
         chunks = generate_archive(
             owner=get_member(request),
-            locale=options.validated_data["locale"],
-            includes_files=options.validated_data["content"] == "all",
+            locale=options["locale"],
+            includes_files=options["content"] == "all",
         )
         return DownloadResponse(chunks, "ditofeito.zip", ZIP_MIME)

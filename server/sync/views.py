@@ -9,7 +9,7 @@ from rest_framework.request import Request
 from rest_framework.views import APIView
 
 from core.parsing import parse_body
-from core.serializers import ErrorSerializer
+from core.serializers import declare_errors
 from sync.cursors import Cursor
 from sync.parsers import SyncParser
 from sync.serializers.envelope import SyncResponseSerializer, SyncSerializer
@@ -25,8 +25,7 @@ class SyncView(APIView):
 
     @extend_schema(
         request=SyncSerializer,
-        responses={200: SyncResponseSerializer}
-        | dict.fromkeys([400, 401, 409, 413, 415], ErrorSerializer),
+        responses={200: SyncResponseSerializer} | declare_errors(400, 401, 409, 413, 415),
     )
     def post(self, request: Request) -> JsonResponse:
         """Applies the phone's mutations in order, then returns the next page of changes."""

@@ -10,7 +10,7 @@ from accounts.serializers import SessionSerializer
 from accounts.sessions import start_session
 from accounts.views.account import UserView
 from core.parsing import parse_body
-from core.serializers import ErrorSerializer
+from core.serializers import ErrorSerializer, declare_errors
 from core.throttles import UserThrottle
 from sync.serializers.records import MemberSerializer
 from team import services
@@ -18,9 +18,9 @@ from team.serializers import InvitationSerializer, MemberAccessSerializer
 from workspaces.authentication import MemberAuthentication, get_actor
 from workspaces.permissions import IsOwner
 
-INVITEE_ERRORS = dict.fromkeys([401, 404], ErrorSerializer)
-OWNER_ERRORS = dict.fromkeys([401, 403, 404], ErrorSerializer)
-CHANGE_ERRORS = OWNER_ERRORS | dict.fromkeys([400, 409, 415], ErrorSerializer)
+INVITEE_ERRORS = declare_errors(401, 404)
+OWNER_ERRORS = declare_errors(401, 403, 404)
+CHANGE_ERRORS = OWNER_ERRORS | declare_errors(400, 409, 415)
 
 
 class InvitationMailThrottle(UserThrottle):

@@ -35,12 +35,17 @@ def authenticate_access_token(encoded_token: str | bytes) -> Member:
     return get_token_member(token)
 
 
-class MemberAuthentication(JWTAuthentication):
+class BearerAuthentication(JWTAuthentication):
+    def get_encoded_token(self, request: Request) -> bytes | None:
+        header = self.get_header(request)
+        return self.get_raw_token(header) if header else None
+
+
+class MemberAuthentication(BearerAuthentication):
     """Sets `request.user`, and `request.auth` to the member."""
 
     def authenticate(self, request: Request) -> tuple[User | None, Member] | None:  # type: ignore[override]
-        header = self.get_header(request)
-        encoded_token = self.get_raw_token(header) if header else None
+        encoded_token = self.get_encoded_token(request)
         if encoded_token is None:
             return None
         member = authenticate_access_token(encoded_token)

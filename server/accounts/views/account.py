@@ -11,10 +11,10 @@ from accounts.selectors import get_account
 from accounts.services import get_or_create_own_workspace, open_workspace, rename_user
 from accounts.sessions import start_session
 from core.parsing import parse_body
-from core.serializers import ErrorSerializer
+from core.serializers import ErrorSerializer, declare_errors
 from workspaces.authentication import MemberAuthentication
 
-REQUEST_ERRORS = dict.fromkeys([400, 401, 415], ErrorSerializer)
+REQUEST_ERRORS = declare_errors(400, 401, 415)
 
 
 class UserView(APIView):

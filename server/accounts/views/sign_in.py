@@ -12,9 +12,9 @@ from accounts.services import get_or_create_user, sign_in_user
 from accounts.sessions import end_session, refresh_session
 from accounts.throttles import SignInThrottle
 from core.parsing import parse_body
-from core.serializers import ErrorSerializer
+from core.serializers import ErrorSerializer, declare_errors
 
-BODY_ERRORS = dict.fromkeys([400, 415], ErrorSerializer)
+BODY_ERRORS = declare_errors(400, 415)
 SIGN_IN_ERRORS = BODY_ERRORS | {429: ErrorSerializer}
 
 
@@ -69,7 +69,7 @@ class OAuthView(SignInView):
         request=serializers.OAuthSignInSerializer,
         responses={200: serializers.SignInResultSerializer}
         | SIGN_IN_ERRORS
-        | dict.fromkeys([409, 424], ErrorSerializer),
+        | declare_errors(409, 424),
     )
     def post(self, request: Request) -> Response:
         """Signs in with a provider's code, and creates the account on first use."""

@@ -10,6 +10,7 @@ from PIL import ExifTags, Image
 from attachments.storage import FileKind, delete_workspace_media, get_file_name
 from core.body_limit import MAX_FILE_BYTES
 from tests.factories import AttachmentFactory, MemberFactory
+from tests.images import create_image
 from tests.phone import build_mutation, generate_id
 
 ROTATED_90_DEGREES = 6
@@ -30,12 +31,6 @@ def each_storage(request, settings):
         storage = {"BACKEND": "storages.backends.s3.S3Storage", "OPTIONS": {"bucket_name": "media"}}
         settings.STORAGES = settings.STORAGES | {"default": storage}
         yield
-
-
-def create_image(image_format="JPEG", size=(80, 40), mode="RGB", **options):
-    output = BytesIO()
-    Image.new(mode, size).save(output, image_format, **options)
-    return output.getvalue()
 
 
 def upload_file(client, attachment_id, content, **fields):

@@ -9,6 +9,7 @@ from rest_framework.views import APIView
 
 from accounts.serializers import SessionSerializer
 from accounts.sessions import start_session
+from core.parsing import parse_body
 from dev.demo.seeding import add_demo_records, add_demo_technician, create_demo_workspace
 from workspaces.models import Locale, Permission, list_all_permissions
 from workspaces.plans import Plan
@@ -29,9 +30,7 @@ class DemoShopView(APIView):
     permission_classes = [AllowAny]
 
     def post(self, request: Request) -> Response:
-        serializer = DemoShopSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        options = serializer.validated_data
+        options = parse_body(request, DemoShopSerializer)
 
         email = f"{uuid4().hex[:8]}@avenida.example"
         owner = create_demo_workspace(email=email, locale=options["locale"], plan=options["plan"])

@@ -2,7 +2,6 @@
 
 from config.env import env
 from config.settings.base import *
-from dev.settings.billing import *
 from dev.settings.invoices import *
 from dev.settings.sign_in import *
 

@@ -1,17 +1,10 @@
-from io import BytesIO
 from uuid import uuid4
 
 import pytest
-from PIL import Image
 
 from attachments.services import upload_attachment, upload_logo
 from tests.factories import AttachmentFactory, OrderFactory
-
-
-def create_image():
-    output = BytesIO()
-    Image.new("RGB", (8, 8)).save(output, "JPEG")
-    return output.getvalue()
+from tests.images import create_image
 
 
 @pytest.fixture
