@@ -1,4 +1,4 @@
-import { test as base, expect, preparePage, pressButton } from './support/fixtures';
+import { expect, pressButton, test } from './support/fixtures';
 import { getVisibleText, openOrder } from './support/orders';
 import { openSettingsRow } from './support/settings';
 import {
@@ -12,16 +12,6 @@ import {
   signInByEmail,
 } from './support/signIn';
 import { startAsGuest, startInDemoShop, startWithSession } from './support/startApp';
-
-const test = base.extend({
-  secondPhone: async ({ browser }, provide) => {
-    const context = await browser.newContext();
-    const page = await context.newPage();
-    await preparePage(page);
-    await provide(page);
-    await context.close();
-  },
-});
 
 async function chooseImage(page, buttonName) {
   const fileChooser = page.waitForEvent('filechooser');
@@ -136,6 +126,16 @@ test('a deactivated technician loses access', async ({ page, secondPhone, t }) =
   await expect(
     secondPhone.getByRole('heading', { name: 'You are no longer on this team' }),
   ).toBeVisible();
+});
+
+test('account deletion offers the export first', async ({ page, t }) => {
+  await startInDemoShop(page, { isEmpty: true });
+  await openAccount(page, t);
+  await pressButton(page, 'Delete account');
+
+  await pressButton(page, t('settings:rows.Export'));
+
+  await expect(getVisibleText(page, t('reports:export.message'))).toBeVisible();
 });
 
 test('deleting the account erases it from the phone and the server', async ({ page, t }) => {

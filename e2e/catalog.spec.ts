@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { expect, pressButton, test } from './support/fixtures';
+import { syncFromAnotherPhone } from './support/outbox';
+import { pushRecord } from './support/schedule';
 import { startAsGuest, startInDemoShop } from './support/startApp';
 
 async function addUnpricedItem(page: Page, name: string) {
@@ -39,4 +41,19 @@ test('Undo restores a deleted item with its price', async ({ page }) => {
   await pressButton(page, 'Undo');
 
   await expect(itemRow).toBeVisible();
+});
+
+test('removing one alias keeps the others', async ({ page, t }) => {
+  const { owner } = await startInDemoShop(page, { isEmpty: true });
+  const item = { type: 'service', name: 'Alignment', aliases: ['tracking', 'geometry'] };
+  await pushRecord(page, owner, 'saveCatalogItem', item);
+  await pressButton(page, 'Catalog');
+  await pressButton(page, /^Alignment/);
+
+  await pressButton(page, t('catalog:aliases.remove', { label: '“tracking”' }));
+  await pressButton(page, 'Save');
+
+  await expect
+    .poll(async () => (await syncFromAnotherPhone(page, owner)).catalogItems)
+    .toMatchObject([{ aliases: ['geometry'] }]);
 });

@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { waitForSheetsToClose } from './support/editor';
 import { API_URL } from './support/environment';
 import { test as base, expect, getFakeCalls, pressButton } from './support/fixtures';
 import {
@@ -117,9 +118,12 @@ test('offline, Send link needs a connection and sends nothing', async ({ page, t
 test('replacing a link ends the old one', async ({ page, t }) => {
   const { order } = await openQuote(page, t);
 
+  await pressButton(page, t('orders:menu'));
   await pressButton(page, /^Replace link/);
   await pressButton(page, t('documents:link.replace'));
   await expect(page.getByRole('status')).toContainText(t('documents:link.replaced'));
+  await waitForSheetsToClose(page);
+  await pressButton(page, t('orders:menu'));
   await pressButton(page, /^View as the customer/);
 
   const [newUrl] = await waitForFakeCall(page, 'openWebPage');

@@ -5,6 +5,7 @@ import { buildNewOrder, buildPayment } from '@/store/testing/buildMutation';
 import { waitForSheetsToClose } from './support/editor';
 import { askQuestion, fillPaymentAmount, openFinancial, waitForFakeCall } from './support/finance';
 import { expect, pressButton, test } from './support/fixtures';
+import { createQuote, SAMPLE_ITEMS } from './support/links';
 import { getVisibleText, openOrder, openOrderByNumber } from './support/orders';
 import { restartWithOutbox, syncFromAnotherPhone } from './support/outbox';
 import { openSettingsRow } from './support/settings';
@@ -69,6 +70,19 @@ test('Finish and collect completes a quote and records its payment', async ({ pa
   await expect
     .poll(async () => (await syncFromAnotherPhone(page, owner)).orders)
     .toContainEqual(expect.objectContaining({ number: 11, status: 'completed', paidCents: 16000 }));
+});
+
+test('Finish and collect asks first while a line has no price', async ({ page, t }) => {
+  const { owner } = await startInDemoShop(page, { isEmpty: true });
+  await createQuote(page, owner, {
+    items: [...SAMPLE_ITEMS, { name: 'Bieleta', priceMissing: true }],
+  });
+  await openOrder(page, t, 'Ana Souza');
+
+  await pressButton(page, 'Finish and collect');
+  await pressButton(page, t('documents:missingPrice.continue'));
+
+  await expect(page.getByRole('button', { name: 'Finish and confirm' })).toBeVisible();
 });
 
 test("a payment from Home's collect step is owed again once voided", async ({ page, t }) => {

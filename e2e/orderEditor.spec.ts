@@ -210,6 +210,36 @@ test('a double tap on Save saves one order with its photo and checklist', async 
   await expect(page.getByText('1 failed')).toBeVisible();
 });
 
+test('a long press on New order opens the editor already recording', async ({
+  page,
+  t,
+  setMicrophoneSpeech,
+}) => {
+  await setMicrophoneSpeech("Ana's Civic, oil change");
+  await startInDemoShop(page);
+
+  await page.getByRole('button', { name: 'New order' }).hover();
+  await page.mouse.down();
+  await expect(page.getByRole('timer')).toBeVisible();
+  await page.mouse.up();
+
+  await waitForFill(page, t);
+  await expect(getRow(page, 'Oil change')).toBeVisible();
+});
+
+test('Paste fills the order from the clipboard', async ({ page, context, t }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await startGuestOrder(page);
+  await page.evaluate(() => navigator.clipboard.writeText('oil change 120'));
+
+  await pressButton(page, t('aiFill:actions.type'));
+  await pressButton(page, t('aiFill:text.paste'));
+  await expect(page.getByLabel(t('aiFill:text.label'))).toHaveValue('oil change 120');
+  await pressButton(page, t('aiFill:text.submit'));
+
+  await expect(getRow(page, 'Oil change')).toContainText('R$120.00');
+});
+
 test('a denied microphone leads to the system settings', async ({ page }) => {
   await startGuestOrder(page);
 

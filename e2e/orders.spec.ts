@@ -1,4 +1,5 @@
 import { expect, pressButton, test } from './support/fixtures';
+import { createQuote } from './support/links';
 import { getVisibleText, openOrder, openOrderByNumber } from './support/orders';
 import { startInDemoShop } from './support/startApp';
 
@@ -12,6 +13,21 @@ test("Home's buttons take an order from approval to collection", async ({ page }
   await pressButton(page, 'Finish: Order 10');
 
   await expect(page.getByRole('button', { name: 'Collect: Order 10' })).toBeVisible();
+});
+
+test('a new quote shows only the sections that have content', async ({ page, t }) => {
+  const { owner } = await startInDemoShop(page, { isEmpty: true });
+  await createQuote(page, owner);
+
+  await openOrder(page, t, 'Ana Souza');
+
+  await expect(page.getByRole('heading')).toHaveText([
+    'Order 1',
+    t('orders:items.title'),
+    t('attachments:title'),
+    t('orders:moreActions'),
+    t('orders:history.title'),
+  ]);
 });
 
 test('a double tap takes one step', async ({ page, t }) => {

@@ -80,9 +80,10 @@ test('the signature and the PDF', async ({ page, t, capture }, { project }) => {
   await drawSignature(page, t);
   await capture('signature');
   await pressButton(page, t('documents:signature.approve'));
-  await page.getByText(t('documents:link.view')).scrollIntoViewIfNeeded();
+  await page.getByText(t('documents:signature.replace')).scrollIntoViewIfNeeded();
   await expect(page.getByRole('status')).toBeHidden();
-  await capture('order-signature-and-link');
+  await capture('order-signature');
+  await pressButton(page, t('orders:menu'));
   await pressButton(page, new RegExp(`^${t('documents:link.replace')}`));
   await capture('link-replacement');
   await pressButton(page, t('actions.cancel'));

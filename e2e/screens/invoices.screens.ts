@@ -99,7 +99,7 @@ test('an expired certificate', async ({ page, t, capture }) => {
 test('issuing and cancelling', async ({ page, t, capture }) => {
   const { owner } = await startInDemoShop(page);
   await openOrderByNumber(page, t, 2);
-  await scrollToText(page, t('invoices:title'));
+  await scrollToText(page, t('invoices:issue.title'));
   await capture('invoice-order-available');
   await pressRow(page, t('invoices:issue.title'));
   await getVisibleText(page, t('invoices:issue.setupTitle')).waitFor();

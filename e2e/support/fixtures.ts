@@ -7,6 +7,8 @@ import { API_URL } from './environment';
 import { captureScreen } from './screenshots';
 
 interface Fixtures {
+  /** A page with storage of its own. */
+  secondPhone: Page;
   /** The app's text size setting. */
   textSize: number;
   /** Translates a key, such as `t('settings:title')`, into the language of the run. */
@@ -35,6 +37,13 @@ export const test = base.extend<Fixtures>({
     await preparePage(page, textSize);
     await provide(page);
     expect(uncaughtErrors).toEqual([]);
+  },
+  secondPhone: async ({ browser }, provide) => {
+    const context = await browser.newContext();
+    const page = await context.newPage();
+    await preparePage(page);
+    await provide(page);
+    await context.close();
   },
   t: ({ locale }, provide) => provide(i18n.getFixedT(locale === 'pt-BR' ? 'pt-BR' : 'en')),
   capture: ({ page }, provide, testInfo) =>

@@ -13,6 +13,7 @@ import { TextField } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/Toast';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { Store } from '@/store/Store';
+import { useIsOwner } from '@/store/hooks';
 import type { DataLayer } from '@/sync/DataLayer';
 import { useDataLayer } from '@/sync/hooks';
 
@@ -31,12 +32,17 @@ async function eraseLocalData(dataLayer: DataLayer, memberships: Membership[]): 
 }
 
 export function DeleteAccountScreen(): ReactNode {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'settings']);
   const navigation = useAppNavigation();
   const dataLayer = useDataLayer();
+  const isOwner = useIsOwner();
   const query = useAccount();
   const [typedWord, setTypedWord] = useState('');
   const word = t('deletion.word');
+  const exportAction = {
+    label: t('settings:rows.Export'),
+    onPress: () => navigation.navigate('Export'),
+  };
 
   const deletion = useMutation({
     async mutationFn() {
@@ -66,7 +72,8 @@ export function DeleteAccountScreen(): ReactNode {
         tone="danger"
         icon="warning"
         title={t('deletion.warningTitle')}
-        message={t('deletion.warningMessage')}
+        message={isOwner ? t('deletion.warningMessage') : undefined}
+        actions={isOwner ? [exportAction] : undefined}
       />
       {query.isPending && <SkeletonList rowCount={3} />}
       {query.error && <ErrorBanner error={query.error} onRetry={query.refetch} />}

@@ -8,7 +8,6 @@ import { confirmDiscard } from '@/components/common/useDiscardConfirmation';
 import { confirmAction } from '@/components/ui/ConfirmDialog';
 import { hideToast, showToast } from '@/components/ui/Toast';
 import { calculateRefund } from '@/domain/balance';
-import { isResetByPriceEdit } from '@/domain/orderStatus';
 import { calculateTotal } from '@/domain/totals';
 import { useFormatters } from '@/locales/FormatProvider';
 import type { Formatters } from '@/locales/formatters';
@@ -20,6 +19,7 @@ import type { Editor } from '../Editor';
 import { hasUnsavedWork } from '../draft/editorState';
 import { findAmbiguousName, isBlankDraft } from '../draft/orderDraft';
 import { isQuoteChanged } from '../draft/saveMutation';
+import { listRevisionEffects } from '../revisionEffects';
 
 /** Returns what the user must accept before a changed quote is saved. */
 function listQuoteWarnings(
@@ -31,23 +31,16 @@ function listQuoteWarnings(
   const order = editor.store.records.get('orders', orderId);
   if (!order || !isQuoteChanged(initialDraft, draft)) return [];
 
-  const warnings = [];
-  if (isResetByPriceEdit(order.status)) {
-    warnings.push({
-      title: t('editor:confirm.reset.title'),
-      message: t('editor:confirm.reset.message'),
-    });
-  }
   const totalCents = calculateTotal(draft.items, draft.discountCents);
-  const refundCents = calculateRefund({ ...order, totalCents });
-  if (refundCents > 0) {
-    const amounts = { paid: formatMoney(order.paidCents ?? 0), refund: formatMoney(refundCents) };
-    warnings.push({
-      title: t('editor:confirm.refund.title'),
-      message: t('editor:confirm.refund.message', amounts),
-    });
-  }
-  return warnings;
+  const invoices = editor.store.records.listBy('invoices', 'orderId', orderId);
+  const amounts = {
+    paid: formatMoney(order.paidCents ?? 0),
+    refund: formatMoney(calculateRefund({ ...order, totalCents })),
+  };
+  return listRevisionEffects(order, totalCents, invoices).map((effect) => ({
+    title: t(`editor:confirm.${effect}.title`),
+    message: t(`editor:confirm.${effect}.message`, amounts),
+  }));
 }
 
 async function confirmSave(editor: Editor, formatters: Formatters): Promise<boolean> {

@@ -5,7 +5,6 @@ import { ScrollScreen } from '@/components/ui/Screen';
 import { getNextStep } from '@/domain/orderStatus';
 import { OrderAttachmentsSection } from '@/features/attachments/components/OrderAttachmentsSection';
 import { OrderChecklistSection } from '@/features/checklists/components/OrderChecklistSection';
-import { LinkSection } from '@/features/documents/components/LinkSection';
 import { SignatureSection } from '@/features/documents/components/SignatureSection';
 import { OrderPaymentsSection } from '@/features/finance/components/OrderPaymentsSection';
 import { ReportedRequestNotices } from '@/features/finance/components/PaymentNotices';
@@ -18,6 +17,7 @@ import { NextStepButton } from '../components/NextStepButton';
 import { HistorySection } from '../components/detail/HistorySection';
 import { ItemsSection } from '../components/detail/ItemsSection';
 import { MissingOrder } from '../components/detail/MissingOrder';
+import { MoreActionsSection } from '../components/detail/MoreActionsSection';
 import { NotesSection } from '../components/detail/NotesSection';
 import { OrderActions } from '../components/detail/OrderActions';
 import { OrderHeader } from '../components/detail/OrderHeader';
@@ -49,17 +49,17 @@ export function OrderDetailScreen({ route }: StaticScreenProps<{ orderId: string
       <ReportedRequestNotices orderId={orderId} />
       <SummaryCard order={order} />
       <OrderActions order={order} />
-      <PartiesCard order={order} />
       <RatingSection order={order} />
+      <PartiesCard order={order} />
+      <OrderAppointmentsSection order={order} />
+      <NotesSection order={order} />
       <ItemsSection order={order} />
       <OrderPaymentsSection order={order} />
       <InvoiceSection order={order} />
-      <OrderAppointmentsSection order={order} />
-      <NotesSection order={order} />
       <OrderAttachmentsSection orderId={orderId} />
       <OrderChecklistSection orderId={orderId} />
       <SignatureSection order={order} />
-      <LinkSection order={order} />
+      <MoreActionsSection order={order} />
       <HistorySection orderId={orderId} />
     </ScrollScreen>
   );

@@ -4,24 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Logo } from '@/components/common/Logo';
-import { Badge } from '@/components/ui/Badge';
 import { ListCard } from '@/components/ui/Card';
 import { StackHeader } from '@/components/ui/Header';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { getMinimumPlan, hasFeature } from '@/domain/plans';
+import { RequiredPlanBadge } from '@/features/plans/components/RequiredPlanBadge';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useIsOwner, useWorkspace } from '@/store/hooks';
+import { useIsOwner } from '@/store/hooks';
 
 import { AccountCard } from '../components/AccountCard';
 import { SETTINGS_GROUPS } from '../settingsGroups';
 
 function SettingsSection({ group }: { group: (typeof SETTINGS_GROUPS)[number] }): ReactNode {
-  const { t } = useTranslation(['settings', 'plans']);
+  const { t } = useTranslation('settings');
   const navigation = useAppNavigation();
-  const { plan } = useWorkspace();
   const isOwner = useIsOwner();
 
   const rows = group.rows.filter((row) => isOwner || !row.isOwnerOnly);
@@ -35,16 +33,7 @@ function SettingsSection({ group }: { group: (typeof SETTINGS_GROUPS)[number] })
             key={route}
             icon={icon}
             title={t(`rows.${route}`)}
-            trailing={
-              feature &&
-              !hasFeature(plan, feature) && (
-                <Badge
-                  tone="primary"
-                  icon="lock-closed"
-                  label={t(`plans:names.${getMinimumPlan(feature)}`)}
-                />
-              )
-            }
+            trailing={feature && <RequiredPlanBadge feature={feature} />}
             onPress={() => navigation.navigate(route)}
           />
         ))}

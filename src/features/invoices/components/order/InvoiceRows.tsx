@@ -2,45 +2,45 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { AddRow } from '@/components/ui/AddRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { TintedView } from '@/components/ui/TintedView';
-import { getMinimumPlan } from '@/domain/plans';
-import type { Invoice } from '@/domain/records';
+import type { Invoice, Order } from '@/domain/records';
+import { RequiredPlanBadge } from '@/features/plans/components/RequiredPlanBadge';
 import { useFormatters } from '@/locales/FormatProvider';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useFeature, useRecordsBy } from '@/store/hooks';
 import { useTheme } from '@/theme/ThemeProvider';
 
+import { useOrderInvoices } from '../../hooks/useOrderInvoices';
 import { useShareInvoice } from '../../hooks/useShareInvoice';
 import { hasChargedService } from '../../invoiceRules';
 
-export function IssueInvoiceRow({ orderId }: { orderId: string }): ReactNode {
-  const { t } = useTranslation(['invoices', 'plans']);
+/** Renders nothing after a rejection, where `RejectedInvoice` has the action. */
+export function IssueInvoiceRow({ order }: { order: Order }): ReactNode {
+  const { t } = useTranslation('invoices');
   const navigation = useAppNavigation();
   const hasFeature = useFeature('invoices');
-  const hasService = hasChargedService(useRecordsBy('orderItems', 'orderId', orderId));
+  const hasService = hasChargedService(useRecordsBy('orderItems', 'orderId', order.id));
+  const { canIssue, rejected } = useOrderInvoices(order);
+  if (!canIssue || rejected) return null;
+
   if (!hasService) {
     return (
-      <ListRow
-        icon="receipt-outline"
-        title={t('order.noServices')}
-        subtitle={t('issue.servicesOnly')}
-      />
+      hasFeature && (
+        <ListRow
+          icon="receipt-outline"
+          title={t('order.noServices')}
+          subtitle={t('issue.servicesOnly')}
+        />
+      )
     );
   }
-
-  const openConfirmation = (): void => navigation.navigate('IssueInvoice', { orderId });
-  if (hasFeature) {
-    return <AddRow icon="receipt-outline" label={t('issue.title')} onPress={openConfirmation} />;
-  }
-
   return (
     <ListRow
-      icon="lock-closed-outline"
+      icon="receipt-outline"
       title={t('issue.title')}
-      subtitle={t('plans:locked.title', { plan: t(`plans:names.${getMinimumPlan('invoices')}`) })}
-      onPress={openConfirmation}
+      trailing={<RequiredPlanBadge feature="invoices" />}
+      onPress={() => navigation.navigate('IssueInvoice', { orderId: order.id })}
     />
   );
 }

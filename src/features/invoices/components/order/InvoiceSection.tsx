@@ -5,25 +5,21 @@ import { ListCard } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { useSheetState } from '@/components/ui/useSheetState';
 import type { Invoice, Order } from '@/domain/records';
-import { usePermission, useRecordsBy, useWorkspace } from '@/store/hooks';
+import { usePermission } from '@/store/hooks';
 
 import { CancellationSheet } from './CancellationSheet';
-import { CancelledInvoiceRow, IssueInvoiceRow, PendingInvoiceRow } from './InvoiceRows';
+import { CancelledInvoiceRow, PendingInvoiceRow } from './InvoiceRows';
 import { IssuedInvoice } from './IssuedInvoice';
 import { RejectedInvoice } from './RejectedInvoice';
-import { groupInvoices, isInvoiceable } from '../../invoiceRules';
+import { useOrderInvoices } from '../../hooks/useOrderInvoices';
 
-/** An order's invoices. With none, it appears only to someone who could issue one. */
+/** An order's invoices. A rejected one is shown only to a member who can issue it again. */
 export function InvoiceSection({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation('invoices');
-  const { currency } = useWorkspace();
   const hasPermission = usePermission('finance');
-  const { active, rejected, cancelled } = groupInvoices(
-    useRecordsBy('invoices', 'orderId', order.id),
-  );
+  const { active, rejected, cancelled, canIssue } = useOrderInvoices(order);
   const sheet = useSheetState<Invoice>();
-  const canIssue = !active && hasPermission && isInvoiceable(order, currency);
-  if (!active && !canIssue && cancelled.length === 0) return null;
+  if (!active && !(canIssue && rejected) && cancelled.length === 0) return null;
 
   const isPending = active?.status !== 'issued' || active.isCancelling;
 
@@ -38,12 +34,7 @@ export function InvoiceSection({ order }: { order: Order }): ReactNode {
             onCancel={hasPermission ? () => sheet.open(active) : undefined}
           />
         )}
-        {canIssue &&
-          (rejected ? (
-            <RejectedInvoice invoice={rejected} />
-          ) : (
-            <IssueInvoiceRow orderId={order.id} />
-          ))}
+        {canIssue && rejected && <RejectedInvoice invoice={rejected} />}
         {cancelled.map((invoice) => (
           <CancelledInvoiceRow key={invoice.id} invoice={invoice} />
         ))}

@@ -16,7 +16,7 @@ import { useFormatters } from '@/locales/FormatProvider';
 import { useRecord, useRecordsBy } from '@/store/hooks';
 import { TONES, type Tone } from '@/theme/tokens';
 
-const COLLAPSED_EVENT_COUNT = 5;
+const COLLAPSED_EVENT_COUNT = 3;
 
 const EVENT_STYLES: Record<OrderEventType, { icon: IconName; tone: Tone }> = {
   created: { icon: 'add', tone: 'neutral' },

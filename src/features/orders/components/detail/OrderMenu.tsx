@@ -10,6 +10,8 @@ import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/Toast';
 import { canTransition } from '@/domain/orderStatus';
 import type { Order } from '@/domain/records';
+import { LinkActions } from '@/features/documents/components/LinkActions';
+import { useLinkCommands } from '@/features/documents/hooks/useLinkCommands';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useDispatch, usePermission } from '@/store/hooks';
 
@@ -24,6 +26,7 @@ export function OrderMenu({ order }: { order: Order }): ReactNode {
   const dispatch = useDispatch();
   const startOrder = useStartOrder();
   const { transitionOrder } = useStatusTransition();
+  const linkCommands = useLinkCommands(order.id);
   const canDelete = usePermission('deleting');
   const [isOpen, setIsOpen] = useState(false);
   const hasPayments = Boolean(order.paidCents);
@@ -50,6 +53,7 @@ export function OrderMenu({ order }: { order: Order }): ReactNode {
     <>
       <IconButton icon="ellipsis-horizontal" label={t('menu')} onPress={() => setIsOpen(true)} />
       <Sheet visible={isOpen} title={formatOrderNumber(order)} onClose={() => setIsOpen(false)}>
+        <LinkActions order={order} commands={linkCommands} onSelect={runAction} />
         <ListCard>
           <ListRow
             icon="copy-outline"

@@ -8,7 +8,8 @@ import { Badge } from '@/components/ui/Badge';
 import { ListCard } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { calculateBalance, calculateOwed, isPaid } from '@/domain/balance';
+import { calculateBalance, isPaid } from '@/domain/balance';
+import { getNextStep } from '@/domain/orderStatus';
 import type { Order } from '@/domain/records';
 
 import { StatusStepper } from './StatusStepper';
@@ -25,13 +26,13 @@ function LabeledAmount({ label, cents }: { label: string; cents: number }): Reac
   );
 }
 
-/** Renders nothing without the finance permission, where the balance is always 0. */
+/** Shown for a partly paid order, and for a completed one that is still to collect. */
 function PaymentProgress({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation('orders');
   const paidCents = order.paidCents ?? 0;
   const balanceCents = calculateBalance(order);
   const isPartlyPaid = paidCents > 0 && balanceCents > 0;
-  if (calculateOwed(order) === 0 && !isPartlyPaid) return null;
+  if (!isPartlyPaid && getNextStep(order) !== 'collect') return null;
 
   return (
     <View className="gap-2 pt-3">
@@ -62,7 +63,11 @@ export function SummaryCard({ order }: { order: Order }): ReactNode {
           {isPaid(order) && (
             <Badge tone="success" icon="checkmark-circle" label={t('payment.settled')} />
           )}
-          <StatusBadge status={order.status} />
+          {getNextStep(order) === 'await_approval' ? (
+            <Badge tone="warning" icon="time" label={t('awaitingCustomer')} />
+          ) : (
+            <StatusBadge status={order.status} />
+          )}
         </View>
         <OrderTotal order={order} variant="amount" weight="bold" />
         <PaymentProgress order={order} />
