@@ -49,8 +49,8 @@ export function OrderDetailScreen({ route }: StaticScreenProps<{ orderId: string
       <ReportedRequestNotices orderId={orderId} />
       <SummaryCard order={order} />
       <OrderActions order={order} />
-      <RatingSection order={order} />
       <PartiesCard order={order} />
+      <RatingSection order={order} />
       <OrderAppointmentsSection order={order} />
       <NotesSection order={order} />
       <ItemsSection order={order} />

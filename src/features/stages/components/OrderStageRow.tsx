@@ -41,7 +41,7 @@ export function OrderStageRow({ order }: { order: Order }): ReactNode {
       <ListRow
         icon="flag-outline"
         title={stage?.name ?? t('none')}
-        subtitle={t('stage')}
+        subtitle={stage && t('stage')}
         onPress={hasStages ? () => setIsOpen(true) : openStages}
       />
       <Sheet visible={isOpen} title={t('moveOrder')} onClose={() => setIsOpen(false)}>
