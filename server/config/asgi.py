@@ -1,3 +1,5 @@
+import gc
+from importlib import import_module
 from typing import Any
 
 from channels.routing import ProtocolTypeRouter, URLRouter
@@ -17,9 +19,14 @@ from sync.consumers import LiveConsumer  # noqa: E402
 
 # Here, so that a server loads the speech and OCR models once and a management command never does.
 load_models()
+# Django would import the views during the first request, on the event loop.
+import_module(settings.ROOT_URLCONF)
 
 mcp_application = create_mcp_application()
 static_application = create_static_application()
+
+# A full collection pauses every request while it visits the objects that start-up created.
+gc.freeze()
 
 
 async def route_http_request(scope: Any, receive: Any, send: Any) -> None:

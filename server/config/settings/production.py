@@ -41,8 +41,9 @@ CACHES = {
 }
 _CHANNEL_LAYER_HOST = {
     "address": REDIS_URL,
-    # Must exceed the channel layer's blocking read, or idle sockets drop.
-    "socket_timeout": 30,
+    # With a timeout, redis-py on Python 3.11 can lose a cancellation: the consumer of a closed
+    # socket then never ends, and blocks the server's shutdown. TCP keepalive detects a dead peer.
+    "socket_timeout": None,
     # After a restart all phones subscribe at once, and redis-py refuses any beyond this number.
     "max_connections": 1000,
 }
