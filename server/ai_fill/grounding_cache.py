@@ -77,5 +77,6 @@ def _get_workspace_snapshot(workspace: Workspace, locale: Locale) -> Snapshot:
     # `sync_version` was read before the rows, so a concurrent write is applied again, not missed.
     catalog = selectors.list_catalog_records(workspace)
     customers = selectors.list_customer_records(workspace)
-    grounding = text_executor.run_task(lambda: build_grounding(catalog, customers, locale))
+    assets = selectors.list_unowned_asset_records(workspace)
+    grounding = text_executor.run_task(lambda: build_grounding(catalog, customers, locale, assets))
     return Snapshot(grounding, workspace.sync_version)

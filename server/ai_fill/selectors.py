@@ -56,6 +56,16 @@ def list_customer_records(
     ]
 
 
+def list_unowned_asset_records(workspace: Workspace) -> list[context.Asset]:
+    rows = workspace.assets.filter(deleted_at=None, customer=None).values_list(
+        "id", "label", "plate", "serial"
+    )
+    return [
+        context.Asset(str(asset_id), label, plate, serial)
+        for asset_id, label, plate, serial in rows
+    ]
+
+
 def has_removed_records(workspace: Workspace, *, after_version: int) -> bool:
     is_recent = Q(version__gt=after_version)
     is_deleted = Q(deleted_at__isnull=False)

@@ -4,7 +4,7 @@ from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from functools import cache
 
-from ai_fill.pipeline.context import CatalogItem, Customer, Locale
+from ai_fill.pipeline.context import Asset, CatalogItem, Customer, Locale
 from ai_fill.pipeline.speech.bias_phrases import build_record_phrase_sets
 from ai_fill.pipeline.speech.phrase_set import PhraseSet
 from ai_fill.pipeline.text.index import MatchIndex, build_match_index
@@ -35,11 +35,14 @@ class Grounding:
 
 
 def build_grounding(
-    catalog: Sequence[CatalogItem], customers: Sequence[Customer], locale: Locale
+    catalog: Sequence[CatalogItem],
+    customers: Sequence[Customer],
+    locale: Locale,
+    unowned_assets: Sequence[Asset] = (),
 ) -> Grounding:
     return Grounding(
         locale,
-        build_match_index(catalog, customers, locale),
+        build_match_index(catalog, customers, locale, unowned_assets),
         cache(lambda: build_record_phrase_sets(catalog, customers)),
         len(catalog),
         len(customers),

@@ -89,6 +89,27 @@ def test_changed_asset_is_found_with_its_owner(workspace, actor, asset):
     assert load_index(workspace).find_asset_by_plate("XYZ9K87").owner.name == "Ana Souza"
 
 
+def test_plate_selects_an_asset_that_has_no_owner(post_fill, owner_client, workspace):
+    asset = AssetFactory(workspace=workspace, customer=None, plate="ABC1D23")
+
+    (operation,) = post_fill(owner_client, text="ABC1D23").json()["operations"]
+
+    assert (operation["op"], operation["assetId"]) == ("setAsset", str(asset.id))
+
+
+def test_asset_that_gains_an_owner_replaces_its_unowned_entry(workspace, actor):
+    customer = CustomerFactory(workspace=workspace)
+    AssetFactory(workspace=workspace, customer=None, plate="ABC1D23")
+    load_index(workspace)
+    with begin_write(actor) as write:
+        write.update(write.query(Asset), customer=customer, plate="XYZ9K87")
+
+    index = load_index(workspace)
+
+    assert index.find_asset_by_plate("ABC1D23") is None
+    assert index.find_asset_by_plate("XYZ9K87").owner.id == str(customer.id)
+
+
 def test_deleted_catalog_item_leaves_the_index(workspace, actor, item):
     load_index(workspace)
     with begin_write(actor) as write:

@@ -16,21 +16,24 @@ from ai_fill.pipeline.text.resolution.result import build_result
 from ai_fill.pipeline.text.sentence.attachment import attach_amounts
 from ai_fill.pipeline.text.sentence.discounts import find_discount
 from ai_fill.pipeline.text.sentence.ellipsis import complete_ellipses
-from ai_fill.pipeline.text.sentence.equipment import recognize_equipment
+from ai_fill.pipeline.text.sentence.equipment import complete_asset_labels, recognize_equipment
+from ai_fill.pipeline.text.sentence.implied_items import infer_implied_items
 from ai_fill.pipeline.text.sentence.mentions import build_mentions
 from ai_fill.pipeline.text.sentence.negation import apply_negations
 from ai_fill.pipeline.text.sentence.phrases import group_phrases
-from ai_fill.pipeline.text.sentence.positions import infer_parties_by_position
 from ai_fill.pipeline.text.sentence.requests import demote_unrequested_items
 from ai_fill.pipeline.text.sentence.self_corrections import apply_self_corrections
+from ai_fill.pipeline.text.sentence.unlisted_parties import infer_unlisted_parties
 from ai_fill.pipeline.text.spans.segmentation import segment_utterance
 from ai_fill.pipeline.text.utterance import read_utterance
 
 REWRITE_STAGES = (
+    complete_asset_labels,
     recognize_equipment,
-    infer_parties_by_position,
+    infer_unlisted_parties,
     complete_ellipses,
     group_phrases,
+    infer_implied_items,
     demote_unrequested_items,
     apply_self_corrections,
 )

@@ -49,3 +49,17 @@ def test_correction_of_an_absent_line_changes_nothing(text):
 
 def test_priced_item_on_an_empty_draft_is_an_addition():
     assert OFICINA.fill("o tapete é 90").lines == {"Tapete": (1, 90)}
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_names"),
+    [
+        ("apaga tudo", []),
+        ("começa de novo, filtro de ar", ["Filtro de ar"]),
+        ("tira tudo menos a geometria", ["Geometria"]),
+        ("não apaga tudo", list(LINES)),
+        ("apaga tudo do celular", list(LINES)),
+    ],
+)
+def test_clears_the_order(text, expected_names):
+    assert list(OFICINA.fill(text, DRAFT).lines) == expected_names

@@ -15,6 +15,8 @@ from ai_fill.pipeline.text.language.tags import FUNCTION_TAGS, Tag
 
 WORDS_DIRECTORY = Path(__file__).parent / "words"
 
+_LABOR_NAMES: dict[Locale, str] = {"pt-BR": "Mão de obra", "en": "Labor"}
+
 Phrase = tuple[str, ...]
 
 
@@ -25,6 +27,7 @@ class Lexicon:
         self.locale = locale
         # English noun phrases end with their head ("oil filter"); Portuguese ones start with it.
         self.is_head_final = locale == "en"
+        self.labor_name = _LABOR_NAMES[locale]
         self._files = _read_files(locale)
         self.numbers = {word: Decimal(value) for word, value in self._read_pairs("numbers")}
         self.number_words_by_sound = {encode_sound(word, locale): word for word in self.numbers}
@@ -45,6 +48,8 @@ class Lexicon:
         self._literal_tags = self._build_literal_tags()
         self.synonyms = self._build_groups("synonyms")
         self.opposites = self._build_groups("opposites")
+        self.labor_phrases = self.list_phrases((Tag.LABOR,))
+        self.model_phrases = frozenset(self.list_phrases((Tag.MODEL,)))
         self.listed_words = frozenset(word for phrase in self._literal_tags for word in phrase)
         self.function_words = frozenset(
             phrase[0] for phrase in self.list_phrases(FUNCTION_TAGS | {Tag.COMMON})
@@ -68,6 +73,11 @@ class Lexicon:
 
     def get_word_tags(self, word: str) -> frozenset[Tag]:
         return self.get_tags((word,), (self.stem_word(word),))
+
+    def get_plural_tags(self, singular: str) -> frozenset[Tag]:
+        """Return the tags of an unlisted plural. Only an everyday word passes its tag on."""
+        tags = self.get_tags((singular,), ())
+        return tags if tags == {Tag.COMMON} else frozenset()
 
     def list_phrases(self, tags: Collection[Tag]) -> list[Phrase]:
         """Return the words and phrases that are listed under any of `tags`."""

@@ -43,7 +43,7 @@ def join_number_words(tokens: Tokens, lexicon: Lexicon) -> Tokens:
 def _repair_number_words(tokens: Tokens, lexicon: Lexicon) -> Tokens:
     """Repair a number word that is split ("quatro centos") or misspelled ("sinco")."""
     repaired = Tokens()
-    for token in tokens:
+    for index, token in enumerate(tokens):
         previous = repaired.get(len(repaired) - 1)
         if (
             token.is_unknown
@@ -54,6 +54,10 @@ def _repair_number_words(tokens: Tokens, lexicon: Lexicon) -> Tokens:
             token = replace(
                 rewrite_token(repaired.pop(), previous.text + token.text, lexicon), end=token.end
             )
+        elif token.text in lexicon.number_homophones and [
+            word.text for word in tokens[index + 1 : index + 4]
+        ] == ["and", "a", "half"]:
+            token = merge_number_tokens([token], lexicon.number_homophones[token.text])
         elif _may_be_misspelled_number(token, lexicon):
             word = lexicon.number_words_by_sound.get(encode_sound(token.text, lexicon.locale))
             token = rewrite_token(token, word, lexicon) if word else token
@@ -77,7 +81,7 @@ def _join_cardinals(tokens: Tokens, lexicon: Lexicon) -> Tokens:
     index = 0
     while index < len(tokens):
         readings = _read_cardinal(tokens, index, lexicon)
-        if not readings:
+        if not readings or _opens_listed_name(tokens, index, lexicon):
             joined.append(tokens[index])
             index += 1
             continue
@@ -87,6 +91,13 @@ def _join_cardinals(tokens: Tokens, lexicon: Lexicon) -> Tokens:
         joined.append(merge_number_tokens(tokens[index:end], value))
         index = end
     return joined
+
+
+def _opens_listed_name(tokens: Tokens, index: int, lexicon: Lexicon) -> bool:
+    """Detect a number word that is no number: "Grand Marquis", "meia sola"."""
+    first, second = tokens[index], tokens.get_continuation(index + 1)
+    tags = lexicon.get_tags((first.text, second.text), (first.term, second.term))
+    return not tags.isdisjoint((Tag.MODEL, Tag.PART))
 
 
 def _join_decimals(tokens: Tokens) -> Tokens:
@@ -177,7 +188,12 @@ def _extend_cardinal(
 def _continues_mixed_number(tokens: Tokens, start: int, index: int, addend: Decimal) -> bool:
     """A recognizer can write half of a number in digits: "12 mil", "trezentos e 50"."""
     if tokens[start].is_number == tokens[index].is_number:
-        return False
+        # "600 and 50 dollars" is one price, unless more follows: "... 50 dollars off".
+        ends_clause = (
+            Tag.CURRENCY in tokens.get(index + 1).tags
+            and not tokens.get_continuation(index + 2).text
+        )
+        return ends_clause and tokens[index - 1].text in NUMBER_CONJUNCTIONS
     if tokens[index - 1].text not in NUMBER_CONJUNCTIONS and addend >= TEN:
         return tokens[start].is_number and (addend == THOUSAND or tokens[index].text == "hundred")
     following = tokens.get_continuation(index + 1)
@@ -213,7 +229,11 @@ def _ends_with_count(tokens: Tokens, start: int, readings: list[Reading]) -> boo
         return False
     if Tag.UNIT in following.tags:
         is_singular = count == 1 and not following.is_plural
-        return count < head and (head >= MAX_LIKELY_MEASURE or is_code or is_singular)
+        previous = tokens.get_preceding(start)
+        can_be_price = is_marked or not previous.has_any((Tag.COMMON, Tag.ADD, Tag.WITH))
+        return (
+            count < head and can_be_price and (head >= MAX_LIKELY_MEASURE or is_code or is_singular)
+        )
     is_noun = following.is_unknown or following.has_any(TRADE_TAGS)
     if count not in LIKELY_COUNTS or not is_noun:
         return False

@@ -9,6 +9,8 @@ class Tag(StrEnum):
     INDEFINITE = auto()
     OF = auto()
     OF_THE = auto()
+    # A preposition joined with an article, which no verb can follow: "pro", "da".
+    CONTRACTION = auto()
     LOCATIVE = auto()
     RECIPIENT = auto()
     WITH = auto()
@@ -41,6 +43,7 @@ class Tag(StrEnum):
     LOWER = auto()
     GRANT = auto()
     KEEP_ONLY = auto()
+    CLEAR = auto()
     REMOVE = auto()
     NO = auto()
     EXCLUDE = auto()
@@ -59,6 +62,7 @@ class Tag(StrEnum):
     PERCENT = auto()
     PRICE_MARKER = auto()
     PRICE_PENDING = auto()
+    RANGE = auto()
     FREE = auto()
     WAIVE = auto()
     EACH = auto()
@@ -107,8 +111,12 @@ class Tag(StrEnum):
     # Trade
     PART = auto()
     MODEL_SPECIFIC_PART = auto()
+    # A part whose size is said as a bare number: "disjuntor de vinte".
+    SIZED_PART = auto()
     SERVICE = auto()
     MAJOR_JOB = auto()
+    # An item, or a unit of one, that costs a few dollars: "three fifty" is 3.50.
+    LOW_PRICED = auto()
     LABOR = auto()
     ACTION = auto()
     VERB = auto()
@@ -135,6 +143,7 @@ ITEM_TAGS = TRADE_TAGS | {
     Tag.GENERIC_ACTION,
     Tag.INSTALLATION,
     Tag.MODEL_SPECIFIC_PART,
+    Tag.SIZED_PART,
     Tag.DEVICE,
 }
 # Words that say that the current customer or asset is the wrong one.

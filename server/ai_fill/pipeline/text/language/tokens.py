@@ -52,7 +52,7 @@ class Token:
     is_plural: bool = False
     # True for an unlisted word in lower case that ends as a verb does.
     may_be_verb: bool = False
-    # True for a number that OCR marked with a trailing "?".
+    # True for a number that OCR marked with a trailing "?", or that has two likely readings.
     is_doubtful: bool = False
 
     @property
@@ -121,7 +121,8 @@ def tokenize_text(text: str, lexicon: Lexicon) -> Tokens:
         previous = tokens.get(len(tokens) - 1)
         gap = text[previous.end : match.start()]
         term = lexicon.stem_word(word) if value is None else format_number(value)
-        tags = lexicon.get_tags((word,), (term,))
+        singular = singularize_word(word, lexicon.locale)
+        tags = lexicon.get_tags((word,), (term,)) or lexicon.get_plural_tags(singular)
         token = Token(
             text=word,
             term=term,
@@ -132,8 +133,9 @@ def tokenize_text(text: str, lexicon: Lexicon) -> Tokens:
             boundary=_classify_gap(gap, previous) if tokens else Boundary.LINE,
             is_attached=bool(tokens) and gap in ("", "-", "/"),
             is_capitalized=match.group()[0].isupper(),
-            is_plural=singularize_word(word, lexicon.locale) != word,
+            is_plural=singular != word,
             may_be_verb=not tags
+            and not previous.has_any((Tag.CONTRACTION, Tag.TITLE))
             and match.group().islower()
             and has_verb_ending(word, lexicon.locale),
             is_doubtful=value is not None and text.startswith("?", match.end()),

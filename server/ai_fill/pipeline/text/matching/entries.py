@@ -51,9 +51,9 @@ class CustomerEntry:
 
 
 @dataclass(frozen=True, slots=True, eq=False)
-class OwnedAsset:
+class AssetEntry:
     asset: Asset
-    owner: Customer
+    owner: Customer | None
     terms: tuple[str, ...]
 
     @property

@@ -21,6 +21,7 @@ from ai_fill.pipeline.text.language.tokens import Tokens, rewrite_token
 
 MAX_NOUN_PHRASE_LENGTH = 4
 MAX_ASSET_DISTANCE = 2
+MAX_VERB_DISTANCE = 6
 
 _COUNT_LEAD_TAGS = (Tag.COORDINATOR, Tag.ADD, Tag.NEED, Tag.WITH)
 
@@ -41,6 +42,7 @@ def replace_homophones(tokens: Tokens, lexicon: Lexicon) -> Tokens:
             token = merge_number_tokens(
                 [result.pop(), token], (token.value or 0) + (multiplier - 1) * magnitude
             )
+            token = replace(token, is_doubtful=_can_introduce_price(tokens, index - 1))
         elif token.text in lexicon.unit_homophones and _follows_number(tokens, index):
             token = rewrite_token(token, lexicon.unit_homophones[token.text], lexicon)
         result.append(token)
@@ -59,6 +61,16 @@ def _find_misheard_multiplier(tokens: Tokens, index: int, lexicon: Lexicon) -> D
     )
 
 
+def _can_introduce_price(tokens: Tokens, index: int) -> bool:
+    """Detect "a pump for hundred ten" and "change it to hundred", where "a" may have been lost."""
+    if tokens.get(index - 1).has_any((Tag.PRICE_MARKER, Tag.RECIPIENT, Tag.COPULA)):
+        return False
+    return Tag.PRICE_MARKER in tokens[index].tags or (
+        Tag.RECIPIENT in tokens[index].tags
+        and tokens.has_recent(index, MAX_VERB_DISTANCE, (Tag.CHANGE, Tag.REMOVE))
+    )
+
+
 def _follows_number(tokens: Tokens, index: int) -> bool:
     previous = tokens.get_preceding(index)
     if Tag.PART in tokens[index].tags:
@@ -74,9 +86,9 @@ def _completes_tens(tokens: Tokens, index: int) -> bool:
     """Detect "twenty too". A preposition after a number is usually itself."""
     previous, token = tokens.get_preceding(index), tokens[index]
     following = tokens.get_continuation(index + 1)
-    is_dangling = not following.text or following.has_any((Tag.CONJUNCTION, Tag.CURRENCY))
+    ends_clause = not following.text or following.has_any((Tag.CONJUNCTION, Tag.CURRENCY))
     return previous.value in range(2 * TEN, HUNDRED, TEN) and (
-        is_dangling or not token.has_any(FUNCTION_TAGS | {Tag.EXCLUDE_NEXT})
+        ends_clause or not token.has_any(FUNCTION_TAGS | {Tag.EXCLUDE_NEXT})
     )
 
 
@@ -92,7 +104,11 @@ def _is_amount_position(tokens: Tokens, index: int) -> bool:
         and Tag.COMMON not in following.tags
         and Tag.OF not in tokens[index].tags
     )
-    return is_unit or (Tag.CURRENCY in following.tags and following.text != "$")
+    return is_unit or (
+        Tag.CURRENCY in following.tags
+        and following.text != "$"
+        and not following.has_any(NAME_TAGS)
+    )
 
 
 def _is_count_position(tokens: Tokens, index: int, lexicon: Lexicon) -> bool:
@@ -103,7 +119,10 @@ def _is_count_position(tokens: Tokens, index: int, lexicon: Lexicon) -> bool:
     ):
         return False
     has_no_other_role = Tag.RECIPIENT not in token.tags and not previous.has_any(TRADE_TAGS)
-    if previous.has_any(_COUNT_LEAD_TAGS) or has_no_other_role:
+    follows_command = Tag.CHANGE in lexicon.get_tags(
+        (tokens.get(index - 2).text, previous.text), ()
+    )
+    if previous.has_any(_COUNT_LEAD_TAGS) or follows_command or has_no_other_role:
         return True
     follows_asset = tokens.has_recent(
         index, MAX_ASSET_DISTANCE, BRAND_TAGS | {Tag.AMBIGUOUS_MODEL, Tag.POSSESSIVE}
@@ -124,7 +143,9 @@ def _opens_plural_phrase(tokens: Tokens, start: int, lexicon: Lexicon) -> bool:
             or word.has_any(TRADE_TAGS | {Tag.AMBIGUOUS_MODEL})
             or (word.is_plural and index > start)
         )
-        is_modifier = Tag.PART in tokens.get(index + 1).tags and index > start
+        is_modifier = Tag.PART in tokens.get(index + 1).tags and (
+            index > start or word.tags <= {Tag.COMMON, Tag.SYMPTOM}
+        )
         if not (is_noun or is_modifier) or word.has_any(FUNCTION_TAGS | {Tag.ACTION}):
             return False
         if word.is_plural:

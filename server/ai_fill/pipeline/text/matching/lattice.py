@@ -107,7 +107,9 @@ def _list_digit_group_edges(tokens: Tokens, start: int, lexicon: Lexicon) -> Ite
     digits = ""
     for index in range(start, start + MAX_DIGIT_GROUPS):
         group = tokens.get_continuation(index) if digits else tokens[start]
-        group_digits = lexicon.spelled_characters.get(group.text, group.term)
+        group_digits = lexicon.spelled_characters.get(
+            group.text, group.term if group.is_spoken_number else group.text
+        )
         if not group_digits.isdigit():
             return
         digits += group_digits

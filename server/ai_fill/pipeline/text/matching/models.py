@@ -12,7 +12,7 @@ from ai_fill.pipeline.text.language.tokens import Token, Tokens
 
 MODEL_YEARS = (1950, 2050)
 MAX_CODE_LETTERS = 3
-MAX_COUNT = 6
+MAX_COUNT_AFTER_MODEL = 6
 MAX_COUNTED_WORDS = 3
 MAX_PLATE_TOKENS = 4
 MAX_LABEL_TOKENS = 10
@@ -27,6 +27,8 @@ class Model:
 
     terms: frozenset[str] = frozenset()
     variants: frozenset[str] = frozenset()
+    # False for a make and a code, which may be a part's own: "Mouse Logitech M90".
+    is_listed: bool = True
 
     def fits_asset(self, asset: "Model") -> bool:
         """Tell whether a part for this model, or list of models, fits `asset`."""
@@ -36,7 +38,7 @@ class Model:
         return self.terms <= asset.terms or bool(asset.terms and asset.terms <= self.terms)
 
 
-def build_model(tokens: Iterable[Token], lexicon: Lexicon) -> Model:
+def build_model(tokens: list[Token], lexicon: Lexicon) -> Model:
     terms, variants = set(), set()
     for token in tokens:
         is_generic = token.has_any(
@@ -59,7 +61,8 @@ def build_model(tokens: Iterable[Token], lexicon: Lexicon) -> Model:
                     ]
                 )
             )
-    return Model(frozenset(terms), frozenset(variants))
+    is_listed = any(token.has_any((Tag.MODEL, Tag.AMBIGUOUS_MODEL)) for token in tokens)
+    return Model(frozenset(terms), frozenset(variants), is_listed)
 
 
 def has_size(words: Iterable[Token]) -> bool:
@@ -122,6 +125,8 @@ def _is_model_number(tokens: Tokens, index: int) -> bool:
         return False
     if is_integer_between(token, *MODEL_YEARS) or _ENGINE_SIZE.fullmatch(token.text):
         return True
+    if Tag.DEVICE in previous.tags and Tag.OF_THE in following.tags:  # "Split 12000 da Lúcia"
+        return tokens.get(index + 2).has_any((Tag.FIRST_NAME, Tag.TITLE))
     if Tag.SIZE_UNIT in following.tags:
         return not tokens.get(index + 2).is_number and Tag.MODEL not in previous.tags
     return token.term.isdigit() and _takes_number(previous) and not _counts_next_item(tokens, index)
@@ -137,10 +142,12 @@ def _takes_number(word: Token) -> bool:
 def _counts_next_item(tokens: Tokens, index: int) -> bool:
     """Tell "Civic two tie rods" from "PlayStation 5 HDMI port"."""
     previous, token = tokens[index - 1], tokens[index]
-    if previous.is_letter or not is_integer_between(token, 0, MAX_COUNT):
+    if previous.is_letter or not is_integer_between(token, 0, MAX_COUNT_AFTER_MODEL):
         return False
     for position in range(index + 1, index + 1 + MAX_COUNTED_WORDS):
         word = tokens.get_continuation(position)
+        if token.is_spoken_number and word.is_number and not word.is_spoken_number:
+            return True  # A size follows the count: "Jetta four 205/55R16 tires".
         if not word.text or word.is_number or word.has_any(FUNCTION_TAGS):
             return word.text == "of" or Tag.POSSESSIVE in word.tags
         if word.is_plural:

@@ -74,7 +74,11 @@ def _list_joined_edges(tokens: Tokens, start: int, index: TermIndex[RecordT]) ->
             if any(word.tags <= NAME_TAGS for word in words)
             else MIN_LISTED_JOINED_SIMILARITY
         )
-        threshold = threshold if len(joined) >= MIN_INEXACT_JOINED_LENGTH else 1
+        threshold = (
+            threshold
+            if len(joined) >= MIN_INEXACT_JOINED_LENGTH and Tag.OF_THE not in words[-1].tags
+            else 1
+        )
         matches = (
             match
             for spelling in {joined, stem_noun(joined, index.locale)}

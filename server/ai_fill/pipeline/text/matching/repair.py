@@ -5,8 +5,9 @@ from dataclasses import dataclass, replace
 from functools import cache
 from typing import Protocol
 
+from rapidfuzz.distance import Indel
+
 from ai_fill.pipeline.text.language.lexicon import Lexicon
-from ai_fill.pipeline.text.language.morphology import has_verb_ending
 from ai_fill.pipeline.text.language.reader import tag_brand_phrases
 from ai_fill.pipeline.text.language.tags import BRAND_TAGS, FUNCTION_TAGS, TRADE_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import Boundary, Token, Tokens, rewrite_token
@@ -17,8 +18,7 @@ from ai_fill.pipeline.text.matching.term_index import MAX_FUZZY_LENGTH, TermInde
 
 REPAIRABLE_TAGS = TRADE_TAGS | BRAND_TAGS | {Tag.DEVICE, Tag.DISCOUNT, Tag.SIZE_UNIT}
 MIN_REPAIRED_LENGTH = 4
-MIN_LEXICON_SIMILARITY = 0.9
-MIN_INEXACT_LENGTH = 7
+MIN_SPELLING_SIMILARITY = 0.6
 MIN_PART_LENGTH = 2
 MIN_DISTINCTIVE_LENGTH = 5
 
@@ -50,7 +50,7 @@ def repair_tokens(tokens: Tokens, vocabularies: Sequence[Vocabulary], lexicon: L
             repaired.extend(
                 _respell_word(token, lexicon) or _split_word(token, vocabularies, lexicon)
             )
-        elif not _is_stutter(token, previous, lexicon):
+        elif not _is_repeated_word(token, previous, lexicon):
             repaired.append(token)
     return replace_homophones(tag_brand_phrases(repaired, lexicon), lexicon)
 
@@ -61,9 +61,11 @@ def _is_unlisted_word(token: Token, previous: Token, lexicon: Lexicon) -> bool:
         or token.text in lexicon.listed_words
         or token.text in lexicon.unit_homophones
     )
-    is_surname = token.is_capitalized and Tag.FIRST_NAME in previous.tags
+    is_in_name = (
+        token.is_capitalized and previous.is_capitalized and not previous.has_any(TRADE_TAGS)
+    )
     return MIN_REPAIRED_LENGTH <= len(token.text) <= MAX_FUZZY_LENGTH and not (
-        is_listed or is_surname
+        is_listed or is_in_name
     )
 
 
@@ -90,19 +92,18 @@ def _join_split_words(tokens: Tokens, lexicon: Lexicon) -> Tokens:
             and word.isalpha()
             and min(len(previous.text), len(token.text)) > 1
         )
-        matches = (
-            build_spelling_index(lexicon).find_similar_terms(word)
-            if is_candidate and len(word) > MIN_DISTINCTIVE_LENGTH
-            else []
-        )
-        if matches and matches[0][0] == 1:
-            joined[-1] = replace(rewrite_token(previous, matches[0][1], lexicon), end=token.end)
+        if (
+            is_candidate
+            and len(word) > MIN_DISTINCTIVE_LENGTH
+            and (homophone := _find_listed_homophone(word, lexicon))
+        ):
+            joined[-1] = replace(rewrite_token(previous, homophone, lexicon), end=token.end)
         else:
             joined.append(token)
     return joined
 
 
-def _is_stutter(token: Token, previous: Token, lexicon: Lexicon) -> bool:
+def _is_repeated_word(token: Token, previous: Token, lexicon: Lexicon) -> bool:
     is_character = token.is_number or token.is_letter or token.text in lexicon.spelled_characters
     return (
         token.text == previous.text
@@ -123,21 +124,26 @@ def _sounds_indexed(token: Token, vocabularies: Sequence[Vocabulary]) -> bool:
 
 
 def _respell_word(token: Token, lexicon: Lexicon) -> list[Token]:
-    can_be_inexact = len(token.text) >= MIN_INEXACT_LENGTH and not has_verb_ending(
-        token.text, lexicon.locale
-    )
+    """Respell only as a homophone: a word that is merely similar is usually another word."""
     for spelling in (token.text, token.term):
-        for similarity, word in build_spelling_index(lexicon).find_similar_terms(spelling)[:1]:
-            is_close = (
-                can_be_inexact
-                and similarity >= MIN_LEXICON_SIMILARITY
-                and abs(len(word) - len(spelling)) <= 1
-            )
-            # A Portuguese past tense sounds like a noun: "ralou", "ralo".
-            is_other_word = token.text.endswith("ou") and word not in lexicon.action_nouns
-            if (similarity == 1 or is_close) and not is_other_word:
-                return [rewrite_token(token, word, lexicon)]
+        word = _find_listed_homophone(spelling, lexicon)
+        # A Portuguese past tense sounds like a noun: "ralou", "ralo".
+        if word and (word in lexicon.action_nouns or not token.text.endswith("ou")):
+            return [rewrite_token(token, word, lexicon)]
     return []
+
+
+def _find_listed_homophone(spelling: str, lexicon: Lexicon) -> str | None:
+    matches = build_spelling_index(lexicon).find_similar_terms(spelling)
+    return next(
+        (
+            word
+            for similarity, word in matches
+            if similarity == 1
+            and Indel.normalized_similarity(spelling, word) >= MIN_SPELLING_SIMILARITY
+        ),
+        None,
+    )
 
 
 def _split_word(token: Token, vocabularies: Sequence[Vocabulary], lexicon: Lexicon) -> list[Token]:

@@ -45,7 +45,12 @@ def _read_spelling(
         if is_acronym(letters[:length]) and letters[:length] not in lexicon.function_words:
             return letters[:length]
     is_beside_number = tokens.get(start - 1).is_number or tokens.get(start + 1).is_number
-    return letters[0] if tokens[start].is_unknown and is_beside_number else ""
+    is_model = (
+        (letters[0], second.term) in lexicon.model_phrases
+        and second.is_number
+        and Tag.OF not in first.tags
+    )
+    return letters[0] if is_model or (first.is_unknown and is_beside_number) else ""
 
 
 def _read_letters(tokens: Tokens, start: int, lexicon: Lexicon) -> str:

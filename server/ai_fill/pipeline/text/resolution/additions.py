@@ -39,7 +39,7 @@ class Additions:
             earlier = self._additions[earlier_key]
             base_quantity = earlier.qty if mention.quantity_sign > 0 else base_quantity
             if target.items and key < earlier_key:
-                addition = _settle_tie(self._additions.pop(earlier_key), addition)
+                addition = _resolve_tie(self._additions.pop(earlier_key), addition)
             else:
                 key, addition = earlier_key, earlier
 
@@ -108,7 +108,7 @@ def _is_vaguer(key: Key, other: Key, target: Target) -> bool:
     return other <= key if target.items else key <= other
 
 
-def _settle_tie(tie: AddItem, addition: AddItem) -> AddItem:
+def _resolve_tie(tie: AddItem, addition: AddItem) -> AddItem:
     """Keep what was said of a tie when a later mention settles it: "duas molas... traseiras"."""
     addition = replace(addition, qty=max(tie.qty, addition.qty))
     return (
@@ -123,7 +123,7 @@ def _set_spoken_price(addition: AddItem, price_cents: int) -> AddItem:
 
 
 def _has_other_doubtful_price(mention: Mention, addition: AddItem) -> bool:
-    """Detect a note whose price is illegible, but is not the catalog's."""
+    """Detect a price that is illegible or ambiguous, and is not the catalog's."""
     price = mention.price
     return (
         price is not None

@@ -7,7 +7,7 @@ from ai_fill.pipeline.text.language.numbers import is_integer_between
 from ai_fill.pipeline.text.language.reader import read_tokens
 from ai_fill.pipeline.text.language.tags import CORRECTION_TAGS, FUNCTION_TAGS, WORK_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import Token, Tokens
-from ai_fill.pipeline.text.matching.entries import OwnedAsset
+from ai_fill.pipeline.text.matching.entries import AssetEntry
 from ai_fill.pipeline.text.matching.item_match import prefer_matching, select_best
 from ai_fill.pipeline.text.matching.models import MODEL_YEARS
 from ai_fill.pipeline.text.sentence.navigation import NO_SPAN, get_next, get_previous
@@ -29,8 +29,8 @@ class _LabelPart(Enum):
 
 
 def select_assets(
-    utterance: Utterance, spans: list[Span], candidates: Sequence[OwnedAsset]
-) -> list[OwnedAsset]:
+    utterance: Utterance, spans: list[Span], candidates: Sequence[AssetEntry]
+) -> list[AssetEntry]:
     """Return the candidates that the sentence names best, or none when it names none."""
     indexes = [index for span in spans if span.kind is Kind.ASSET for index in span.indexes]
     if indexes:
@@ -43,20 +43,20 @@ def select_assets(
             )
         )
     named = [
-        owned
-        for owned in candidates
-        if not naming_terms.isdisjoint(owned.terms)
-        and not _contradicts_asset(utterance, indexes, owned)
+        entry
+        for entry in candidates
+        if not naming_terms.isdisjoint(entry.terms)
+        and not _contradicts_asset(utterance, indexes, entry)
     ]
     if any(span.is_cue(*CORRECTION_TAGS) for span in spans):
-        named = prefer_matching(named, lambda owned: owned.id != utterance.draft.asset_id)
+        named = prefer_matching(named, lambda entry: entry.id != utterance.draft.asset_id)
     last_indexes = _collect_terms(utterance, _list_descriptive_indexes(spans))
     return select_best(
         named,
-        lambda owned: sum(
+        lambda entry: sum(
             1 + RECENCY_WEIGHT * index
             for term, index in last_indexes.items()
-            if term in owned.terms
+            if term in entry.terms
         ),
     )
 
@@ -126,14 +126,14 @@ def _find_definite_object(tokens: Tokens, service: Span) -> int:
     return service.end
 
 
-def _contradicts_asset(utterance: Utterance, indexes: list[int], owned: OwnedAsset) -> bool:
+def _contradicts_asset(utterance: Utterance, indexes: list[int], entry: AssetEntry) -> bool:
     """Detect another model of the same make or kind: "iPhone 14" is not "iPhone 11"."""
     said_terms = _collect_terms(utterance, indexes)
-    label = read_tokens(owned.asset.label, utterance.lexicon)
+    label = read_tokens(entry.asset.label, utterance.lexicon)
     unmatched_indexes = set(indexes)
     for index in indexes:
         for edge in utterance.asset_lattice[index]:
-            if set(edge.terms).issubset(owned.terms):
+            if set(edge.terms).issubset(entry.terms):
                 unmatched_indexes.difference_update(range(index, edge.end))
     only_said = {_classify_word(utterance.tokens[index]) for index in unmatched_indexes}
     sentence_terms = _collect_terms(utterance, range(len(utterance.tokens)))

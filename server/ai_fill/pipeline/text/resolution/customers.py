@@ -17,7 +17,7 @@ from ai_fill.pipeline.text.utterance import Utterance
 LABEL_WEIGHT = 3.0
 KNOWN_WEIGHT = 1.5
 OWNER_WEIGHT = 1.5
-BYSTANDER_PENALTY = 4.0
+THIRD_PARTY_PENALTY = 4.0
 
 
 def find_customer_span(utterance: Utterance, spans: list[Span]) -> Span | None:
@@ -63,7 +63,7 @@ def _score_name(utterance: Utterance, spans: list[Span], index: int) -> float:
         other.kind in (Kind.ASSET, Kind.PHONE, Kind.PLATE) for other in (previous, following)
     )
     is_greeted = get_previous(spans, index).is_cue(Tag.GREETING) and not is_owner
-    is_bystander = is_greeted or (
+    is_third_party = is_greeted or (
         previous.is_cue(Tag.THIRD_PARTY) and sum(other.kind is Kind.CUSTOMER for other in spans) > 1
     )
     return (
@@ -71,5 +71,5 @@ def _score_name(utterance: Utterance, spans: list[Span], index: int) -> float:
         + LABEL_WEIGHT * bool(span.tags)
         + KNOWN_WEIGHT * bool(span.customers)
         + OWNER_WEIGHT * is_owner
-        - BYSTANDER_PENALTY * is_bystander
+        - THIRD_PARTY_PENALTY * is_third_party
     )

@@ -7,7 +7,7 @@ from ai_fill.pipeline.text.language.lexicon import Lexicon
 from ai_fill.pipeline.text.language.reader import read_tokens
 from ai_fill.pipeline.text.language.tags import BRAND_TAGS, LINK_TAGS, WORK_TAGS, Tag
 from ai_fill.pipeline.text.matching.models import build_model
-from ai_fill.pipeline.text.resolution.names import capitalize_first, write_tokens
+from ai_fill.pipeline.text.resolution.names import capitalize_first, format_tokens
 from ai_fill.pipeline.text.spans.span import Span
 from ai_fill.pipeline.text.utterance import Utterance
 
@@ -15,12 +15,14 @@ _CONTRACTIONS = {"o": "do", "a": "da", "os": "dos", "as": "das"}
 
 
 def format_item_name(utterance: Utterance, span: Span, asset_label: str | None) -> str:
+    if Tag.HOUR in span.tags:
+        return utterance.lexicon.labor_name
     model = (
         _find_model_name(asset_label, utterance.lexicon)
         if asset_label and _is_model_specific(utterance, span)
         else None
     )
-    name = _write_phrase(utterance, span, has_model=model is not None)
+    name = _format_phrase(utterance, span, has_model=model is not None)
     if model is None:
         return capitalize_first(name)
     return (
@@ -35,20 +37,20 @@ def infer_item_type(utterance: Utterance, span: Span) -> ItemType:
     return "service" if span.has_any(WORK_TAGS) and not is_replaced_part else "part"
 
 
-def _write_phrase(utterance: Utterance, span: Span, *, has_model: bool) -> str:
+def _format_phrase(utterance: Utterance, span: Span, *, has_model: bool) -> str:
     """Write the phrase as a catalog would: "limpar o carburador" as "limpeza do carburador"."""
     tokens, lexicon = utterance.tokens, utterance.lexicon
     first, second = tokens[span.start], tokens.get(span.start + 1)
     is_verb = Tag.VERB in first.tags or Tag.ARTICLE in second.tags
     if not first.has_any(WORK_TAGS) or not (is_verb or span.amount):
-        return write_tokens(
+        return format_tokens(
             utterance, span.start + (first.text == "new" and len(span.indexes) > 1), span.end
         )
     action = lexicon.action_nouns.get(first.text) or utterance.get_text(span.start, span.start + 1)
-    target = write_tokens(utterance, _find_object_start(utterance, span), span.end)
+    target = format_tokens(utterance, _find_object_start(utterance, span), span.end)
     if not target:
         return (
-            write_tokens(utterance, span.start, span.end) if first.text.endswith("ing") else action
+            format_tokens(utterance, span.start, span.end) if first.text.endswith("ing") else action
         )
     if Tag.GENERIC_ACTION in first.tags and is_verb and not has_model:
         return target

@@ -8,6 +8,7 @@ from ai_fill.pipeline.operations import RemoveItem, UpdateItem
 from ai_fill.pipeline.text.language.tags import Tag
 from ai_fill.pipeline.text.resolution.prices import read_spoken_values
 from ai_fill.pipeline.text.sentence.mentions import Intent, Mention, list_amount_texts
+from ai_fill.pipeline.text.spans.span import Span
 from ai_fill.pipeline.text.utterance import Utterance
 
 
@@ -20,9 +21,9 @@ class LineEdits:
     def operations(self) -> list[UpdateItem | RemoveItem]:
         return list(self._edits.values())
 
-    def list_totals(self) -> Iterator[Decimal]:
-        """Yield the unrounded total in cents of each line that remains after the edits."""
-        for line in self._utterance.draft.items:
+    def list_totals(self, lines: Iterable[DraftItem]) -> Iterator[Decimal]:
+        """Yield the unrounded total in cents of each of `lines` that remains after the edits."""
+        for line in lines:
             edit = self._edits.get(line.id, UpdateItem(item_id=line.id, source_text=""))
             if isinstance(edit, UpdateItem):
                 price_cents = (
@@ -32,10 +33,11 @@ class LineEdits:
                 )
                 yield (edit.qty or line.qty) * price_cents
 
-    def discard_lines(self, mention: Mention, lines: Iterable[DraftItem]) -> None:
-        """Remove lines that `mention` displaces."""
+    def discard_lines(self, cause: Span, lines: Iterable[DraftItem]) -> None:
+        """Remove `lines`, which the sentence does not name. `cause` gives the source text."""
+        source_text = self._utterance.get_text(cause.start, cause.end)
         for line in lines:
-            self._set_values(mention, line, Decimal(0), None)
+            self._edits[line.id] = RemoveItem(item_id=line.id, source_text=source_text)
 
     def remove_line(self, mention: Mention, line: DraftItem) -> None:
         """Remove `line`, or only the quantity that `mention` states: "tira um pneu"."""

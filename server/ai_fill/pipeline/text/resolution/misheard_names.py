@@ -41,9 +41,9 @@ def find_misheard_customers(
         for edge in edges[:1]
     ]
     owners = {
-        owned.owner.id: owned.owner
-        for owned in index.assets.find_records(terms)
-        if index.is_current(owned.owner)
+        entry.owner.id: entry.owner
+        for entry in index.assets.find_records(terms)
+        if entry.owner and index.is_current(entry.owner)
     }
     return [
         owner

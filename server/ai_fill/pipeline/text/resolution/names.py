@@ -25,7 +25,7 @@ def format_person_name(utterance: Utterance, span: Span) -> str:
     words = name.lower().split()
     return " ".join(
         word if _is_particle(word, utterance.lexicon) else word.title() for word in words
-    )
+    ).replace("'S ", "'s ")
 
 
 def format_asset_label(utterance: Utterance, spans: list[Span]) -> str | None:
@@ -38,11 +38,11 @@ def format_asset_label(utterance: Utterance, spans: list[Span]) -> str | None:
         if not chosen or is_complement:
             chosen.append(span)
     ordered = sorted(chosen[:MAX_LABEL_SPANS], key=lambda span: span.start)
-    words = " ".join(write_tokens(utterance, span.start, span.end) for span in ordered).split()
+    words = " ".join(format_tokens(utterance, span.start, span.end) for span in ordered).split()
     return " ".join(_capitalize_label_word(word, utterance.lexicon) for word in words) or None
 
 
-def write_tokens(utterance: Utterance, start: int, end: int) -> str:
+def format_tokens(utterance: Utterance, start: int, end: int) -> str:
     """Return the original text with repaired spellings and digits: "g vinte e dois" as "g22"."""
     tokens = utterance.tokens
     text = ""
@@ -51,7 +51,7 @@ def write_tokens(utterance: Utterance, start: int, end: int) -> str:
         token, previous = tokens[index], tokens.get(index - 1)
         gap = utterance.text[previous.end : token.start] if text else ""
         is_series_number = token.is_number and previous.is_letter and not previous.is_attached
-        index, word = _write_word(utterance, index, end)
+        index, word = _format_word(utterance, index, end)
         text += (gap.strip() if is_series_number else gap) + word
     return text
 
@@ -60,7 +60,7 @@ def capitalize_first(text: str) -> str:
     return text[:1].upper() + text[1:]
 
 
-def _write_word(utterance: Utterance, index: int, end: int) -> tuple[int, str]:
+def _format_word(utterance: Utterance, index: int, end: int) -> tuple[int, str]:
     """Return the index after the word or number at `index`, and its written form."""
     token = utterance.tokens[index]
     if (groups := read_digit_groups(utterance.tokens, index)) and groups[0] <= end:

@@ -57,4 +57,4 @@ def _is_noteworthy(content: list[Span]) -> bool:
         for span in content
     ):
         return True
-    return sum(Tag.COMMON in span.tags for span in content) >= MIN_COMMON_WORDS
+    return sum(len(span.indexes) for span in content if Tag.COMMON in span.tags) >= MIN_COMMON_WORDS

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from ai_fill.pipeline.context import Customer
 from ai_fill.pipeline.operations import SetAsset, SetCustomer
 from ai_fill.pipeline.text.language.tags import Tag
-from ai_fill.pipeline.text.matching.entries import OwnedAsset
+from ai_fill.pipeline.text.matching.entries import AssetEntry
 from ai_fill.pipeline.text.matching.item_match import prefer_matching
 from ai_fill.pipeline.text.resolution.assets import select_assets
 from ai_fill.pipeline.text.resolution.customers import find_customer_span, list_customer_candidates
@@ -36,10 +36,10 @@ def resolve_parties(utterance: Utterance, spans: list[Span]) -> Parties:
         draft_customer = index.get_customer(utterance.draft.customer_id)
         owners = customers or ([draft_customer] if draft_customer and name_span is None else [])
         assets = select_assets(utterance, spans, _list_assets(utterance, owners, plate, serial))
-    if identified and name_span is None:
+    if identified and identified.owner and name_span is None:
         customers = [identified.owner]
     customers = prefer_matching(
-        customers, lambda customer: any(owned.owner is customer for owned in assets)
+        customers, lambda customer: any(entry.owner is customer for entry in assets)
     )
     asset = _build_asset(utterance, spans, assets, plate, serial)
     return Parties(
@@ -61,13 +61,13 @@ def _join_source_text(utterance: Utterance, spans: list[Span], *kinds: Kind) -> 
 
 def _list_assets(
     utterance: Utterance, owners: list[Customer], plate: str | None, serial: str | None
-) -> list[OwnedAsset]:
+) -> list[AssetEntry]:
     """Return the assets of `owners`, except those that an unknown plate or serial rules out."""
     assets = (asset for owner in owners for asset in owner.assets)
     possible = (
         asset for asset in assets if not (plate and asset.plate) and not (serial and asset.serial)
     )
-    return [owned for asset in possible if (owned := utterance.index.get_asset(asset.id))]
+    return [entry for asset in possible if (entry := utterance.index.get_asset(asset.id))]
 
 
 def _build_customer(
@@ -113,7 +113,7 @@ def _build_customer(
 def _build_asset(
     utterance: Utterance,
     spans: list[Span],
-    assets: list[OwnedAsset],
+    assets: list[AssetEntry],
     plate: str | None,
     serial: str | None,
 ) -> SetAsset | None:
@@ -137,7 +137,7 @@ def _build_asset(
         label=format_asset_label(utterance, label_spans),
         plate=plate,
         serial=serial,
-        candidate_ids=tuple(owned.id for owned in assets),
+        candidate_ids=tuple(entry.id for entry in assets),
         source_text=source_text,
     )
 
@@ -152,7 +152,7 @@ def _names_new_asset(utterance: Utterance, spans: list[Span], index: int) -> boo
     ):
         # An unlisted word of some other customer's label is a model only if it opens that label.
         term = utterance.tokens[span.start].text
-        return any(term in owned.terms[:2] for owned in utterance.index.assets.find_records([term]))
+        return any(term in entry.terms[:2] for entry in utterance.index.assets.find_records([term]))
     if utterance.draft.asset_id and not span.has_any((Tag.MODEL, Tag.MAKE)):
         return False
     previous = spans[index - 1]
@@ -175,5 +175,5 @@ def _find_asset_label(
         utterance, [span for span in spans if span.kind is Kind.ASSET and Tag.MODEL in span.tags]
     ):
         return label
-    owned = utterance.index.get_asset(utterance.draft.asset_id)
-    return owned.asset.label if owned else utterance.draft.asset_label
+    entry = utterance.index.get_asset(utterance.draft.asset_id)
+    return entry.asset.label if entry else utterance.draft.asset_label

@@ -23,7 +23,7 @@ _STATEMENT_TAGS = frozenset({Tag.COPULA, Tag.RECIPIENT, Tag.CHANGE})
 
 @dataclass(frozen=True)
 class SpokenValues:
-    """None stands for a value that was not said, or that OCR doubted."""
+    """None stands for a value that was not said, or that is doubtful."""
 
     quantity: Decimal | None
     unit_price_cents: int | None
@@ -47,9 +47,16 @@ def read_spoken_values(
         return SpokenValues(
             count, _choose_nearest_price(readings, known_price_cents, is_stated=is_stated)
         )
-    # "Transmission, twenty two fifty" is not 22.50.
-    is_major_job = Tag.MAJOR_JOB in utterance.tokens[mention.span.end - 1].tags
-    return SpokenValues(count, max(readings) if is_major_job else readings[0])
+    return SpokenValues(count, _choose_typical_price(utterance, mention, readings))
+
+
+def _choose_typical_price(utterance: Utterance, mention: Mention, readings: list[int]) -> int:
+    """Read "twenty two fifty" as 2,250 for a transmission, and "two fifty" as 2.50 for a bolt."""
+    tags = utterance.tokens[mention.span.end - 1].tags
+    if Tag.MAJOR_JOB in tags:
+        return max(readings)
+    unit_tags = mention.quantity.unit_tags if mention.quantity else frozenset()
+    return min(readings) if Tag.LOW_PRICED in tags | unit_tags else readings[0]
 
 
 def _choose_nearest_price(readings: list[int], known_cents: int, *, is_stated: bool) -> int | None:

@@ -8,7 +8,7 @@ from ai_fill.pipeline.text.spans.span import AmountRole, Kind, Span
 STRONG_EVIDENCE = 12.0
 MODERATE_EVIDENCE = 4.0
 WEAK_EVIDENCE = 1.0
-FAINT_EVIDENCE = 0.5
+MINIMAL_EVIDENCE = 0.5
 KNOWN_CUSTOMER_EVIDENCE = 1.5
 CUE_EVIDENCE = 0.7
 COMMON_WORD_COST = 0.6
@@ -73,7 +73,7 @@ def _weigh_mention(mention: Mention) -> float:
         is_whole_service = Tag.SERVICE in span.tags or (
             Tag.ACTION in span.tags and span.end > span.start + 1
         )
-        return MODERATE_EVIDENCE if is_requested or is_whole_service else FAINT_EVIDENCE
+        return MODERATE_EVIDENCE if is_requested or is_whole_service else MINIMAL_EVIDENCE
     return WEAK_EVIDENCE * (1 + is_requested)
 
 
@@ -81,11 +81,13 @@ def _weigh_span(span: Span) -> float:
     match span.kind:
         case Kind.PLATE | Kind.SERIAL:
             return STRONG_EVIDENCE
+        case Kind.WORD if Tag.CLEAR in span.tags:
+            return MODERATE_EVIDENCE
         case Kind.CUSTOMER if span.tags:
             return MODERATE_EVIDENCE
         case Kind.CUSTOMER:
-            return KNOWN_CUSTOMER_EVIDENCE if span.customers else FAINT_EVIDENCE
+            return KNOWN_CUSTOMER_EVIDENCE if span.customers else MINIMAL_EVIDENCE
         case Kind.ASSET | Kind.PHONE:
-            return FAINT_EVIDENCE if span.tags == {Tag.DEVICE} else WEAK_EVIDENCE
+            return MINIMAL_EVIDENCE if span.tags == {Tag.DEVICE} else WEAK_EVIDENCE
         case _:
             return CUE_EVIDENCE * span.has_any(_JOB_CUE_TAGS)

@@ -4,6 +4,7 @@ from decimal import Decimal
 
 from ai_fill.pipeline.operations import FillResult, Operation, SetDiscount
 from ai_fill.pipeline.text.language.tags import Tag
+from ai_fill.pipeline.text.matching.models import has_size
 from ai_fill.pipeline.text.resolution.lines import LineChanges, resolve_lines
 from ai_fill.pipeline.text.resolution.notes import collect_notes
 from ai_fill.pipeline.text.resolution.parties import Parties, resolve_parties
@@ -25,14 +26,12 @@ def build_result(
         return unrecognized
     parties = resolve_parties(utterance, spans)
     changes = resolve_lines(utterance, spans, mentions, parties.asset_label)
-    used_spans = _list_used_spans(spans, mentions, parties, changes)
+    used_spans = _list_used_spans(utterance, spans, mentions, parties, changes)
     operations: list[Operation] = [
         *(party for party in (parties.customer, parties.asset) if party),
         *changes.operations,
     ]
-    if discount and (
-        set_discount := _resolve_discount(utterance, discount, changes.calculate_subtotal())
-    ):
+    if discount and (set_discount := _resolve_discount(utterance, discount, changes)):
         operations.append(set_discount)
         used_spans.update(discount.spans)
     elif _is_failed_correction(utterance, changes, has_parties=bool(operations)):
@@ -59,9 +58,9 @@ def _is_failed_correction(utterance: Utterance, changes: LineChanges, *, has_par
 
 
 def _resolve_discount(
-    utterance: Utterance, discount: Discount, subtotal_cents: int
+    utterance: Utterance, discount: Discount, changes: LineChanges
 ) -> SetDiscount | None:
-    cents = _calculate_discount(discount, subtotal_cents)
+    cents = _calculate_discount(discount, changes)
     if cents is None or discount.amount.is_doubtful:
         return None
     indexes = [index for span in discount.spans for index in span.indexes]
@@ -70,11 +69,14 @@ def _resolve_discount(
     )
 
 
-def _calculate_discount(discount: Discount, subtotal_cents: int) -> int | None:
+def _calculate_discount(discount: Discount, changes: LineChanges) -> int | None:
     """Return the discount in cents, or None for a target total above the subtotal."""
-    amount = discount.amount
+    amount, subtotal_cents = discount.amount, changes.calculate_subtotal()
     if amount.role is AmountRole.PERCENT:
-        return round_half_up(subtotal_cents * min(amount.value, MAX_PERCENT) / MAX_PERCENT)
+        base_cents = (
+            changes.calculate_item_total(discount.item) if discount.item else subtotal_cents
+        )
+        return round_half_up(base_cents * min(amount.value, MAX_PERCENT) / MAX_PERCENT)
     if not discount.is_target_total:
         return convert_to_cents(amount.value)
     totals = map(convert_to_cents, amount.readings)
@@ -84,11 +86,31 @@ def _calculate_discount(discount: Discount, subtotal_cents: int) -> int | None:
 
 
 def _list_used_spans(
-    spans: list[Span], mentions: Mentions, parties: Parties, changes: LineChanges
+    utterance: Utterance,
+    spans: list[Span],
+    mentions: Mentions,
+    parties: Parties,
+    changes: LineChanges,
 ) -> set[Span]:
     kinds = {Kind.ASSET, Kind.PLATE, Kind.SERIAL}
     if parties.customer:
         kinds |= {Kind.CUSTOMER, Kind.PHONE}
     resolved = (mention for mention in mentions.values() if mention not in changes.unresolved)
-    item_spans = {span for mention in resolved for span in (mention.span, *mention.amount_spans)}
+    item_spans = {
+        span
+        for mention in resolved
+        for span in (mention.span, *mention.amount_spans)
+        if not _has_unrecorded_size(utterance, span, changes)
+    }
     return item_spans | {span for span in spans if span.kind in kinds}
+
+
+def _has_unrecorded_size(utterance: Utterance, span: Span, changes: LineChanges) -> bool:
+    """Detect "bateria 60 amperes" for the catalog's "Bateria": only the notes can keep the size."""
+    text = utterance.get_text(span.start, span.end)
+    names = (
+        addition.name for addition in changes.additions.operations if addition.source_text == text
+    )
+    return has_size(utterance.tokens[span.start : span.end]) and any(
+        not any(map(str.isdigit, name)) for name in names
+    )

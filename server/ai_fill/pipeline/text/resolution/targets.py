@@ -143,9 +143,7 @@ def _filter_by_model(utterance: Utterance, match: ItemMatch, model: Model) -> li
     entries = prefer_matching(list(dict.fromkeys(entries)), match.covers_head)
     if not model.terms:
         return [entry for entry in entries if not entry.is_asset_alias]
-    generic = [
-        entry for entry in entries if entry.model is None or isinstance(entry.source, DraftItem)
-    ]
+    generic = [entry for entry in entries if _fits_any_model(utterance, entry)]
     fitting = [entry for entry in entries if entry.model and entry.model.fits_asset(model)]
     specific = select_best(
         fitting, lambda entry: len(entry.model.terms & model.terms) if entry.model else 0
@@ -158,6 +156,14 @@ def _filter_by_model(utterance: Utterance, match: ItemMatch, model: Model) -> li
         if isinstance(entry.source, DraftItem)
         or (match.covers_name(entry) and not any(map(match.covers_name, specific)))
     ]
+
+
+def _fits_any_model(utterance: Utterance, entry: ItemEntry) -> bool:
+    if entry.model is None or isinstance(entry.source, DraftItem):
+        return True
+    if entry.model.is_listed or entry.is_asset_alias or utterance.line_of_work == "equipment":
+        return False
+    return utterance.line_of_work == "automotive" or Tag.MODEL_SPECIFIC_PART not in entry.head.tags
 
 
 def _rank_entries(

@@ -1,7 +1,8 @@
 """The surroundings of an amount: its neighboring words and the items that it can belong to."""
 
 from collections.abc import Collection
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
+from itertools import takewhile
 
 from ai_fill.pipeline.text.language.tags import LINK_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import Boundary
@@ -12,12 +13,13 @@ from ai_fill.pipeline.text.sentence.navigation import (
     scan_backward,
     scan_forward,
 )
-from ai_fill.pipeline.text.spans.span import Amount, Kind, Span
+from ai_fill.pipeline.text.spans.span import Amount, AmountRole, Kind, Span
+from ai_fill.pipeline.text.utterance import Utterance
 
 MAX_SPANS_FROM_ITEM = 12
 
 _QUANTITY_LEAD_TAGS = frozenset(
-    {Tag.OF, Tag.FILLER, Tag.MORE, Tag.FEWER, Tag.MODIFIER, Tag.CONTAINER}
+    {Tag.OF, Tag.FILLER, Tag.MORE, Tag.FEWER, Tag.MODIFIER, Tag.CONTAINER, Tag.UNIT}
 )
 _PRICE_LEAD_TAGS = LINK_TAGS | {Tag.REPLACEMENT_LINK, Tag.EACH, Tag.LINE_TOTAL}
 _FIELD_LABEL_TAGS = (Tag.PRICE_MARKER, Tag.QUANTITY_LABEL, Tag.EACH)
@@ -30,12 +32,16 @@ class AmountContext:
     amount: Amount
     word_before: Span
     word_after: Span
-    # The tags of all the words back to the previous item or amount.
-    cues_before: frozenset[Tag]
+    # The words back to the previous item or amount.
+    words_before: list[Span]
     previous: Mention | None
     # The next item, if the amount can count it ("2 litros de óleo") or price it ("80 for the tow").
     counted: Mention | None
     priced: Mention | None
+
+    @property
+    def cues_before(self) -> frozenset[Tag]:
+        return collect_cues(iter(self.words_before))
 
     @property
     def is_marked_as_price(self) -> bool:
@@ -49,10 +55,17 @@ class AmountContext:
         )
 
     @property
-    def is_previous_waiting(self) -> bool:
+    def follows_unpriced_item(self) -> bool:
         """Tell whether the previous item has no price and nothing separates it from the amount."""
         is_separated = self.span.boundary or self.word_before.is_cue(*_CLAUSE_OPENING_TAGS)
         return self.previous is not None and self.previous.price is None and not is_separated
+
+    @property
+    def is_in_other_clause(self) -> bool:
+        """Tell whether a subject or a verb of its own leads to the amount: "ele achou por 300"."""
+        return not self.cues_before.isdisjoint(
+            (Tag.PRONOUN, Tag.ANOTHER, Tag.CUSTOMER_LABEL)
+        ) or any(word.tags <= {Tag.COMMON} for word in self.words_before)
 
     @property
     def quantity_sign(self) -> int:
@@ -63,26 +76,38 @@ class AmountContext:
 
 
 def read_amount_context(
-    spans: list[Span], index: int, amount: Amount, mentions: Mentions
+    utterance: Utterance, spans: list[Span], index: int, amount: Amount, mentions: Mentions
 ) -> AmountContext:
-    def find_next(skipping: Collection[Tag]) -> Mention | None:
+    def find_next(skipping: Collection[Tag], limit: Boundary = Boundary.NONE) -> Mention | None:
         later = (
-            span for span in scan_forward(spans, index) if span.kind not in (Kind.SIZE, Kind.ASSET)
+            span
+            for span in scan_forward(spans, index, limit)
+            if span.kind not in (Kind.SIZE, Kind.ASSET)
         )
         return mentions.get(find_first(later, skipping))
 
     word_after = find_first(scan_forward(spans, index), (Tag.FILLER,))
     # An article ends a quantity's reach ("80 o filtro"), except in "two of the filters".
     articles = {Tag.ARTICLE} if word_after.is_cue(Tag.OF, Tag.MORE) else set()
+    unit = find_first(scan_forward(spans, index), (Tag.MORE,))
+    if word_after.is_cue(Tag.MORE) and unit.is_cue(Tag.UNIT):  # "Two more quarts"
+        amount = replace(
+            amount,
+            role=AmountRole.QUANTITY,
+            unit=utterance.tokens[unit.start].term,
+            unit_tags=unit.tags,
+        )
     return AmountContext(
         span=spans[index],
         amount=amount,
         word_before=find_first(scan_backward(spans, index), (Tag.FILLER,)),
         word_after=word_after,
-        cues_before=collect_cues(scan_backward(spans, index, Boundary.PHRASE)),
+        words_before=list(
+            takewhile(lambda span: span.is_word, scan_backward(spans, index, Boundary.PHRASE))
+        ),
         previous=_find_previous(spans, index, mentions),
         counted=find_next(_QUANTITY_LEAD_TAGS | articles),
-        priced=find_next(_PRICE_LEAD_TAGS),
+        priced=find_next(_PRICE_LEAD_TAGS, Boundary.NONE if index else Boundary.PHRASE),
     )
 
 
@@ -102,9 +127,15 @@ def _find_previous(spans: list[Span], index: int, mentions: Mentions) -> Mention
 
 
 def _opens_other_subject(spans: list[Span], index: int) -> bool:
-    """Detect "e a corrida deu 30", whose amount is not the previous item's."""
+    """Detect "e a corrida deu 30" and "e três buchas", whose amount is not the previous item's."""
     later = scan_forward(spans, index)
-    if not (spans[index].is_cue(Tag.COORDINATOR) and find_first(later).is_cue(Tag.ARTICLE)):
+    determiner, noun = find_first(later), find_first(later)
+    if not spans[index].is_cue(Tag.COORDINATOR):
         return False
-    noun = find_first(later)
-    return noun.is_word and noun.tags <= {Tag.COMMON, Tag.UNIT}
+    if determiner.is_count:
+        return noun.is_unknown_word or noun.is_cue(Tag.PART)
+    return (
+        determiner.is_cue(Tag.ARTICLE)
+        and noun.is_word
+        and noun.tags <= {Tag.COMMON, Tag.UNIT, Tag.PART, Tag.MODIFIER}
+    )

@@ -4,13 +4,13 @@ from collections.abc import Collection
 from dataclasses import replace
 
 from ai_fill.pipeline.text.language.numbers import MAX_COUNT, MAX_LIKELY_COUNT
-from ai_fill.pipeline.text.language.tags import Tag
+from ai_fill.pipeline.text.language.tags import WORK_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import Boundary
 from ai_fill.pipeline.text.sentence.amount_context import AmountContext, read_amount_context
 from ai_fill.pipeline.text.sentence.mentions import Intent, Mention, Mentions
 from ai_fill.pipeline.text.sentence.navigation import NO_SPAN
 from ai_fill.pipeline.text.sentence.units import can_be_measured_in, is_measured_in
-from ai_fill.pipeline.text.spans.span import AmountRole, Kind, Span
+from ai_fill.pipeline.text.spans.span import Amount, AmountRole, Kind, Span
 from ai_fill.pipeline.text.utterance import Utterance
 
 HOURS_PER_DAY = 24
@@ -18,7 +18,7 @@ MAX_PRICE_REDUCTION = 4
 MAX_QUANTITY = 2000
 MAX_PLURAL_COUNT = 500
 MAX_SINGULAR_COUNT = 9
-MAX_CONTESTED_COUNT = 4
+MAX_AMBIGUOUS_COUNT = 4
 
 _EDIT_TAGS = frozenset(
     {
@@ -44,7 +44,7 @@ def attach_amounts(
     for index, span in enumerate(spans):
         if span.kind is not Kind.AMOUNT or span.amount is None or span in reserved:
             continue
-        context = read_amount_context(spans, index, span.amount, mentions)
+        context = read_amount_context(utterance, spans, index, span.amount, mentions)
         if _belongs_to_no_item(context):
             continue
         if context.counted and _is_leading_quantity(utterance, context, context.counted):
@@ -56,25 +56,28 @@ def attach_amounts(
         elif not mentions and _is_unnamed_edit(utterance, spans, context):
             mentions[span] = Mention(span, context.cues_before)
             _attach_trailing_amount(utterance, context, mentions[span])
+    _mark_small_prices(utterance, mentions)
 
 
 def _belongs_to_no_item(context: AmountContext) -> bool:
-    """Detect a percentage, a mileage, "Total 440,00" and "sinal de 100"."""
+    """Detect a percentage, a past price, a mileage, "Total 440,00" and "sinal de 100"."""
     amount, previous = context.amount, context.previous
-    if amount.role is AmountRole.PERCENT:
+    if amount.role is AmountRole.PERCENT or (
+        Tag.HISTORY in context.cues_before and context.span.is_price and not context.span.boundary
+    ):
         return True
     if amount.role is AmountRole.QUANTITY:
         return amount.value > MAX_QUANTITY
     if Tag.ORDER_TOTAL not in context.cues_before:
         return False
     # "Dois pneus, total 600" is the total of one line.
-    awaits_total = (
+    lacks_line_total = (
         previous
         and previous.quantity
         and not previous.price
         and Tag.LINE_TOTAL in previous.cues_after
     )
-    return not awaits_total
+    return not lacks_line_total
 
 
 def _is_unnamed_edit(utterance: Utterance, spans: list[Span], context: AmountContext) -> bool:
@@ -89,18 +92,23 @@ def _is_unnamed_edit(utterance: Utterance, spans: list[Span], context: AmountCon
 def _is_leading_quantity(utterance: Utterance, context: AmountContext, mention: Mention) -> bool:
     amount = context.amount
     if amount.role is AmountRole.QUANTITY:
-        return not _measures_previous_item(utterance, context)
+        is_duration = (
+            Tag.PART in mention.span.tags
+            and not mention.span.has_any(WORK_TAGS)
+            and not can_be_measured_in(utterance, mention.span, amount)
+        )
+        return not is_duration and not _measures_previous_item(utterance, context)
     if amount.role is AmountRole.MONEY or amount.alternative or not amount.value:
         return False
     is_plural = utterance.is_plural(mention.span.start, mention.span.end)
     # In "troca X por dois Y", "por" marks no price.
     if context.is_marked_as_price and not mention.replaces:
         return is_plural and amount.value <= MAX_SINGULAR_COUNT
-    if context.is_previous_waiting:
+    if context.follows_unpriced_item:
         if is_plural and _is_far_below_catalog_price(context):
             return True
         needs_price = context.previous and context.previous.span.match is None
-        max_singular_count = MAX_CONTESTED_COUNT if needs_price else MAX_SINGULAR_COUNT
+        max_singular_count = MAX_AMBIGUOUS_COUNT if needs_price else MAX_SINGULAR_COUNT
         return amount.value <= (MAX_COUNT if is_plural else max_singular_count)
     can_be_many = is_plural and not context.word_after.is_cue(Tag.OF)
     return amount.value <= (MAX_PLURAL_COUNT if can_be_many else MAX_COUNT)
@@ -118,7 +126,7 @@ def _measures_previous_item(utterance: Utterance, context: AmountContext) -> boo
     if (
         previous is None
         or previous.quantity
-        or not context.is_previous_waiting
+        or not context.follows_unpriced_item
         or context.word_after.is_cue(Tag.OF)
     ):
         return False
@@ -133,12 +141,15 @@ def _is_leading_price(context: AmountContext) -> bool:
         return context.amount.role is AmountRole.MONEY or context.word_after.is_word
     is_linked = context.word_after.is_cue(Tag.OF, Tag.LOCATIVE, Tag.REPLACEMENT_LINK)
     if previous.price is not None:
-        is_new_value = context.word_before.is_cue(Tag.RECIPIENT)  # "De 560 pra 520"
-        return not is_new_value and (is_linked or previous.price.value > MAX_COUNT)
+        # "De 560 pra 520", "entre 200 e 250"
+        is_second_value = (
+            context.word_before.is_cue(Tag.RECIPIENT, Tag.RANGE) or Tag.RANGE in previous.cues_after
+        )
+        return not is_second_value and (is_linked or previous.price.value > MAX_COUNT)
     if context.span.boundary:
         return True
     has_known_price = previous.span.match is not None and not context.is_marked_as_price
-    return is_linked and (has_known_price or not context.is_previous_waiting)
+    return is_linked and (has_known_price or not context.follows_unpriced_item)
 
 
 def _attach_trailing_amount(utterance: Utterance, context: AmountContext, mention: Mention) -> None:
@@ -147,16 +158,41 @@ def _attach_trailing_amount(utterance: Utterance, context: AmountContext, mentio
     if _is_trailing_quantity(context, mention):
         if can_be_measured_in(utterance, mention.span, context.amount):
             _set_quantity(mention, context)
-    elif mention.price is None or context.cues_before & {Tag.RECIPIENT, Tag.CHANGE}:
+    elif mention.price:
+        _attach_second_price(context, mention, mention.price)
+    elif not _restates_quantity(context, mention):
         _set_price(mention, context)
-    elif context.is_marked_as_price or (
-        mention.price.role is AmountRole.UNKNOWN and not context.cues_before
-    ):
-        # The earlier number was a count ("pneu 4 350") or a size ("bateria de 60, 400").
-        max_count = MAX_LIKELY_COUNT if context.is_marked_as_price else MAX_COUNT
-        if mention.price.role is AmountRole.UNKNOWN and mention.price.value <= max_count:
-            mention.quantity = mention.quantity or mention.price
+
+
+def _restates_quantity(context: AmountContext, mention: Mention) -> bool:
+    """Detect "duas bandejas, dos dois lados" and "two struts, both sides"."""
+    counts_word = context.word_after.is_cue(Tag.MODIFIER) and not context.is_marked_as_price
+    return mention.quantity is not None and context.span.is_count and counts_word
+
+
+def _attach_second_price(context: AmountContext, mention: Mention, earlier: Amount) -> None:
+    """Replace the `earlier` price of `mention`, keep it, or mark it as doubtful."""
+    is_bare = earlier.role is AmountRole.UNKNOWN
+    is_price = context.is_marked_as_price or (
+        is_bare and not context.cues_before and context.word_before.kind is not Kind.CUSTOMER
+    )
+    if Tag.RANGE in context.cues_before | mention.cues_after:  # "140 or 150"
+        mention.price = replace(earlier, is_doubtful=True)
+    elif (
+        is_price
+        and is_bare
+        and earlier.value <= (MAX_LIKELY_COUNT if context.is_marked_as_price else MAX_COUNT)
+    ):  # "Pneu 4 350"
+        mention.quantity = mention.quantity or earlier
         _set_price(mention, context)
+    elif context.cues_before & {Tag.CHANGE, Tag.GRANT}:  # "450, mas faço por 400"
+        _set_price(mention, context)
+    elif is_price or context.word_before.is_cue(Tag.RECIPIENT):
+        if context.is_in_other_clause:
+            mention.price = replace(earlier, is_doubtful=True)
+        else:  # "De 560 pra 520". The first number goes to the notes, as it may be a size.
+            mention.amount_spans.pop()
+            _set_price(mention, context)
 
 
 def _is_trailing_quantity(context: AmountContext, mention: Mention) -> bool:
@@ -173,11 +209,16 @@ def _is_trailing_quantity(context: AmountContext, mention: Mention) -> bool:
 
 
 def _is_in_remark(utterance: Utterance, context: AmountContext, mention: Mention) -> bool:
-    """Detect a number that belongs to other words: "tem um barulho", "Chego umas 5"."""
+    """Detect a number that belongs to other words: "tem um barulho", "it shakes at 60"."""
     if Tag.INDEFINITE in context.span.tags:
         ends_phrase = context.word_after.is_cue(Tag.ADVERB, Tag.CONJUNCTION, Tag.MORE, Tag.FEWER)
         return context.word_after is not NO_SPAN and not ends_phrase
-    if Tag.SCHEDULE in context.cues_before and context.amount.value <= HOURS_PER_DAY:
+    is_speed = (
+        Tag.SYMPTOM in context.cues_before
+        and context.word_before.is_cue(Tag.LOCATIVE, Tag.ARTICLE)
+        and not context.word_after.is_cue(Tag.EACH)
+    )
+    if is_speed or _is_time_of_day(context):
         return True
     has_cue = context.is_marked_as_price or context.cues_before & {
         Tag.PRICE_MARKER,
@@ -198,6 +239,34 @@ def _is_in_remark(utterance: Utterance, context: AmountContext, mention: Mention
         Tag.COPULA, Tag.PRONOUN
     )
     return is_other_sentence and not refers_back
+
+
+def _is_time_of_day(context: AmountContext) -> bool:
+    """Detect "amanhã umas 10" and "he picks up at 5"."""
+    follows_verb = (
+        context.word_before.is_cue(Tag.LOCATIVE)
+        and context.is_in_other_clause
+        and context.span.is_count
+        and not context.word_after.is_cue(Tag.EACH)
+    )
+    return context.amount.value <= HOURS_PER_DAY and (
+        Tag.SCHEDULE in context.cues_before or follows_verb
+    )
+
+
+def _mark_small_prices(utterance: Utterance, mentions: Mentions) -> None:
+    """In a list of prices, the number after a singular new item is one too: "kit 28, plug 6"."""
+    prices = {mention: mention.price for mention in mentions.values() if mention.price}
+    if all(price.value <= MAX_COUNT for price in prices.values()):
+        return
+    for mention, price in prices.items():
+        span = mention.span
+        if (
+            MAX_AMBIGUOUS_COUNT < price.value <= MAX_COUNT
+            and span.match is None
+            and not utterance.is_plural(span.start, span.end)
+        ):
+            mention.price = replace(price, role=AmountRole.MONEY)
 
 
 def _set_quantity(mention: Mention, context: AmountContext) -> None:

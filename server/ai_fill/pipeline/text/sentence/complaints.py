@@ -51,8 +51,10 @@ def has_later_request(spans: list[Span], index: int) -> bool:
     for position, span in enumerate(scan_forward(spans, index, Boundary.SENTENCE), index + 1):
         if span.kind is Kind.ITEM:
             return False
-        if span.is_cue(Tag.GENERIC_ACTION, Tag.ADD) or (
-            span.amount and span.amount.role is AmountRole.MONEY
+        if (
+            span.is_cue(Tag.GENERIC_ACTION, Tag.ADD)
+            or span.has_role(AmountRole.MONEY)
+            or (span.is_price and spans[position - 1].is_cue(Tag.COPULA))
         ):
             later = (other for other in scan_forward(spans, position) if not other.is_count)
             return (

@@ -1,13 +1,16 @@
 """Finds the discount: an amount, a percentage, a target total, or its removal."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from decimal import Decimal
 
+from ai_fill.pipeline.text.language.numbers import HALF
 from ai_fill.pipeline.text.language.tags import FUNCTION_TAGS, LINK_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import Boundary
 from ai_fill.pipeline.text.sentence.navigation import (
     NO_SPAN,
     find_first,
+    get_next,
+    get_previous,
     scan_backward,
     scan_forward,
 )
@@ -33,6 +36,8 @@ class Discount:
     # The cue and the amount.
     spans: tuple[Span, ...]
     is_target_total: bool = False
+    # The one item that a percentage is taken from: "10% off the labor".
+    item: Span | None = None
 
 
 def find_discount(utterance: Utterance, spans: list[Span]) -> Discount | None:
@@ -41,7 +46,7 @@ def find_discount(utterance: Utterance, spans: list[Span]) -> Discount | None:
     for index, span in enumerate(spans):
         if span.is_cue(Tag.DISCOUNT):
             discount = _read_discount(utterance, spans, index) or discount
-        elif span.is_cue(Tag.TARGET_TOTAL):
+        elif span.is_cue(Tag.TARGET_TOTAL) or _totals_several_items(utterance, spans, index):
             target = _read_target_total(utterance, spans, index)
             if target and not (discount and target.spans[1] in discount.spans):
                 discount = target
@@ -50,7 +55,44 @@ def find_discount(utterance: Utterance, spans: list[Span]) -> Discount | None:
         elif span.amount and span.amount.role is AmountRole.PERCENT:
             verb = find_first(scan_backward(spans, index), (Tag.ARTICLE, Tag.FILLER, Tag.PRONOUN))
             discount = Discount(span.amount, (verb, span)) if verb.is_cue(Tag.GRANT) else discount
-    return discount
+    return discount and replace(discount, item=_find_discounted_item(spans, discount))
+
+
+def _find_discounted_item(spans: list[Span], discount: Discount) -> Span | None:
+    index = max(map(spans.index, discount.spans))
+    link, item = (
+        get_next(spans, index),
+        find_first(scan_forward(spans, index), (Tag.LOCATIVE, Tag.OF_THE, Tag.ARTICLE)),
+    )
+    return (
+        item
+        if item.kind is Kind.ITEM
+        and (
+            link.is_cue(Tag.LOCATIVE, Tag.OF_THE)
+            or (link.is_word and spans[index].is_cue(Tag.TAKE_PARTICLE))
+        )
+        else None
+    )
+
+
+def _totals_several_items(utterance: Utterance, spans: list[Span], index: int) -> bool:
+    """Tell "a belt and an alignment, 275 total" from "two belts, 80 total"."""
+    if not (
+        spans[index].tags >= {Tag.LINE_TOTAL, Tag.ORDER_TOTAL}
+        and get_previous(spans, index).is_price
+    ) or _get_money(_find_following(spans, index)):
+        return False
+    _, last, *others = (
+        *(span for span in scan_backward(spans, index, Boundary.SENTENCE) if not span.is_word),
+        NO_SPAN,
+    )
+    return (
+        last.kind is Kind.ITEM
+        and not utterance.is_plural(last.start, last.end)
+        and not get_previous(spans, spans.index(last)).is_cue(Tag.OF)
+        and not others[0].is_count
+        and any(span.match for span in others)
+    )
 
 
 def _get_money(span: Span) -> Amount | None:
@@ -85,6 +127,8 @@ def _read_discount(utterance: Utterance, spans: list[Span], index: int) -> Disco
         ),
     )
     following = NO_SPAN if is_particle else _find_following(spans, index)
+    if preceding.amount == Amount(HALF):  # "Half off"
+        return Discount(Amount(HALF * 100, AmountRole.PERCENT), (cue, preceding))
     is_linked = spans[index - 1].is_cue(Tag.OF) or bool(
         preceding.amount and preceding.amount.role is AmountRole.PERCENT
     )
@@ -111,7 +155,10 @@ def _read_target_total(utterance: Utterance, spans: list[Span], index: int) -> D
         and not any(_get_money(span) for span in spans[spans.index(items[0]) : index])
     ):
         return None
-    for span in (_find_following(spans, index), find_first(scan_backward(spans, index), LINK_TAGS)):
+    for span in (
+        _find_following(spans, index),
+        find_first(scan_backward(spans, index), LINK_TAGS | {Tag.COMMON}),
+    ):
         amount = _get_money(span)
         if amount and amount.role is not AmountRole.PERCENT:
             return Discount(amount, (cue, span), is_target_total=True)

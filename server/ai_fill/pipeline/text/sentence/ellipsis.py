@@ -33,9 +33,11 @@ _COORDINATION_TAGS = FUNCTION_TAGS | {Tag.ADVERB, Tag.MORE}
 def complete_ellipses(utterance: Utterance, spans: list[Span]) -> list[Span]:
     spans = list(spans)
     for index, span in enumerate(spans):
-        if not _is_fragment(utterance, spans, index):
+        if _is_unit_of_previous_item(utterance, spans, index):
+            spans[index] = convert_to_filler(span)
+        elif not _is_fragment(utterance, spans, index):
             continue
-        if base := _find_base(utterance, spans, index):
+        elif base := _find_base(utterance, spans, index):
             if base.match and _can_borrow_noun(utterance, spans, index, base):
                 _complete_from_item(utterance, spans, index, base, base.match)
         elif (
@@ -45,6 +47,19 @@ def complete_ellipses(utterance: Utterance, spans: list[Span]) -> list[Span]:
         ):
             _convert_to_sibling(utterance, spans, index, utterance.line_entries, span.tags)
     return spans
+
+
+def _is_unit_of_previous_item(utterance: Utterance, spans: list[Span], index: int) -> bool:
+    """Detect "em quatro portas" after the item "Tratamento acústico (por porta)"."""
+    base = next(
+        (span.match for span in scan_backward(spans, index, Boundary.PHRASE) if span.match), None
+    )
+    if base is None or len(spans[index].indexes) > 1 or not get_previous(spans, index).is_count:
+        return False
+    term = utterance.tokens[spans[index].start].term
+    return spans[index].is_trade_noun and any(
+        entry.terms.get(term) == DETAIL_WEIGHT for entry in base.likely_entries
+    )
 
 
 def _is_fragment(utterance: Utterance, spans: list[Span], index: int) -> bool:
@@ -82,13 +97,7 @@ def _is_in_portuguese_phrase(spans: list[Span], index: int) -> bool:
         and not previous.is_cue(Tag.OF)
     ):
         return True
-    governor = find_first(scan_backward(spans, index), (Tag.OF, Tag.LOCATIVE))
-    # A name that is already whole takes no second complement: "filtro de óleo de ar".
-    is_whole = (
-        governor.match is not None and governor.match.is_complete and len(governor.match.terms) > 1
-    )
-    is_listed = is_whole and previous.is_cue(Tag.OF) and not previous.is_cue(Tag.OF_THE)
-    return _is_content(governor) and not is_listed
+    return _is_content(find_first(scan_backward(spans, index), (Tag.OF, Tag.LOCATIVE)))
 
 
 def _is_content(span: Span) -> bool:
@@ -124,10 +133,8 @@ def _can_borrow_noun(utterance: Utterance, spans: list[Span], index: int, base: 
         return False
     if not span.is_cue(Tag.PART) or base_index > index or get_previous(spans, index).is_cue(Tag.OF):
         return True
-    # A bare part is its own item, except in "filtros de ar e óleo" or as a unit: "(per vent)".
-    term, entries = utterance.tokens[span.start].term, base.match.entries if base.match else ()
-    is_unit = any(entry.terms.get(term) == DETAIL_WEIGHT for entry in entries)
-    return is_unit or utterance.tokens[base.start].is_plural
+    # A bare part is its own item, except in "filtros de ar e óleo".
+    return utterance.tokens[base.start].is_plural
 
 
 def _complete_from_item(

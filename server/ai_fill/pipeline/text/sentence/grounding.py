@@ -47,7 +47,7 @@ def _narrow_by_spans(
         narrowed = utterance.narrow_match(match, span.start, span.end)
         is_narrowed = narrowed.terms != match.terms and narrowed.has_head >= match.has_head
         match = narrowed if is_narrowed else match
-        words = [] if _is_transparent(span) else utterance.tokens[span.start : span.end]
+        words = [] if _is_generic_wrapper(span) else utterance.tokens[span.start : span.end]
         extra_words.extend(
             word
             for word in words
@@ -66,7 +66,7 @@ def _find_loose_match(utterance: Utterance, phrase: list[Span]) -> ItemMatch | N
     return ItemMatch(terms, entries) if len({entry.head.term for entry in entries}) == 1 else None
 
 
-def _is_transparent(span: Span) -> bool:
+def _is_generic_wrapper(span: Span) -> bool:
     """Tell whether `span` leaves the item as it is: "trocar a bateria" is the battery."""
     is_fitting = span.tags >= {Tag.INSTALLATION, Tag.VERB}
     return is_bare_action(span) and (
@@ -82,7 +82,7 @@ def _find_head(utterance: Utterance, phrase: list[Span]) -> Span:
         phrase,
         lambda span: span.kind is Kind.ITEM or span.is_cue(*NOUN_TAGS) or span.is_unknown_word,
     )
-    nouns = prefer_matching(nouns, lambda span: not _is_transparent(span))
+    nouns = prefer_matching(nouns, lambda span: not _is_generic_wrapper(span))
     if any(map(_is_distinctive_match, nouns)):
         nouns = [span for span in nouns if not span.is_unknown_word]
     if is_head_final:

@@ -1,7 +1,7 @@
 """Marks the items that are left out, removed or replaced."""
 
 from collections.abc import Collection
-from itertools import dropwhile, pairwise
+from itertools import dropwhile, pairwise, takewhile
 
 from ai_fill.pipeline.text.language.numbers import MAX_LIKELY_COUNT
 from ai_fill.pipeline.text.language.tags import FUNCTION_TAGS, LINK_TAGS, Tag
@@ -27,6 +27,7 @@ _OBJECT_LEAD_TAGS = LINK_TAGS | {
     Tag.CONTAINER,
     Tag.MORE,
 }
+_SWAP_TAGS = frozenset({Tag.GENERIC_ACTION, Tag.CHANGE})
 _CLAUSE_TAGS = FUNCTION_TAGS | {Tag.ADVERB, Tag.COMMON}
 
 
@@ -98,8 +99,13 @@ def _find_subject(utterance: Utterance, spans: list[Span], index: int) -> Span:
     if not cue.is_cue(*_BACKWARD_CUES) or _has_other_object(spans, index):
         return NO_SPAN
     # "Tira ela" reaches back over the reason for it.
-    reason_tags = {Tag.SYMPTOM, Tag.EXCLUDE} if cue.is_cue(Tag.REMOVE) else set()
-    earlier = skip_parties(scan_backward(spans, index, Boundary.PHRASE))
+    is_command = cue.is_cue(Tag.REMOVE) or Tag.TAKE in utterance.tokens[cue.start].tags
+    reason_tags = {Tag.SYMPTOM, Tag.EXCLUDE, Tag.EXCLUDE_NEXT} if is_command else set()
+    # "A outra tá boa" has a subject of its own.
+    earlier = takewhile(
+        lambda span: not span.is_cue(Tag.ANOTHER),
+        skip_parties(scan_backward(spans, index, Boundary.PHRASE)),
+    )
     return find_first(
         earlier, _CLAUSE_TAGS | {Tag.CUSTOMER_LABEL, Tag.SELF_CORRECTION} | reason_tags
     )
@@ -144,11 +150,18 @@ def _link_replacement(
 
 
 def _is_swap(spans: list[Span], first: Mention, second: Mention) -> bool:
-    """Detect "troca X por Y" and "change X to Y"."""
-    if {Tag.GENERIC_ACTION, Tag.CHANGE}.isdisjoint(first.cues_before | first.span.tags):
-        return False
+    """Detect "troca X por Y", "change X to Y" and "não gostou do X, troca pelo Y"."""
     between = spans[spans.index(first.span) + 1 : spans.index(second.span)]
-    if any(span.boundary or span.is_cue(Tag.CONJUNCTION) for span in (*between, second.span)):
+    if any(
+        verb.is_cue(*_SWAP_TAGS) and link.is_cue(Tag.REPLACEMENT_LINK)
+        for verb, link in pairwise(between)
+    ):
+        return not any(span.amount for span in between) and between[-1].is_cue(
+            Tag.REPLACEMENT_LINK, Tag.ARTICLE
+        )
+    if _SWAP_TAGS.isdisjoint(first.cues_before | first.span.tags) or any(
+        span.boundary or span.is_cue(Tag.CONJUNCTION) for span in (*between, second.span)
+    ):
         return False
     return any(span.is_cue(Tag.REPLACEMENT_LINK) for span in between) and not _has_price(between)
 

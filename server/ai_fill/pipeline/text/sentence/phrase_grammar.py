@@ -4,12 +4,13 @@ from dataclasses import dataclass
 
 from ai_fill.pipeline.text.language.morphology import has_verb_ending
 from ai_fill.pipeline.text.language.tags import NOUN_TAGS, WORK_TAGS, Tag
+from ai_fill.pipeline.text.sentence.navigation import NO_SPAN
 from ai_fill.pipeline.text.spans.span import Kind, Span
 from ai_fill.pipeline.text.utterance import Utterance
 
 # Tags that say nothing of a word's role in an item's name.
 _NEUTRAL_TAGS = frozenset(
-    {Tag.SURNAME, Tag.AMBIGUOUS_MODEL, Tag.MODEL_VARIANT, Tag.BUSINESS_NAME_WORD, Tag.ABBREVIATION}
+    {Tag.AMBIGUOUS_MODEL, Tag.MODEL_VARIANT, Tag.BUSINESS_NAME_WORD, Tag.ABBREVIATION}
 )
 
 
@@ -40,6 +41,8 @@ def opens_phrase(utterance: Utterance, previous: Span, span: Span, following: Sp
 
 
 def continues_phrase(utterance: Utterance, continuation: Continuation) -> bool:
+    if any(link.is_cue(Tag.RECIPIENT) for link in continuation.links):
+        return _is_purpose(utterance, continuation)
     if all(map(is_bare_action, continuation.phrase)) and _is_object(utterance, continuation):
         return True
     if utterance.lexicon.is_head_final:
@@ -48,7 +51,7 @@ def continues_phrase(utterance: Utterance, continuation: Continuation) -> bool:
         return _is_complement(utterance, continuation)
     span = continuation.span
     is_part_brand = _is_brand(span) and any(map(is_noun, continuation.phrase))
-    return _is_qualifier(utterance, span) or is_part_brand or _is_clipped_name(continuation)
+    return _is_qualifier(utterance, span) or is_part_brand or _omits_preposition(continuation)
 
 
 def is_noun(span: Span) -> bool:
@@ -101,16 +104,31 @@ def _is_object(utterance: Utterance, continuation: Continuation) -> bool:
     # "Alinhamento" is a whole item, so only a preposition gives it an object.
     is_whole_service = Tag.SERVICE in action.tags and Tag.VERB not in action.tags
     is_whole_name = action.match is not None and action.match.is_complete and span.kind is Kind.ITEM
-    if not (is_whole_service or is_whole_name) or not links:
-        return not (is_whole_service or is_whole_name)
+    if not (is_whole_service or is_whole_name):
+        return True
+    link = links[0] if links else NO_SPAN
     if utterance.lexicon.is_head_final:
         # Such a word can still be an English verb: "rekey three locks".
-        return (
+        is_verb = (
             action.match is None
-            and utterance.tokens[action.start].text in utterance.lexicon.action_nouns
-            and not links[0].is_cue(Tag.LOCATIVE)
+            and utterance.get_text(action.start, action.end).lower()
+            in utterance.lexicon.action_nouns
         )
-    return links[0].is_cue(Tag.OF, Tag.LOCATIVE)
+        return is_verb and not link.is_cue(Tag.LOCATIVE) and (bool(links) or span.is_word)
+    return link.is_cue(Tag.OF, Tag.LOCATIVE)
+
+
+def _is_purpose(utterance: Utterance, continuation: Continuation) -> bool:
+    """Detect what a new item is for: "a circuit for the charger". In an edit, "for" swaps items."""
+    links = continuation.links
+    is_linked = links[0].is_cue(Tag.RECIPIENT) and not any(link.amount for link in links)
+    is_new = not utterance.draft.items and not any(span.match for span in continuation.phrase)
+    return (
+        is_linked
+        and is_new
+        and any(map(is_noun, continuation.phrase))
+        and continuation.span.is_cue(Tag.PART)
+    )
 
 
 def _is_complement(utterance: Utterance, continuation: Continuation) -> bool:
@@ -123,10 +141,20 @@ def _is_complement(utterance: Utterance, continuation: Continuation) -> bool:
         is_verb = has_verb_ending(utterance.tokens[span.start].text, utterance.lexicon.locale)
         is_kind = is_device(span) or (span.is_word and not is_verb)
         return is_kind and not link.is_cue(Tag.OF_THE)
-    return is_noun(span) or _is_qualifier(utterance, span)
+    # Between "de" and a price, a word of any class is a kind: "sensor de chama 90".
+    precedes_price = (
+        span.is_cue(Tag.COMMON, Tag.SYMPTOM)
+        and not span.is_cue(Tag.PRICE_MARKER)
+        and continuation.following.is_price
+    )
+    return (
+        is_noun(span)
+        or _is_qualifier(utterance, span)
+        or (precedes_price and not any(other.match for other in continuation.phrase))
+    )
 
 
-def _is_clipped_name(continuation: Continuation) -> bool:
+def _omits_preposition(continuation: Continuation) -> bool:
     """Detect a written line that drops the preposition: "Filtro óleo 35"."""
     first, span = continuation.phrase[0], continuation.span
     is_two_parts = (
@@ -146,8 +174,14 @@ def _continues_compound(utterance: Utterance, continuation: Continuation) -> boo
         return _is_action_suffix(continuation)
     if not (is_noun(span) or _is_qualifier(utterance, span)):
         return False
-    if utterance.tokens[last.end - 1].has_any(WORK_TAGS):
-        return False
+    if (last_word := utterance.tokens[last.end - 1]).has_any(WORK_TAGS):
+        # Work ends a compound, except a gerund that opens one: "mulching blades".
+        return (
+            last is continuation.phrase[0]
+            and last.is_word
+            and last_word.text.endswith("ing")
+            and span.is_cue(Tag.PART)
+        )
     return not (is_noun(last) and _is_compound_boundary(utterance, last, span))
 
 

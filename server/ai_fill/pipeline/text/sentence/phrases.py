@@ -4,7 +4,12 @@ from dataclasses import replace
 
 from ai_fill.pipeline.text.language.tags import ITEM_TAGS, NOUN_TAGS, Tag
 from ai_fill.pipeline.text.sentence.grounding import find_phrase_match
-from ai_fill.pipeline.text.sentence.navigation import get_next, get_previous
+from ai_fill.pipeline.text.sentence.navigation import (
+    find_first,
+    get_next,
+    get_previous,
+    scan_forward,
+)
 from ai_fill.pipeline.text.sentence.phrase_grammar import (
     Continuation,
     continues_phrase,
@@ -30,7 +35,7 @@ def group_phrases(utterance: Utterance, spans: list[Span]) -> list[Span]:
             end = _find_phrase_end(utterance, spans, start)
         group = spans[start:end]
         grouped.extend(
-            [_build_item(utterance, group)] if _names_something(utterance, group) else group
+            [_build_item(utterance, group)] if _has_item_noun(utterance, group) else group
         )
         start = end
     return grouped
@@ -39,6 +44,8 @@ def group_phrases(utterance: Utterance, spans: list[Span]) -> list[Span]:
 def _find_phrase_end(utterance: Utterance, spans: list[Span], start: int) -> int:
     end = start + 1
     while end - start < MAX_PHRASE_SPANS:
+        if size_end := _find_bare_size_end(utterance, spans, start, end):
+            return size_end
         index = end
         while index < min(end + MAX_LINKS, len(spans)) and _is_link(spans[index]):
             index += 1
@@ -56,16 +63,34 @@ def _find_phrase_end(utterance: Utterance, spans: list[Span], start: int) -> int
     return end
 
 
+def _find_bare_size_end(
+    utterance: Utterance, spans: list[Span], start: int, end: int
+) -> int | None:
+    """Find a new part's size that could pass for its price: "disjuntor de 20", "tubo 1/2"."""
+    number = find_first(scan_forward(spans, end - 1), (Tag.OF,))
+    if not number.has_role(AmountRole.UNKNOWN) or any(span.match for span in spans[start:end]):
+        return None
+    number_index = spans.index(number)
+    is_fraction = "/" in utterance.tokens[number.start].text
+    is_linked = (
+        Tag.SIZED_PART in spans[start].tags
+        and number_index > end
+        and not get_next(spans, number_index).is_trade_noun
+        and Tag.INDEFINITE not in number.tags
+    )
+    return number_index + 1 if is_fraction or is_linked else None
+
+
 def _is_link(span: Span) -> bool:
     is_bare_count = span.is_count and span.has_role(AmountRole.UNKNOWN)
-    return is_bare_count or span.is_cue(Tag.OF, Tag.LOCATIVE, Tag.ARTICLE)
+    return is_bare_count or span.is_cue(Tag.OF, Tag.LOCATIVE, Tag.RECIPIENT, Tag.ARTICLE)
 
 
 def _drop_links(spans: list[Span]) -> list[Span]:
     return [spans[0], *(span for span in spans[1:] if not _is_link(span))]
 
 
-def _names_something(utterance: Utterance, group: list[Span]) -> bool:
+def _has_item_noun(utterance: Utterance, group: list[Span]) -> bool:
     return any(is_device(span) or span.is_cue(Tag.SERVICE) for span in group[1:]) or any(
         span.kind is Kind.ITEM
         or is_unlisted_noun(utterance, span)
@@ -76,7 +101,11 @@ def _names_something(utterance: Utterance, group: list[Span]) -> bool:
 
 def _build_item(utterance: Utterance, group: list[Span]) -> Span:
     phrase = _drop_links(group)
-    counts = (replace(span.amount, role=AmountRole.QUANTITY) for span in group if span.amount)
+    counts = (
+        replace(span.amount, role=AmountRole.QUANTITY)
+        for span in group
+        if span.amount and (span is not group[-1] or span.kind is Kind.ITEM)
+    )
     return Span(
         Kind.ITEM,
         group[0].start,

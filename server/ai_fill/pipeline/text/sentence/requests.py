@@ -8,6 +8,7 @@ from ai_fill.pipeline.text.sentence.complaints import has_later_request, is_in_c
 from ai_fill.pipeline.text.sentence.navigation import (
     collect_cues,
     find_first,
+    get_next,
     scan_backward,
     scan_forward,
     skip_parties,
@@ -43,7 +44,11 @@ def _is_requested(utterance: Utterance, spans: list[Span], index: int) -> bool:
         return _is_unlisted_request(utterance, spans, index)
     if _is_bare_verb_or_heading(utterance, span):
         return Tag.SERVICE in span.tags
-    is_counted = previous.kind is Kind.AMOUNT and Tag.INDEFINITE not in previous.tags
+    is_counted = (
+        previous.kind is Kind.AMOUNT
+        and Tag.INDEFINITE not in previous.tags
+        and not get_next(spans, index).is_cue(Tag.SYMPTOM)
+    )
     if span.has_any(WORK_TAGS) or is_counted or previous.is_cue(*_REQUEST_TAGS):
         return True
     if is_in_complaint(utterance, spans, index):
@@ -59,7 +64,11 @@ def _is_priced(spans: list[Span], index: int) -> bool:
     later = skip_parties(scan_forward(spans, index, Boundary.PHRASE))
     following = find_first(later, _PRICE_LEAD_TAGS)
     amount = following.amount if following.kind is Kind.AMOUNT else None
-    if amount is None or find_first(later, (Tag.OF,)).is_cue(Tag.DISCOUNT):
+    is_discount = (
+        find_first(later, (Tag.OF,)).is_cue(Tag.DISCOUNT)
+        and find_first(later, (Tag.OF,)).kind is not Kind.AMOUNT
+    )
+    if amount is None or is_discount:
         return False
     is_bare_price = amount.role is AmountRole.UNKNOWN and amount.value >= MIN_BARE_PRICE
     return is_bare_price or amount.role is AmountRole.MONEY
@@ -89,20 +98,37 @@ def _is_unlisted_request(utterance: Utterance, spans: list[Span], index: int) ->
         and command.is_cue(*_REQUEST_TAGS)
         and not utterance.tokens[span.start].may_be_verb
     )
-    return is_commanded or _ends_item_list(spans, index)
+    return is_commanded or _is_in_item_list(utterance, spans, index)
 
 
-def _ends_item_list(spans: list[Span], index: int) -> bool:
-    """Detect "... 70 and a <unlisted words>" at the end of a clause."""
-    earlier = scan_backward(spans, index)
-    article, conjunction, previous = find_first(earlier), find_first(earlier), find_first(earlier)
-    following = find_first(scan_forward(spans, index), (Tag.ADVERB,))
+def _is_in_item_list(utterance: Utterance, spans: list[Span], index: int) -> bool:
+    """Detect "... 70 and a <unlisted words>" and "Gol da Rita, <unlisted words> e rolamento"."""
+    earlier, later = scan_backward(spans, index, Boundary.PHRASE), scan_forward(spans, index)
+    previous, following = find_first(earlier), find_first(later, (Tag.ADVERB,))
+    has_article = Tag.INDEFINITE in previous.tags
+    previous = find_first(earlier) if has_article else previous
+    if previous.is_cue(Tag.COORDINATOR, Tag.MORE):
+        sibling = find_first(earlier)
+        if has_article:
+            return sibling.kind in (Kind.ITEM, Kind.AMOUNT) and not following.is_cue(
+                Tag.SYMPTOM, Tag.COMMON, Tag.LOCATIVE
+            )
+        is_copula = utterance.get_text(previous.start, previous.end).lower() == "é"
+        return (
+            (sibling.is_price or _is_new_listed_item(sibling))
+            and index == len(spans) - 1
+            and not is_copula
+        )
+    sibling = find_first(span for span in later if Tag.INDEFINITE not in span.tags)
     return (
-        Tag.INDEFINITE in article.tags
-        and conjunction.is_cue(Tag.COORDINATOR, Tag.MORE)
-        and previous.kind in (Kind.ITEM, Kind.AMOUNT)
-        and not following.is_cue(Tag.SYMPTOM, Tag.COMMON, Tag.LOCATIVE)
+        previous.kind in (Kind.CUSTOMER, Kind.ASSET)
+        and following.is_cue(Tag.COORDINATOR)
+        and _is_new_listed_item(sibling)
     )
+
+
+def _is_new_listed_item(span: Span) -> bool:
+    return span.kind is Kind.ITEM and span.match is None and not span.is_unlisted
 
 
 def _is_bare_verb_or_heading(utterance: Utterance, span: Span) -> bool:
@@ -128,7 +154,7 @@ def _is_incidental(utterance: Utterance, spans: list[Span], index: int) -> bool:
     if governor.kind is Kind.AMOUNT or Tag.ADD in collect_cues(scan_backward(spans, index)):
         return False
     if previous.is_cue(Tag.OF) and span.match:
-        return not governor.is_cue(Tag.ARTICLE, Tag.OF, Tag.JOB)
+        return not governor.is_cue(Tag.ARTICLE, Tag.OF, Tag.JOB, Tag.INSTEAD_OF, Tag.EXCLUDE)
     return previous.is_cue(Tag.LOCATIVE)
 
 

@@ -1,6 +1,7 @@
 """Applies what the speaker took back: "quatro, não, cinco", "Tom's, not Mike's"."""
 
 from dataclasses import replace
+from decimal import Decimal
 
 from ai_fill.pipeline.text.language.tags import FUNCTION_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import Boundary
@@ -63,14 +64,7 @@ def _apply_correction(utterance: Utterance, spans: list[Span], index: int) -> No
     cue = spans[index]
     earlier = [span for span in scan_backward(spans, index, Boundary.LINE) if not span.is_word]
     repair = _find_repair(spans, index)
-    if (
-        repair is NO_SPAN
-        and cue.is_cue(Tag.SELF_CORRECTION)
-        and len(earlier) > 1
-        and earlier[1].end == earlier[0].start
-        and earlier[0].kind is earlier[1].kind
-    ):
-        # The cue can also follow the repair: "H7... H4, na verdade".
+    if repair is NO_SPAN and cue.is_cue(Tag.SELF_CORRECTION) and _ends_with_repair(earlier):
         repair, earlier = earlier[0], earlier[1:]
     retracted = _find_retracted(earlier, repair, cue)
     if retracted is None:
@@ -105,6 +99,15 @@ def _apply_correction(utterance: Utterance, spans: list[Span], index: int) -> No
         _move_repair(spans, earlier[0], companion)
 
 
+def _ends_with_repair(earlier: list[Span]) -> bool:
+    """Detect a repair before its cue: "H7... H4, aliás", "duas velas... quatro, aliás"."""
+    last, second, third, *_ = (*earlier, NO_SPAN, NO_SPAN, NO_SPAN)
+    is_recount = last.is_count and second.kind is Kind.ITEM and third.is_count
+    return is_recount or (
+        second is not NO_SPAN and second.end == last.start and second.kind is last.kind
+    )
+
+
 def _is_kept(spans: list[Span], index: int) -> bool:
     later = scan_forward(spans, index)
     stays = (
@@ -133,8 +136,8 @@ def _find_retracted(earlier: list[Span], repair: Span, cue: Span) -> Span | None
     if repair is NO_SPAN:
         return None
     is_unique_kind = repair.kind not in (Kind.ITEM, Kind.AMOUNT)
-    reach = len(earlier) if is_unique_kind and cue.is_cue(Tag.SELF_CORRECTION) else 2
-    for span in earlier[:reach]:
+    max_distance = len(earlier) if is_unique_kind and cue.is_cue(Tag.SELF_CORRECTION) else 2
+    for span in earlier[:max_distance]:
         roles = {other.amount.role for other in (span, repair) if other.amount} - {
             AmountRole.UNKNOWN
         }
@@ -162,6 +165,11 @@ def _is_negation(utterance: Utterance, cue: Span, retracted: Span, repair: Span)
 def _is_on_draft(utterance: Utterance, span: Span) -> bool:
     if span.match:
         return span.match.is_on_draft
+    if span.amount:
+        return any(
+            span.amount.value in (line.qty, Decimal(line.unit_price_cents) / 100)
+            for line in utterance.draft.items
+        )
     if span.kind is Kind.ASSET and (owned := utterance.index.get_asset(utterance.draft.asset_id)):
         return all(
             token.name_term in owned.terms for token in utterance.tokens[span.start : span.end]

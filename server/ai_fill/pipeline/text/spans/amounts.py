@@ -58,6 +58,13 @@ def _read_amounts(utterance: Utterance, start: int) -> Iterator[Reading]:
         for reading in _read_numbers(utterance, start):
             yield reading
             yield from _read_suffix(utterance, *reading)
+    elif (
+        Tag.INDEFINITE in token.tags and Tag.CURRENCY in following.tags and following.text != "$"
+    ):  # "A dollar ten"
+        cents = tokens.get_continuation(start + 2)
+        yield start + 2, Amount(Decimal(1), AmountRole.MONEY)
+        if cents.value and is_integer_between(cents, 10, 99):
+            yield start + 3, Amount(1 + cents.value / 100, AmountRole.MONEY)
     elif Tag.INDEFINITE in token.tags and not _follows_price(tokens, start):
         yield from _read_unit(tokens, start + 1, Decimal(1))
     elif Tag.PAIR in token.tags and Tag.OF in following.tags:

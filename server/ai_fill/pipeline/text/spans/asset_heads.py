@@ -65,21 +65,13 @@ def _find_listed_heads(utterance: Utterance, start: int) -> Iterator[Head]:
     for end, tags in list_readings(tokens, start, utterance.lexicon):
         if tags & BRAND_TAGS:
             yield end, Tag.MODEL if Tag.MODEL in tags else Tag.MAKE
-        elif Tag.DEVICE in tags and _can_be_device(utterance, start, end):
+        elif Tag.DEVICE in tags and _can_be_device(utterance, end):
             yield end, Tag.DEVICE
 
 
-def _can_be_device(utterance: Utterance, start: int, end: int) -> bool:
-    """In a car the air conditioner is a part, and in "caiu na piscina" the pool is a place."""
-    tokens = utterance.tokens
-    is_place = (
-        Tag.LOCATIVE in tokens.get(start - 1).tags
-        and Tag.SYMPTOM in tokens.get(start - 2).tags
-        and utterance.line_of_work == "electronics"
-    )
-    return tokens.get(end).has_any(BRAND_TAGS) or not (
-        is_place or utterance.line_of_work == "automotive"
-    )
+def _can_be_device(utterance: Utterance, end: int) -> bool:
+    """In a car the air conditioner is a part, unless a make follows it."""
+    return utterance.line_of_work != "automotive" or utterance.tokens.get(end).has_any(BRAND_TAGS)
 
 
 def _find_number_heads(tokens: Tokens, start: int) -> Iterator[Head]:
@@ -166,7 +158,7 @@ def _is_model_by_position(utterance: Utterance, start: int) -> bool:
         )
     if not token.is_unknown or token.is_attached or token.may_be_verb or modifies_part:
         return False
-    return _has_asset_context(utterance, start) or _is_owned_thing(tokens, start)
+    return _has_asset_context(utterance, start)
 
 
 def _has_asset_context(utterance: Utterance, start: int) -> bool:
@@ -199,12 +191,3 @@ def _is_used_as_model(utterance: Utterance, start: int) -> bool:
         return False
     # "Fit" and "focus" are everyday words in English only.
     return utterance.lexicon.locale != "en" or token.is_capitalized or Tag.ARTICLE in previous.tags
-
-
-def _is_owned_thing(tokens: Tokens, start: int) -> bool:
-    """Detect "<model> do João" at the start, and "Joe's <Model>"."""
-    if start <= 1 and not tokens.get(start - 1).has_any(TRADE_TAGS):
-        return is_beside_owner(tokens, start, find_label_end(tokens, start + 1))
-    following = tokens.get(start + 1)
-    is_code = following.is_attached and following.is_number
-    return follows_owner(tokens, start) and (is_code or tokens[start].is_capitalized)

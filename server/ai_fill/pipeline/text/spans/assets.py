@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator
 
-from ai_fill.pipeline.text.language.numbers import is_integer_between
+from ai_fill.pipeline.text.language.numbers import MAX_COUNT, is_integer_between
 from ai_fill.pipeline.text.language.reader import list_readings
 from ai_fill.pipeline.text.language.tags import (
     BRAND_TAGS,
@@ -12,6 +12,7 @@ from ai_fill.pipeline.text.language.tags import (
     WORK_TAGS,
     Tag,
 )
+from ai_fill.pipeline.text.language.tokens import Tokens
 from ai_fill.pipeline.text.matching.models import MODEL_YEARS, find_label_end, has_size, opens_plate
 from ai_fill.pipeline.text.spans.asset_heads import (
     CLASS_TAGS,
@@ -27,7 +28,7 @@ MODEL_WORD_SCORE = 1.25
 # Below it, so that "vela Bosch" and "limpeza de split" are items.
 OTHER_WORD_SCORE = 0.6
 # Below the score of an amount.
-UNLIKELY_WORD_SCORE = 0.2
+LIKELY_PRICE_SCORE = 0.2
 OWNER_BONUS = 0.6
 SPAN_PENALTY = 0.01
 MIN_LIKELY_PRICE = 30
@@ -55,10 +56,7 @@ def _build_span(utterance: Utterance, start: int, end: int, head_tag: Tag) -> Sp
     word_score = MODEL_WORD_SCORE if is_specific else OTHER_WORD_SCORE
     score = OWNER_BONUS * follows_owner(tokens, start) - SPAN_PENALTY
     for index in range(start, end):
-        is_unlikely = _is_likely_price(utterance, start, index) or _is_stray_letter(
-            utterance, index
-        )
-        score += UNLIKELY_WORD_SCORE if is_unlikely else word_score
+        score += LIKELY_PRICE_SCORE if _is_likely_price(utterance, start, index) else word_score
     return Span(Kind.ASSET, start, end, score, frozenset(tags))
 
 
@@ -76,12 +74,22 @@ def _extend_label(utterance: Utterance, start: int) -> int:
 def _find_device_end(utterance: Utterance, start: int) -> int | None:
     if utterance.line_of_work == "automotive" or start >= len(utterance.tokens):
         return None
-    if Tag.PART_OR_DEVICE in utterance.tokens[start].tags and not utterance.tokens.get_continuation(
-        start + 1
-    ).has_any(NOUN_TAGS):
+    if utterance.lexicon.is_head_final and _is_used_as_device(utterance.tokens, start):
         return start + 1
     readings = list_readings(utterance.tokens, start, utterance.lexicon)
     return max((end for end, tags in readings if Tag.DEVICE in tags), default=None)
+
+
+def _is_used_as_device(tokens: Tokens, index: int) -> bool:
+    """Tell "Joe's Hayward pump" from "Hayward pump seal" and "Hayward pump $600"."""
+    following = tokens.get_continuation(index + 1)
+    is_priced = (following.value or 0) > MAX_COUNT or Tag.CURRENCY in following.tags
+    follows_make = Tag.MAKE in tokens.get(index - 1).tags
+    return (
+        Tag.PART_OR_DEVICE in tokens[index].tags
+        and follows_make
+        and not (is_priced or following.has_any(NOUN_TAGS))
+    )
 
 
 def _is_unlisted_model(utterance: Utterance, index: int) -> bool:
@@ -149,18 +157,4 @@ def _is_likely_price(utterance: Utterance, start: int, index: int) -> bool:
     is_continued = following.is_number or following.has_any((Tag.OF, Tag.SIZE_UNIT))
     return tokens.has_recent(start, MAX_ITEM_DISTANCE, NOUN_TAGS) and not (
         is_indexed or is_continued
-    )
-
-
-def _is_stray_letter(utterance: Utterance, index: int) -> bool:
-    token, following = utterance.tokens[index], utterance.tokens.get_continuation(index + 1)
-    is_in_code = token.is_attached or following.is_number or token.has_any(BRAND_TAGS)
-    return (
-        token.is_letter
-        and not is_in_code
-        and (
-            following.is_letter
-            or bool(utterance.item_lattice[index])
-            or not utterance.asset_lattice[index]
-        )
     )

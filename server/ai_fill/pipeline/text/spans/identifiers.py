@@ -77,7 +77,11 @@ def _spell_token(utterance: Utterance, index: int) -> str:
     is_written_code = token.is_attached or tokens.get(index + 1).is_attached
     if token.text in utterance.lexicon.spelled_characters and not is_written_code:
         return utterance.lexicon.spelled_characters[token.text]
+    if token.text in utterance.lexicon.number_homophones and tokens.get(index - 1).is_spoken_number:
+        return str(utterance.lexicon.number_homophones[token.text])
     characters = token.term if token.is_spoken_number else token.text
+    if not token.is_number:  # "303.555.0119"
+        characters = characters.replace(".", "")
     is_spelled = (
         is_written_code
         or token.is_letter
@@ -163,10 +167,10 @@ def _propose_plate(utterance: Utterance, start: int, end: int, plate: str) -> It
     elif BRAZILIAN_PLATE.fullmatch(plate):
         is_one_word = all(token.is_attached for token in tokens[start + 1 : end])
         is_uppercase = utterance.get_text(start, start + 1).isupper() and tokens[start].is_unknown
-        is_unmistakable = (is_one_word or is_uppercase or plate[4].isalpha()) and not tokens[
+        is_unambiguous = (is_one_word or is_uppercase or plate[4].isalpha()) and not tokens[
             start
         ].has_any(BRAND_TAGS)
-        if label_index is not None or (is_unmistakable and utterance.line_of_work == "automotive"):
+        if label_index is not None or (is_unambiguous and utterance.line_of_work == "automotive"):
             yield _build_span(Kind.PLATE, label_index, start, end, plate, PLATE_FORMAT_BONUS)
     elif (
         label_index is not None

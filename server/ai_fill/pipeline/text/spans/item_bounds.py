@@ -1,4 +1,4 @@
-"""Rejects matches that take in a neighboring word: a quantity, a price or a command."""
+"""Rejects matches that take in a neighboring word: a preposition, a quantity or a price."""
 
 from ai_fill.pipeline.text.language.numbers import MAX_LIKELY_COUNT, is_integer_between
 from ai_fill.pipeline.text.language.tags import FUNCTION_TAGS, SIZE_TAGS, Tag
@@ -6,8 +6,6 @@ from ai_fill.pipeline.text.language.tokens import Token, Tokens
 from ai_fill.pipeline.text.matching.entries import ItemEntry
 from ai_fill.pipeline.text.matching.search import Path
 from ai_fill.pipeline.text.utterance import Utterance
-
-REPLACEMENT_WINDOW = 8
 
 
 def has_valid_bounds(utterance: Utterance, path: Path[ItemEntry]) -> bool:
@@ -17,7 +15,6 @@ def has_valid_bounds(utterance: Utterance, path: Path[ItemEntry]) -> bool:
         or _ends_with_function_word(tokens, path)
         or _ends_inside_code(tokens, path)
         or _starts_with_count(utterance, path)
-        or _starts_replacement(utterance, path)
         or _contains_price(tokens, path)
     )
 
@@ -79,22 +76,6 @@ def _starts_with_count(utterance: Utterance, path: Path[ItemEntry]) -> bool:
         return False
     is_count = is_integer_between(first, 1, MAX_LIKELY_COUNT) and tokens[path.end - 1].is_plural
     return is_count or not utterance.lexicon.is_head_final
-
-
-def _starts_replacement(utterance: Utterance, path: Path[ItemEntry]) -> bool:
-    """In "troca o óleo mineral pelo sintético", the verb is not part of "Troca de óleo"."""
-    tokens = utterance.tokens
-    is_command = (
-        Tag.GENERIC_ACTION in tokens[path.start].tags
-        and Tag.ARTICLE in tokens.get(path.start + 1).tags
-    )
-    following = tokens[path.end : path.end + REPLACEMENT_WINDOW]
-    return (
-        is_command
-        and bool(utterance.draft.items)
-        and Tag.VERB not in tokens[path.start].tags
-        and any(Tag.REPLACEMENT_LINK in token.tags for token in following)
-    )
 
 
 def _contains_price(tokens: Tokens, path: Path[ItemEntry]) -> bool:

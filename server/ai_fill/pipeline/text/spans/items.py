@@ -32,7 +32,7 @@ SPAN_PENALTY = 0.85
 PREFIX_BONUS = 0.95
 HEAD_BONUS = 0.02
 INVERSION_PENALTY = 0.15
-MAX_RIVAL_GAP = 0.25
+MAX_ALTERNATIVE_GAIN_GAP = 0.25
 MIN_LONE_WORD_GAIN = 0.79
 MIN_CODE_TERMS = 2
 
@@ -47,14 +47,14 @@ class _ScoredPath(NamedTuple):
 
 def find_item_spans(utterance: Utterance) -> Iterator[Span]:
     tokens = utterance.tokens
-    rivals: dict[tuple[int, int], list[_ScoredPath]] = defaultdict(list)
+    paths_by_range: dict[tuple[int, int], list[_ScoredPath]] = defaultdict(list)
     for path in find_paths(
         tokens, utterance.item_lattice, utterance.items, partial(_can_skip, tokens)
     ):
         match = ItemMatch(path.terms, path.records)
         if (
             has_valid_bounds(utterance, path)
-            and _has_valid_order(tokens, path, match)
+            and _has_valid_word_order(tokens, path, match)
             and _identifies_item(match, _list_words(tokens, path), path.gain)
         ):
             has_prefix = (
@@ -65,8 +65,8 @@ def find_item_spans(utterance: Utterance) -> Iterator[Span]:
                 + path.gain
                 + max(_score_entry(match, entry) for entry in match.entries)
             )
-            rivals[path.start, path.end].append(_ScoredPath(score, path, match))
-    for scored_paths in rivals.values():
+            paths_by_range[path.start, path.end].append(_ScoredPath(score, path, match))
+    for scored_paths in paths_by_range.values():
         yield _build_span(tokens, sorted(scored_paths, key=lambda scored: -scored.score))
 
 
@@ -74,10 +74,10 @@ def _build_span(tokens: Tokens, ranked: list[_ScoredPath]) -> Span:
     score, path, _ = ranked[0]
     match = merge_matches(
         [
-            rival.match
-            for rival in ranked
-            if rival.path.gain >= path.gain - MAX_RIVAL_GAP
-            and (rival.path is path or not rival.path.is_inexact)
+            alternative.match
+            for alternative in ranked
+            if alternative.path.gain >= path.gain - MAX_ALTERNATIVE_GAIN_GAP
+            and (alternative.path is path or not alternative.path.is_inexact)
         ]
     )
     tags = frozenset(tag for word in _list_words(tokens, path) for tag in word.tags) & ITEM_TAGS
@@ -166,7 +166,7 @@ def _is_inverted(match: ItemMatch, entry: ItemEntry) -> bool:
     return any(first > second for first, second in pairwise(positions))
 
 
-def _has_valid_order(tokens: Tokens, path: Path[ItemEntry], match: ItemMatch) -> bool:
+def _has_valid_word_order(tokens: Tokens, path: Path[ItemEntry], match: ItemMatch) -> bool:
     """Require the name's own word order across punctuation, or to end with an everyday word."""
     has_punctuation = any(token.boundary for token in tokens[path.start + 1 : path.end])
     last = tokens[path.end - 1]

@@ -48,7 +48,11 @@ def has_name_context(tokens: Tokens, start: int, end: int) -> bool:
 def is_owner_position(tokens: Tokens, start: int, end: int) -> bool:
     """Detect "Gol do <name>", "<name>'s Civic" and "<name>, telefone"."""
     following = tokens.get(end)
-    precedes_phone = Tag.PHONE_LABEL in following.tags and tokens.get(end + 1).is_number
+    precedes_phone = (
+        Tag.PHONE_LABEL in following.tags
+        and tokens.get(end + 1).is_number
+        and not _can_be_name(tokens.get_preceding(start))
+    )
     if precedes_phone or Tag.POSSESSIVE in following.tags:
         return True
     owned = tokens.get(start - 2)
@@ -68,3 +72,7 @@ def has_no_other_meaning(token: Token) -> bool:
 def follows_first_name(tokens: Tokens, index: int) -> bool:
     previous = tokens.get_preceding(index)
     return Tag.FIRST_NAME in previous.tags and has_no_other_meaning(previous)
+
+
+def _can_be_name(token: Token) -> bool:
+    return token.is_unknown or token.has_any(NAME_TAGS)

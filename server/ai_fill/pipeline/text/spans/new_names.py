@@ -36,20 +36,22 @@ _NON_BUSINESS_TAGS = FUNCTION_TAGS | BRAND_TAGS | LABEL_TAGS | {Tag.CURRENCY, Ta
 def find_person_ends(utterance: Utterance, start: int, *, is_labeled: bool) -> Iterator[int]:
     tokens = utterance.tokens
     has_title = Tag.TITLE in tokens[start].tags
-    is_announced = has_title or is_labeled
+    has_label_or_title = has_title or is_labeled
     first = tokens.get_continuation(start + 1) if has_title else tokens[start]
     if _owns_listed_asset(tokens, start) and not follows_first_name(tokens, start):
         yield start + 1
     is_label_word = (
-        first.is_unknown and not is_announced and utterance.index.assets.has_term(first.text)
+        first.is_unknown and not has_label_or_title and utterance.index.assets.has_term(first.text)
     )
     if is_label_word or not _can_open_name(first) or follows_first_name(tokens, start):
         return
-    if first.may_be_verb and not (is_announced or is_owner_position(tokens, start, start + 1)):
+    if first.may_be_verb and not (
+        has_label_or_title or is_owner_position(tokens, start, start + 1)
+    ):
         return
     end: int | None = start + has_title + 1
     while end and end - start <= MAX_NAME_TOKENS:
-        if is_announced or _is_unannounced_name(utterance, start, end):
+        if has_label_or_title or _is_unlabeled_name(utterance, start, end):
             yield end
         end = _find_next_end(utterance, end)
 
@@ -60,7 +62,10 @@ def find_business_ends(utterance: Utterance, start: int) -> Iterator[int]:
     first = tokens[start]
     can_open = _is_business_word(first) if is_head_final else Tag.BUSINESS in first.tags
     is_title_case = first.is_capitalized and tokens.get(start + 1).is_capitalized
-    if not can_open or (Tag.COMMON in first.tags and not is_title_case):
+    has_unlisted_word = any(token.is_unknown for token in tokens[start + 1 : start + 3])
+    if not can_open or (
+        Tag.COMMON in first.tags and not is_title_case and (is_head_final or not has_unlisted_word)
+    ):
         return
     for index in range(start + 1, start + MAX_NAME_TOKENS):
         token = tokens.get_continuation(index)
@@ -96,19 +101,19 @@ def _can_open_name(token: Token) -> bool:
     return (is_unlisted_word or token.has_any(NAME_TAGS)) and not token.is_attached
 
 
-def _is_unannounced_name(utterance: Utterance, start: int, end: int) -> bool:
+def _is_unlabeled_name(utterance: Utterance, start: int, end: int) -> bool:
     tokens = utterance.tokens
     first, previous = tokens[start], tokens.get_preceding(start)
     if is_owner_position(tokens, start, end):
-        is_thing = first.is_unknown and Tag.ARTICLE in previous.tags
-        return not (is_thing and Tag.POSSESSIVE in tokens.get(end).tags)
+        is_common_noun = first.is_unknown and Tag.ARTICLE in previous.tags
+        return not (is_common_noun and Tag.POSSESSIVE in tokens.get(end).tags)
     if utterance.items.has_term(first.term) and first.term == first.text and end == start + 1:
         return False
     if Tag.FIRST_NAME in first.tags or is_possessive_name(first, utterance.lexicon):
         return _is_used_as_first_name(tokens, start, end)
     is_modifier = previous.has_any(TRADE_TAGS | ASSET_TAGS) and Tag.RECIPIENT not in previous.tags
     return (
-        has_no_other_meaning(first) and not is_modifier and _is_unlisted_name(utterance, start, end)
+        has_no_other_meaning(first) and not is_modifier and _has_listed_surname(tokens, start, end)
     )
 
 
@@ -122,26 +127,15 @@ def _is_used_as_first_name(tokens: Tokens, start: int, end: int) -> bool:
     return has_no_other_meaning(first) or has_surname or is_proper_noun or is_recipient
 
 
-def _is_unlisted_name(utterance: Utterance, start: int, end: int) -> bool:
-    tokens = utterance.tokens
-    first, previous, following = tokens[start], tokens.get_preceding(start), tokens.get(end)
-    if end > start + 1 and tokens[end - 1].has_any(NAME_TAGS):
-        is_proper_noun = first.is_capitalized and not first.boundary
-        return is_proper_noun or Tag.FIRST_NAME not in tokens[start + 1].tags
-    if start == 0:
-        is_heading = end > 1 and tokens[1].is_capitalized and bool(following.boundary)
-        # Two unlisted words before a count or a request are a full name.
-        precedes_job = (
-            is_integer_between(following, 1, MAX_COUNT) and not tokens.get(end + 1).is_number
-        ) or following.has_any((Tag.NEED, Tag.ACTION, Tag.SERVICE, Tag.INDEFINITE, Tag.BRING))
-        return is_heading or following.has_any(ASSET_TAGS) or (end > 1 and precedes_job)
-    if utterance.lexicon.locale == "en":
-        is_full_name = end > start + 1 and not tokens.get_continuation(end).has_any(NOUN_TAGS)
-        return (first.is_capitalized or is_full_name) and Tag.RECIPIENT in previous.tags
-    # Portuguese puts an article before a name: "pro Deivid", "a Zuleica".
-    if Tag.RECIPIENT in previous.tags:
-        return first.is_capitalized or end > start + 1 or Tag.PART not in tokens.get(start - 2).tags
-    return first.is_capitalized and previous.has_any((Tag.OF_THE, Tag.ARTICLE))
+def _has_listed_surname(tokens: Tokens, start: int, end: int) -> bool:
+    """Detect an unlisted first name by its surname. `sentence/unlisted_parties.py` finds others."""
+    is_proper_noun = tokens[start].is_capitalized and not tokens[start].boundary
+    precedes_first_name = Tag.FIRST_NAME in tokens.get(start + 1).tags
+    return (
+        end > start + 1
+        and tokens[end - 1].has_any(NAME_TAGS)
+        and (is_proper_noun or not precedes_first_name)
+    )
 
 
 def _find_next_end(utterance: Utterance, end: int) -> int | None:
@@ -159,7 +153,11 @@ def _is_surname(utterance: Utterance, index: int) -> bool:
     tokens = utterance.tokens
     previous, word, following = tokens[index - 1], tokens[index], tokens.get_continuation(index + 1)
     if word.has_any(NAME_TAGS):
-        return word.is_capitalized or not word.has_any(NOUN_TAGS | BRAND_TAGS)
+        # "Fontes" is also a part, but a plural part has a count before it or a price after it.
+        is_uncounted_plural = word.is_plural and following.has_any(NOUN_TAGS)
+        return (
+            word.is_capitalized or is_uncounted_plural or not word.has_any(NOUN_TAGS | BRAND_TAGS)
+        )
     if Tag.POSSESSIVE in following.tags:
         return word.is_capitalized or word.is_unknown
     is_catalog_word = any(not edge.needs_support for edge in utterance.item_lattice[index])

@@ -128,9 +128,9 @@ def _is_labeled_number(tokens: Tokens, start: int) -> bool:
     following = tokens.get_continuation(start + 2)
     if Tag.ARTICLE in first.tags and (following.is_unknown or following.has_any(TRADE_TAGS)):
         return False
-    is_place = tokens.get(start - 1).has_any((Tag.OF, Tag.LOCATIVE, Tag.ARTICLE))
+    is_location = tokens.get(start - 1).has_any((Tag.OF, Tag.LOCATIVE, Tag.ARTICLE))
     return not following.has_any(_AMOUNT_SUFFIX_TAGS) and not (
-        is_place and Tag.ABBREVIATION not in first.tags and Tag.REMARK_UNIT not in first.tags
+        is_location and Tag.ABBREVIATION not in first.tags and Tag.REMARK_UNIT not in first.tags
     )
 
 

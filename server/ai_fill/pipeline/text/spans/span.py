@@ -6,7 +6,7 @@ from decimal import Decimal
 from enum import Enum, auto
 
 from ai_fill.pipeline.text.language.numbers import MAX_COUNT
-from ai_fill.pipeline.text.language.tags import Tag
+from ai_fill.pipeline.text.language.tags import NOUN_TAGS, Tag
 from ai_fill.pipeline.text.language.tokens import Boundary
 from ai_fill.pipeline.text.matching.entries import CustomerEntry
 from ai_fill.pipeline.text.matching.item_match import ItemMatch
@@ -91,6 +91,17 @@ class Span:
             return False
         is_small = self.amount.role is AmountRole.UNKNOWN and self.amount.value <= MAX_COUNT
         return is_small or self.amount.role is AmountRole.QUANTITY
+
+    @property
+    def is_price(self) -> bool:
+        """Tell whether this is an amount that is more likely a price than a quantity."""
+        return (
+            self.kind is Kind.AMOUNT and not self.is_count and not self.has_role(AmountRole.PERCENT)
+        )
+
+    @property
+    def is_trade_noun(self) -> bool:
+        return self.kind is Kind.ITEM or self.is_cue(*NOUN_TAGS)
 
     def has_role(self, role: AmountRole) -> bool:
         return self.kind is Kind.AMOUNT and self.amount is not None and self.amount.role is role

@@ -18,11 +18,12 @@ _CONTEXT_ONLY_TAGS = frozenset({Tag.CUSTOMER_LABEL, Tag.MAKE, Tag.MODEL})
 def find_word_spans(utterance: Utterance) -> Iterator[Span]:
     tokens = utterance.tokens
     for start, token in enumerate(tokens):
+        # Outside a name, a surname is an unlisted word: "a bell".
         yield Span(
             Kind.REMARK if token.text[0].isdigit() or token.is_number else Kind.WORD,
             start,
             start + 1,
-            tags=token.tags,
+            tags=token.tags - {Tag.SURNAME},
         )
         for end, tags in find_phrases(tokens, start, utterance.lexicon):
             if not tags <= _CONTEXT_ONLY_TAGS and _fits_context(utterance, start, end, tags):
