@@ -45,6 +45,17 @@ test("a guest's Send link resumes after sign-in", async ({ page, t }) => {
   expect(await (await page.request.get(linkUrl)).text()).toContain('120.00');
 });
 
+test('a business with no name adds it from the PDF preview', async ({ page, t }) => {
+  await saveGuestQuote(page, t);
+  await pressButton(page, t('documents:pdf.open'));
+
+  await pressButton(page, t('documents:missingName.action'));
+  await page.getByLabel('Business name').fill('Oficina do Zé');
+  await pressButton(page, t('actions.save'));
+
+  expect(await sendPdf(page, t)).toContain('Oficina do Zé');
+});
+
 test('a signature approves the quote and is on the PDF', async ({ page, t }) => {
   const { owner } = await startInDemoShop(page, { isEmpty: true });
   await createQuote(page, owner);

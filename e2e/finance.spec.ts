@@ -72,7 +72,7 @@ test('Finish and collect completes a quote and records its payment', async ({ pa
     .toContainEqual(expect.objectContaining({ number: 11, status: 'completed', paidCents: 16000 }));
 });
 
-test('Finish and collect asks first while a line has no price', async ({ page, t }) => {
+test('Finish and collect warns while a line has no price', async ({ page, t }) => {
   const { owner } = await startInDemoShop(page, { isEmpty: true });
   await createQuote(page, owner, {
     items: [...SAMPLE_ITEMS, { name: 'Bieleta', priceMissing: true }],
@@ -80,9 +80,8 @@ test('Finish and collect asks first while a line has no price', async ({ page, t
   await openOrder(page, t, 'Ana Souza');
 
   await pressButton(page, 'Finish and collect');
-  await pressButton(page, t('documents:missingPrice.continue'));
 
-  await expect(page.getByRole('button', { name: 'Finish and confirm' })).toBeVisible();
+  await expect(page.getByRole('dialog')).toContainText(t('finance:complete.missingPrice'));
 });
 
 test("a payment from Home's collect step is owed again once voided", async ({ page, t }) => {

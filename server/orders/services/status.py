@@ -49,6 +49,7 @@ def start_revision(write: Write, order: Order, base_status: str | None) -> None:
     """
     require_not_cancelled(order)
     order.revision += 1
+    order.clear_rejection()
     order.signature_path, order.signer_name, order.signed_at = "", "", None
     if order.status == OrderStatus.QUOTE:
         return

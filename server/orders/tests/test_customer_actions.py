@@ -67,6 +67,14 @@ def test_sending_again_clears_the_rejection(actor, customer, quote):
     assert (order.rejected_at, order.rejection_comment) == (None, "")
 
 
+def test_new_revision_clears_the_rejection(actor, customer, quote):
+    reject_quote(actor=customer, order_id=quote.id, revision=1, comment="Caro")
+
+    order = save_order(actor=actor, patch={"id": quote.id, "discount_cents": 2000})
+
+    assert (order.rejected_at, order.rejection_comment, order.sent_at) == (None, "", None)
+
+
 def test_open_order_cannot_be_rated(customer, quote):
     with expect_error("order_not_completed"):
         rate_order(actor=customer, order_id=quote.id, rating=4)

@@ -15,7 +15,7 @@ const TRANSITION_EFFECTS = {
   cancelled: { eventType: 'cancelled', timeField: 'cancelledAt' },
 } as const;
 
-const NO_REJECTION = { rejectedAt: null, rejectionComment: '' };
+export const NO_REJECTION = { rejectedAt: null, rejectionComment: '' };
 
 /** Whether an order in `status` is at `target` or past it, as when two phones take one step. */
 function hasReached(status: OrderStatus, target: OrderStatus): boolean {

@@ -64,6 +64,18 @@ test.each(paymentVectors.payments)(
 );
 
 describe('saveOrder', () => {
+  test('a new revision clears the rejection', async () => {
+    const rejection = { rejectedAt: '2026-03-02T12:00:00.000Z', rejectionComment: 'Caro' };
+    const store = await createStoreWithOrder(rejection);
+
+    await store.dispatch(buildItemEdit({ unitPriceCents: 25000 }));
+
+    expect(store.records.get('orders', ORDER_ID)).toMatchObject({
+      rejectedAt: null,
+      rejectionComment: '',
+    });
+  });
+
   test('a confirmed item edit takes an approved order back to quote', async () => {
     const store = await createStoreWithOrder({ status: 'approved', signerName: 'Ana' });
 

@@ -13,6 +13,7 @@ import {
   requireRecord,
 } from './context';
 import { saveAsset, saveCustomer } from './customers';
+import { NO_REJECTION } from './orderCommands';
 import { addOrderEvent } from './orderEvents';
 import { expirePaymentRequests, requireNotCancelled, updatePaidAmount } from './payments';
 import { applyPatch, type Patch, saveRecord } from './saveRecord';
@@ -103,7 +104,12 @@ function initializeOrder(context: MutationContext, order: Order, { history }: Sa
 
 function startRevision(context: MutationContext, order: Order, { baseStatus }: SaveOrder): void {
   requireNotCancelled(order);
-  saveRecord(context, 'orders', { id: order.id, revision: order.revision + 1, ...NO_SIGNATURE });
+  saveRecord(context, 'orders', {
+    id: order.id,
+    revision: order.revision + 1,
+    ...NO_SIGNATURE,
+    ...NO_REJECTION,
+  });
   expirePaymentRequests(context, order);
   if (order.status === 'quote') return;
 

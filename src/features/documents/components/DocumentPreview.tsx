@@ -14,6 +14,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 
+import { MissingNameBanner } from './MissingNameBanner';
 import type { PrintableDocument } from '../pdf/prepareDocument';
 
 const FOOTER_PADDING = 12;
@@ -47,6 +48,7 @@ export function DocumentPreview({ title, query, onShared }: DocumentPreviewProps
 
   return (
     <Screen header={<StackHeader title={title} subtitle={t('pdf.zoomHint')} />}>
+      <MissingNameBanner />
       {document && document.missingImageCount > 0 && (
         <Banner
           tone="warning"

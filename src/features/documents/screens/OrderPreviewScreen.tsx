@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRecord } from '@/store/hooks';
+import { useRecord, useWorkspace } from '@/store/hooks';
 import { useDataLayer } from '@/sync/hooks';
 import { useLogo } from '@/sync/media';
 
@@ -17,10 +17,11 @@ export function OrderPreviewScreen({ route }: StaticScreenProps<{ orderId: strin
   const { t } = useTranslation('documents');
   const dataLayer = useDataLayer();
   const logo = useLogo();
+  const businessName = useWorkspace().name;
   const order = useRecord('orders', orderId);
   const query = useQuery({
     // A sync may number or edit the order while its preview is open.
-    queryKey: ['orderDocument', orderId, order?.number, order?.revision, logo?.id],
+    queryKey: ['orderDocument', orderId, order?.number, order?.revision, logo?.id, businessName],
     queryFn: () => prepareOrderDocument(dataLayer, orderId, logo),
     staleTime: Infinity,
   });

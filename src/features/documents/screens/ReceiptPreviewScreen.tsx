@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useWorkspace } from '@/store/hooks';
 import { useDataLayer } from '@/sync/hooks';
 import { useLogo } from '@/sync/media';
 
@@ -16,8 +17,9 @@ export function ReceiptPreviewScreen({
   const { t } = useTranslation('documents');
   const dataLayer = useDataLayer();
   const logo = useLogo();
+  const businessName = useWorkspace().name;
   const query = useQuery({
-    queryKey: ['receiptDocument', paymentId, logo?.id],
+    queryKey: ['receiptDocument', paymentId, logo?.id, businessName],
     queryFn: () => prepareReceiptDocument(dataLayer, paymentId, logo),
     staleTime: Infinity,
   });

@@ -5,7 +5,6 @@ import { ActionTiles } from '@/components/ui/ActionTiles';
 import { calculateBalance } from '@/domain/balance';
 import { getNextStep } from '@/domain/orderStatus';
 import type { Order } from '@/domain/records';
-import { useConfirmPrices } from '@/features/documents/hooks/useConfirmPrices';
 import { useIsLinkSyncing } from '@/features/documents/hooks/useLinkAction';
 import { useOpenPdf } from '@/features/documents/hooks/useOpenPdf';
 import { useSendLink } from '@/features/documents/hooks/useSendLink';
@@ -18,7 +17,6 @@ export function OrderActions({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation(['orders', 'documents', 'finance']);
   const { sendLink } = useSendLink();
   const isLinkSyncing = useIsLinkSyncing(order.id);
-  const confirmPrices = useConfirmPrices();
   const openPdf = useOpenPdf();
   const { transitionOrder } = useStatusTransition();
   const step = getNextStep(order);
@@ -26,10 +24,6 @@ export function OrderActions({ order }: { order: Order }): ReactNode {
   const canSendLink = step !== 'send_quote' && order.status !== 'cancelled' && !canRequestRating;
   const canComplete = order.status !== 'completed' && calculateBalance(order) > 0;
   const linkAction = { loading: isLinkSyncing, onPress: () => sendLink(order.id) };
-
-  async function openCompletionSheet(): Promise<void> {
-    if (await confirmPrices(order.id)) openPaymentSheet([order], 'complete');
-  }
 
   return (
     <ActionTiles
@@ -53,7 +47,7 @@ export function OrderActions({ order }: { order: Order }): ReactNode {
         canComplete && {
           icon: 'cash-outline',
           label: t('finance:complete.title'),
-          onPress: openCompletionSheet,
+          onPress: () => openPaymentSheet([order], 'complete'),
         },
       ]}
     />
