@@ -16,6 +16,7 @@ interface Theme {
 }
 
 const MAX_TEXT_SCALE = 2;
+const MAX_PINNED_TEXT_SCALE = 1.4;
 const LARGE_TEXT_SCALE = 1.35;
 
 const ThemeContext = createContext<Theme>({
@@ -38,6 +39,29 @@ export function useSystemAppearance(preference: ThemePreference): void {
 function createColorVariables(colors: Colors): ReturnType<typeof vars> {
   const variables = Object.entries(colors).map(([token, value]) => [`--color-${token}`, value]);
   return vars(Object.fromEntries(variables));
+}
+
+/** Caps the text scale of content that does not scroll, which would otherwise fill a small screen. */
+export function PinnedTextScale({ children }: { children: ReactNode }): ReactNode {
+  const parentTheme = useTheme();
+  const theme = useMemo<Theme>(
+    () => ({ ...parentTheme, textScale: Math.min(parentTheme.textScale, MAX_PINNED_TEXT_SCALE) }),
+    [parentTheme],
+  );
+
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
+/** Draws `children` in the opposite colour scheme. */
+export function InvertedTheme({ children }: { children: ReactNode }): ReactNode {
+  const parentTheme = useTheme();
+  const scheme = parentTheme.scheme === 'dark' ? 'light' : 'dark';
+
+  return (
+    <ThemeContext value={{ ...parentTheme, scheme, colors: COLORS[scheme] }}>
+      <View style={createColorVariables(COLORS[scheme])}>{children}</View>
+    </ThemeContext>
+  );
 }
 
 interface ThemeProviderProps {

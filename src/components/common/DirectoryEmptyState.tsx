@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 
@@ -42,15 +41,11 @@ export function DirectoryEmptyState({
           title={t(`${state}.title`)}
           message={t(`${state}.message`)}
           action={{ label: t('empty.action'), icon: 'add', variant: 'inverse', onPress: onAdd }}
-        />
-      )}
-      {!isLoading && !isSearch && (
-        <Button
-          variant="ghost"
-          icon="cloud-upload-outline"
-          label={t('imports:title')}
-          className="-mt-8 self-center"
-          onPress={onImport}
+          secondaryAction={
+            isSearch
+              ? undefined
+              : { label: t('imports:title'), icon: 'cloud-upload-outline', onPress: onImport }
+          }
         />
       )}
     </View>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
+import { useTheme } from '@/theme/ThemeProvider';
 import { TONES, type Tone } from '@/theme/tokens';
 
 import { Button, type ButtonProps } from './Button';
@@ -27,6 +28,7 @@ export function Banner({
   actions = [],
   className,
 }: BannerProps): ReactNode {
+  const { isLargeText } = useTheme();
   const color = TONES[tone].text;
 
   return (
@@ -35,16 +37,26 @@ export function Banner({
       aria-live="polite"
       className={twMerge('flex-row gap-2.5 rounded-2xl p-3.5', className)}
     >
-      <Icon name={icon} color={color} />
+      {!isLargeText && (
+        <View className="h-5 justify-center">
+          <Icon name={icon} size={18} color={color} />
+        </View>
+      )}
       <View className="flex-1 gap-0.5">
         <Text variant="secondary" weight="semibold" color={color}>
           {title}
         </Text>
         {message ? <Text variant="secondary">{message}</Text> : null}
         {actions.length > 0 && (
-          <View className="mt-2 flex-row flex-wrap gap-2">
+          <View className={twMerge('mt-2 gap-1.5', !isLargeText && 'flex-row flex-wrap')}>
             {actions.map((action) => (
-              <Button key={action.label} variant="outline" size="small" {...action} />
+              <Button
+                key={action.label}
+                variant="outline"
+                size="small"
+                className={actions.length > 1 ? 'grow' : undefined}
+                {...action}
+              />
             ))}
           </View>
         )}

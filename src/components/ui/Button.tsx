@@ -12,12 +12,12 @@ export const BUTTON_VARIANTS = {
   primary: { className: 'bg-primary', color: 'on-primary' },
   inverse: { className: 'bg-inverse', color: 'on-inverse' },
   tonal: { className: 'bg-primary-fill', color: 'primary-text' },
-  outline: { className: 'border border-border bg-surface', color: 'text' },
+  outline: { className: 'border border-border-control bg-surface', color: 'text' },
   ghost: { className: '', color: 'primary-text' },
   plain: { className: '', color: 'text' },
   ai: { className: 'border border-ai bg-surface', color: 'ai' },
   danger: { className: 'bg-danger', color: 'surface' },
-  dangerOutline: { className: 'border border-border bg-surface', color: 'danger' },
+  dangerOutline: { className: 'border border-border-control bg-surface', color: 'danger' },
 } as const;
 
 export type ButtonVariant = keyof typeof BUTTON_VARIANTS;
@@ -30,6 +30,7 @@ const SIZES = {
 
 export interface ButtonProps extends Omit<PressableProps, 'children'> {
   label: string;
+  /** Left out with large text, so that the label has the whole width. */
   icon?: IconName;
   variant?: ButtonVariant;
   size?: keyof typeof SIZES;
@@ -46,7 +47,7 @@ export function Button({
   className,
   ...props
 }: ButtonProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { color, className: variantClassName } = BUTTON_VARIANTS[variant];
   const metrics = SIZES[size];
 
@@ -64,7 +65,7 @@ export function Button({
       {...props}
     >
       {loading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {!loading && icon && <Icon name={icon} size={metrics.icon} color={color} />}
+      {!loading && !isLargeText && icon && <Icon name={icon} size={metrics.icon} color={color} />}
       <Text variant={metrics.text} weight="semibold" color={color} className="shrink text-center">
         {label}
       </Text>

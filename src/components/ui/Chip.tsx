@@ -23,7 +23,7 @@ export function Chip({ label, icon, selected, className, ...props }: ChipProps):
       hitSlop={4}
       className={twMerge(
         'min-h-10 max-w-full flex-row items-center gap-1.5 rounded-[20px] border px-3.5 py-1.5',
-        selected ? 'border-inverse bg-inverse' : 'border-border bg-surface',
+        selected ? 'border-inverse bg-inverse' : 'border-border-control bg-surface',
         className,
       )}
       {...props}

@@ -1,8 +1,11 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Chip } from './Chip';
 import type { ChoiceProps } from './choice';
+
+/** The width of the previous chip that stays visible after a selection scrolls the line. */
+const SCROLL_MARGIN = 48;
 
 interface ChipGroupProps<Value> extends ChoiceProps<Value> {
   /** One edge-to-edge scrolling line, in place of wrapping lines. */
@@ -16,6 +19,15 @@ export function ChipGroup<Value>({
   onChange,
   scrollable,
 }: ChipGroupProps<Value>): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const chipOffsetsRef = useRef(new Map<Value, number>());
+
+  function selectOption(selectedValue: Value): void {
+    const chipOffset = chipOffsetsRef.current.get(selectedValue) ?? 0;
+    scrollViewRef.current?.scrollTo({ x: Math.max(chipOffset - SCROLL_MARGIN, 0) });
+    onChange(selectedValue);
+  }
+
   const chips = (
     <View
       role="radiogroup"
@@ -29,7 +41,8 @@ export function ChipGroup<Value>({
           label={option.label}
           icon={option.icon}
           selected={option.value === value}
-          onPress={() => onChange(option.value)}
+          onLayout={(event) => chipOffsetsRef.current.set(option.value, event.nativeEvent.layout.x)}
+          onPress={() => selectOption(option.value)}
         />
       ))}
     </View>

@@ -2,7 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+
+import { PinnedTextScale } from '@/theme/ThemeProvider';
 
 import { Button } from './Button';
 import { CoveredContent } from './CoveredContent';
@@ -10,6 +13,7 @@ import { Text } from './Text';
 import { useBackButton } from './useBackButton';
 
 const FADE_DURATION_MS = 150;
+const MARGIN = 16;
 
 interface ConfirmOptions {
   title: string;
@@ -39,37 +43,41 @@ export function confirmAction(options: ConfirmOptions): Promise<boolean> {
 
 function ConfirmDialog({ request }: { request: ConfirmRequest }): ReactNode {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   useBackButton(true, () => answerRequest(false));
 
   return (
     <Animated.View entering={FadeIn.duration(FADE_DURATION_MS)} style={StyleSheet.absoluteFill}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        className="bg-black/60"
-        contentContainerClassName="grow items-center justify-center px-6 py-16"
+      <View
+        className="flex-1 items-center justify-center bg-black/60 px-4"
+        style={{ paddingTop: insets.top + MARGIN, paddingBottom: insets.bottom + MARGIN }}
       >
         <View
           role="alertdialog"
           aria-label={request.title}
-          className="w-full max-w-sm gap-2 rounded-3xl bg-surface-raised p-6"
+          className="w-full max-w-sm shrink gap-2 rounded-3xl bg-surface-raised p-5"
         >
-          <Text role="heading" variant="heading">
-            {request.title}
-          </Text>
-          {request.message ? <Text color="text-muted">{request.message}</Text> : null}
-          <Button
-            label={request.confirmLabel}
-            variant={request.destructive ? 'danger' : 'primary'}
-            className="mt-3"
-            onPress={() => answerRequest(true)}
-          />
-          <Button
-            label={request.cancelLabel ?? t('actions.cancel')}
-            variant="outline"
-            onPress={() => answerRequest(false)}
-          />
+          <ScrollView className="grow-0" contentContainerClassName="gap-2">
+            <Text role="heading" variant="heading">
+              {request.title}
+            </Text>
+            {request.message ? <Text color="text-muted">{request.message}</Text> : null}
+          </ScrollView>
+          <PinnedTextScale>
+            <Button
+              label={request.confirmLabel}
+              variant={request.destructive ? 'danger' : 'primary'}
+              className="mt-3"
+              onPress={() => answerRequest(true)}
+            />
+            <Button
+              label={request.cancelLabel ?? t('actions.cancel')}
+              variant="outline"
+              onPress={() => answerRequest(false)}
+            />
+          </PinnedTextScale>
         </View>
-      </ScrollView>
+      </View>
     </Animated.View>
   );
 }

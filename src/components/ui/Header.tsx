@@ -26,7 +26,7 @@ export function StackHeader({
   const navigation = useNavigation();
 
   return (
-    <View className="min-h-14 flex-row items-center gap-1 pl-1 pr-2">
+    <View className="min-h-16 flex-row items-center gap-1 py-2 pl-1 pr-2">
       <IconButton
         icon={dismissAction === 'back' ? 'arrow-back' : 'close'}
         label={t(`actions.${dismissAction}`)}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useTheme } from '@/theme/ThemeProvider';
 import type { Tone } from '@/theme/tokens';
 
 import { Icon, type IconName } from './Icon';
@@ -14,6 +15,8 @@ const ROW_CLASS_NAME = 'min-h-14 flex-row items-center gap-3 px-4 py-3';
 export interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Keeps `subtitle` to one line, for text with no break opportunity, such as an email address. */
+  truncateSubtitle?: boolean;
   icon?: IconName;
   tone?: Tone;
   /** Shown in place of `icon`, for example an avatar. */
@@ -24,9 +27,11 @@ export interface ListRowProps {
   chevron?: boolean;
 }
 
+/** With large text, `icon` and `leading` are left out, so that long words and amounts fit. */
 export function ListRow({
   title,
   subtitle,
+  truncateSubtitle = false,
   icon,
   tone,
   leading,
@@ -34,16 +39,21 @@ export function ListRow({
   onPress,
   chevron = true,
 }: ListRowProps): ReactNode {
+  const { isLargeText } = useTheme();
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {!isLargeText && (icon ? <IconTile icon={icon} tone={tone} /> : leading)}
       <Row className="flex-1">
         <View className="shrink">
           <Text weight="medium" color={tone === 'danger' ? 'danger' : 'text'}>
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="secondary" color="text-muted">
+            <Text
+              variant="secondary"
+              color="text-muted"
+              numberOfLines={truncateSubtitle ? 1 : undefined}
+            >
               {subtitle}
             </Text>
           ) : null}

@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -8,6 +8,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { PinnedTextScale } from '@/theme/ThemeProvider';
 import { SHADOWS } from '@/theme/tokens';
 
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
@@ -31,6 +32,24 @@ export function Screen({ header, children }: ScreenProps): ReactNode {
         {header}
         {children}
       </View>
+    </View>
+  );
+}
+
+/** The panel of a screen's main action, above the home indicator. */
+export function ScreenFooter({
+  children,
+  onLayout,
+}: Pick<ViewProps, 'children' | 'onLayout'>): ReactNode {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View
+      className="gap-2 rounded-t-3xl bg-surface-raised px-4 pt-3"
+      style={{ paddingBottom: insets.bottom + GAP, boxShadow: SHADOWS.panel }}
+      onLayout={onLayout}
+    >
+      <PinnedTextScale>{children}</PinnedTextScale>
     </View>
   );
 }
@@ -74,13 +93,9 @@ export function ScrollScreen({
       {floatingButton}
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View
-            className="gap-2 rounded-t-3xl bg-surface-raised px-4 pt-3"
-            style={{ paddingBottom: insets.bottom + GAP, boxShadow: SHADOWS.panel }}
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          >
+          <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
             {footer}
-          </View>
+          </ScreenFooter>
         </KeyboardStickyView>
       ) : null}
     </Screen>

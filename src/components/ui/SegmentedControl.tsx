@@ -31,7 +31,7 @@ export function SegmentedControl<Value>(props: ChoiceProps<Value>): ReactNode {
             onPress={() => props.onChange(option.value)}
             className={twMerge(
               'min-h-10 flex-1 items-center justify-center rounded-lg px-1',
-              isSelected ? 'bg-surface' : 'bg-neutral-fill',
+              isSelected ? 'bg-surface-selected' : 'bg-neutral-fill',
             )}
           >
             <Text

@@ -9,6 +9,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { PinnedTextScale } from '@/theme/ThemeProvider';
+
 import { IconButton } from './IconButton';
 import { useOverlay } from './Overlay';
 import { SheetScrollView } from './SheetScrollView';
@@ -110,8 +112,8 @@ export function Sheet({
         className="w-full max-w-content gap-4 self-center px-4"
         style={{ paddingBottom: insets.bottom + BOTTOM_PADDING }}
       >
-        <View className="-mb-2 -mr-2 flex-row items-center gap-2">
-          <Text role="heading" variant="heading" className="flex-1">
+        <View className="-mb-2 -mr-2 flex-row items-start gap-2">
+          <Text role="heading" variant="heading" className="flex-1 self-center py-2">
             {title}
           </Text>
           <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
@@ -123,7 +125,7 @@ export function Sheet({
           className="w-full max-w-content gap-2 self-center border-t border-border px-4 pt-3"
           style={{ paddingBottom: insets.bottom + BOTTOM_PADDING }}
         >
-          {footer}
+          <PinnedTextScale>{footer}</PinnedTextScale>
         </View>
       ) : null}
     </BottomSheetModal>

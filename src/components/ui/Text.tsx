@@ -14,6 +14,8 @@ import {
   type TextVariant,
 } from '@/theme/tokens';
 
+const MIN_LINE_HEIGHT_RATIO = 1.25;
+
 interface TextAppearance {
   variant?: TextVariant;
   weight?: FontWeight;
@@ -33,12 +35,15 @@ export function useTextStyle({
   const { colors, textScale } = useTheme();
   const metrics = TEXT_VARIANTS[variant];
   const scale = Math.min(textScale, metrics.maxScale, maxScale);
+  const fontSize = metrics.size * scale;
+  // The leading is not scaled: large text wraps often, and its lines must still read as one block.
+  const leading = metrics.lineHeight - metrics.size;
 
   return {
     color: colors[color],
     fontFamily: FONT_FAMILIES[weight ?? metrics.weight],
-    fontSize: metrics.size * scale,
-    lineHeight: metrics.lineHeight * scale,
+    fontSize,
+    lineHeight: Math.max(fontSize + leading, fontSize * MIN_LINE_HEIGHT_RATIO),
     letterSpacing: metrics.letterSpacing,
   };
 }

@@ -3,11 +3,11 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
+import { InvertedTheme, PinnedTextScale } from '@/theme/ThemeProvider';
 import { SHADOWS } from '@/theme/tokens';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
-import { Row } from './Row';
 import { Text } from './Text';
 
 const ICONS = {
@@ -42,39 +42,47 @@ export function hideToast(): void {
 
 function ToastCard({ message, tone = 'success', action }: ToastOptions): ReactNode {
   return (
-    <View className="w-full max-w-content px-4">
-      <View
-        role="status"
-        className="min-h-14 flex-row items-center gap-3 rounded-2xl border border-border bg-surface-raised px-4 py-2"
-        style={{ boxShadow: SHADOWS.floating }}
-      >
+    <View
+      role="status"
+      className="min-h-14 flex-row flex-wrap content-center items-center justify-end gap-x-3 gap-y-1 rounded-2xl bg-surface py-2 pl-4 pr-2"
+      style={{ boxShadow: SHADOWS.floating }}
+    >
+      <View className="max-w-full grow flex-row items-center gap-2.5 py-1 pr-2">
         <Icon name={ICONS[tone]} size={22} color={tone} />
-        <Row className="flex-1">
-          <Text variant="secondary" weight="medium" className="shrink">
-            {message}
-          </Text>
-          {action && (
-            <Button
-              label={action.label}
-              variant="tonal"
-              size="small"
-              onPress={() => {
-                hideToast();
-                action.onPress();
-              }}
-            />
-          )}
-        </Row>
+        <Text variant="secondary" weight="medium" className="shrink">
+          {message}
+        </Text>
       </View>
+      {action && (
+        <Button
+          label={action.label}
+          variant="tonal"
+          size="small"
+          onPress={() => {
+            hideToast();
+            action.onPress();
+          }}
+        />
+      )}
     </View>
   );
 }
 
+// The inverted colours set a toast apart from the cards that it covers.
 const TOAST_CONFIG: ToastConfig = {
-  app: ({ props, isVisible }) => isVisible && <ToastCard {...props} />,
+  app: ({ props, isVisible }) =>
+    isVisible && (
+      <View className="w-full max-w-content px-4">
+        <InvertedTheme>
+          <PinnedTextScale>
+            <ToastCard {...props} />
+          </PinnedTextScale>
+        </InvertedTheme>
+      </View>
+    ),
 };
 
-const HEADER_CLEARANCE = 60;
+const HEADER_CLEARANCE = 64;
 
 /** Renders the toasts of `showToast`, clear of the header's buttons. Mounted once, at the root. */
 export function ToastHost(): ReactNode {

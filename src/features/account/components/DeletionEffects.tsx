@@ -13,7 +13,12 @@ export function DeletionEffects({ account }: { account: Account }): ReactNode {
 
   return (
     <ListCard>
-      <ListRow icon="person-outline" title={t('deletion.identity')} subtitle={account.email} />
+      <ListRow
+        icon="person-outline"
+        title={t('deletion.identity')}
+        subtitle={account.email}
+        truncateSubtitle
+      />
       {account.memberships.map((membership) => (
         <ListRow
           key={membership.workspaceId}

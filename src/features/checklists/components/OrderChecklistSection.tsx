@@ -43,10 +43,13 @@ export function OrderChecklistSection({ orderId }: { orderId: string }): ReactNo
               ) : null}
             </View>
             <View className="items-start">
-              <Badge
-                label={t(`state.${state ?? 'unanswered'}`)}
-                {...(state && CHECKLIST_STATE_STYLES[state])}
-              />
+              {state ? (
+                <Badge label={t(`state.${state}`)} {...CHECKLIST_STATE_STYLES[state]} />
+              ) : (
+                <Text variant="caption" color="text-muted" className="py-1">
+                  {t('state.unanswered')}
+                </Text>
+              )}
             </View>
           </Row>
         ))}

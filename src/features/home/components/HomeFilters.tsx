@@ -7,7 +7,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SearchField } from '@/components/ui/SearchField';
 import { ORDER_STATUSES } from '@/domain/orderStatus';
 import { useWorkspace } from '@/store/hooks';
-import { useTheme } from '@/theme/ThemeProvider';
 
 import { isSearchQuery, type HomeFilter } from '../homeList';
 
@@ -21,14 +20,13 @@ interface HomeFiltersProps {
 export function HomeFilters({ filter, onChange, onStartSelection }: HomeFiltersProps): ReactNode {
   const { t } = useTranslation('home');
   const { lineOfWork } = useWorkspace();
-  const { isLargeText } = useTheme();
 
   return (
     <View className="-mx-4 gap-1.5">
       <View className="flex-row items-center gap-2 px-4">
         <View className="flex-1">
           <SearchField
-            placeholder={t(isLargeText ? 'search.short' : `search.${lineOfWork}`)}
+            placeholder={t(`search.${lineOfWork}`)}
             value={filter.query}
             onChangeText={(query) => onChange({ ...filter, query })}
           />

@@ -38,6 +38,7 @@ export function AccountCard(): ReactNode {
         leading={<Avatar name={member.name || session.email} />}
         title={t('title')}
         subtitle={session.email}
+        truncateSubtitle
         onPress={() => navigation.navigate('Account')}
       />
     </ListCard>

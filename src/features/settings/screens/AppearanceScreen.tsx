@@ -9,6 +9,8 @@ import type { ChoiceProps } from '@/components/ui/choice';
 import { LOCALES } from '@/locales/i18n';
 import { useLocale, usePreferences } from '@/store/preferences';
 
+import { OrderCardPreview } from '../components/OrderCardPreview';
+
 const THEMES = ['system', 'light', 'dark'] as const;
 const TEXT_SIZES = [1, 1.25, 1.5, 2];
 
@@ -45,6 +47,9 @@ export function AppearanceScreen(): ReactNode {
         value={currentLocale}
         onChange={(locale) => usePreferences.setState({ locale })}
       />
+      <Section title={t('appearance.preview.title')}>
+        <OrderCardPreview />
+      </Section>
     </ScrollScreen>
   );
 }

@@ -7,21 +7,24 @@ import type { SharedContent } from '@/adapters/incomingShares';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { isPhoto } from '@/features/attachments/attachment';
+import { useTheme } from '@/theme/ThemeProvider';
 
 const THUMBNAIL_STYLE = { width: 40, height: 40, borderRadius: 14 };
 
 export function SharedContentSummary({ files, text }: SharedContent): ReactNode {
   const { t } = useTranslation('shareIntake');
+  const { isLargeText } = useTheme();
   const photo = files.find(isPhoto);
   const hasFiles = files.length > 0;
+  const thumbnail = photo ? (
+    <Image alt="" source={{ uri: photo.uri }} style={THUMBNAIL_STYLE} />
+  ) : (
+    <IconTile icon={hasFiles ? 'attach' : 'chatbubble-outline'} />
+  );
 
   return (
     <View className="flex-row items-center gap-3 rounded-2xl bg-background px-4 py-3">
-      {photo ? (
-        <Image alt="" source={{ uri: photo.uri }} style={THUMBNAIL_STYLE} />
-      ) : (
-        <IconTile icon={hasFiles ? 'attach' : 'chatbubble-outline'} />
-      )}
+      {!isLargeText && thumbnail}
       <View className="flex-1">
         <Text weight="medium" numberOfLines={2}>
           {hasFiles ? files.map(({ name }) => name).join(', ') : text}

@@ -4,20 +4,18 @@ import { ListRow } from '@/components/ui/ListRow';
 import type { Mutation } from '@/domain/mutations';
 import { useFormatters } from '@/locales/FormatProvider';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useTheme } from '@/theme/ThemeProvider';
 
 import { useMutationDescription } from '../hooks/useMutationDescription';
 
 /** Opens the mutation's order, when it has one on this phone. */
 export function MutationRow({ mutation }: { mutation: Mutation }): ReactNode {
   const navigation = useAppNavigation();
-  const { isLargeText } = useTheme();
   const { formatDate } = useFormatters();
   const { icon, title, subject, orderId } = useMutationDescription(mutation);
 
   return (
     <ListRow
-      icon={isLargeText ? undefined : icon}
+      icon={icon}
       title={title}
       subtitle={[subject, formatDate(mutation.createdAt, 'Pp')].filter(Boolean).join('\n')}
       onPress={orderId ? () => navigation.navigate('OrderDetail', { orderId }) : undefined}

@@ -7,6 +7,7 @@ import { TintedView } from '@/components/ui/TintedView';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useSyncStatus } from '@/sync/hooks';
+import { PinnedTextScale } from '@/theme/ThemeProvider';
 import { type Tone, TONES } from '@/theme/tokens';
 
 import { CONDITION_STYLES, useSyncCondition } from '../hooks/useSyncCondition';
@@ -70,9 +71,11 @@ export function SyncBanner({ className }: { className?: string }): ReactNode {
         className="min-h-12 flex-row items-center gap-2.5 rounded-xl px-3.5 py-2"
       >
         <Icon name={notice.icon} size={18} color={color} />
-        <Text variant="secondary" weight="semibold" color={color} className="flex-1">
-          {notice.text}
-        </Text>
+        <PinnedTextScale>
+          <Text variant="secondary" weight="semibold" color={color} className="flex-1">
+            {notice.text}
+          </Text>
+        </PinnedTextScale>
         <Icon name="chevron-forward" size={16} color={color} />
       </TintedView>
     </Touchable>
