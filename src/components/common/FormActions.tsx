@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 
-interface FormActionsProps {
+interface FormActionsProps extends Pick<ButtonProps, 'size'> {
   isSaving: boolean;
   onSave: () => void;
   /** Omit for a new record, and without the permission to delete. */
@@ -12,7 +12,7 @@ interface FormActionsProps {
 }
 
 /** The Delete and Save buttons at the end of a record's form. */
-export function FormActions({ isSaving, onSave, onDelete }: FormActionsProps): ReactNode {
+export function FormActions({ isSaving, onSave, onDelete, size }: FormActionsProps): ReactNode {
   const { t } = useTranslation();
 
   return (
@@ -22,10 +22,17 @@ export function FormActions({ isSaving, onSave, onDelete }: FormActionsProps): R
           label={t('actions.delete')}
           icon="trash-outline"
           variant="dangerOutline"
+          size={size}
           onPress={onDelete}
         />
       )}
-      <Button label={t('actions.save')} loading={isSaving} className="grow" onPress={onSave} />
+      <Button
+        label={t('actions.save')}
+        size={size}
+        loading={isSaving}
+        className="grow"
+        onPress={onSave}
+      />
     </Row>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { twMerge } from 'tailwind-merge';
 
 import { Field, INPUT_FRAME_CLASS_NAME, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
@@ -26,7 +27,7 @@ export function PressableField({
     <Field {...fieldProps}>
       <Touchable
         aria-label={`${fieldProps.label}: ${text}`}
-        className={INPUT_FRAME_CLASS_NAME}
+        className={twMerge(INPUT_FRAME_CLASS_NAME, fieldProps.error && 'border-2 border-danger')}
         onPress={onPress}
       >
         <Text color={value ? 'text' : 'text-muted'} className="flex-1 py-2">

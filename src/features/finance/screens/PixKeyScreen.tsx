@@ -51,7 +51,12 @@ function PixKeyForm({ header }: { header: ReactNode }): ReactNode {
     <ScrollScreen
       header={header}
       footer={
-        <FormActions isSaving={form.formState.isSubmitting} onSave={saveKey} onDelete={removeKey} />
+        <FormActions
+          size="large"
+          isSaving={form.formState.isSubmitting}
+          onSave={saveKey}
+          onDelete={removeKey}
+        />
       }
     >
       <Card className="gap-4">

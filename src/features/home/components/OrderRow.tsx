@@ -136,7 +136,11 @@ export const OrderRow = memo(function OrderRow({
         </Touchable>
         <Row>
           <JobSummary order={order} currentTime={currentTime} />
-          {!isOpen && <StatusBadge status={order.status} />}
+          {!isOpen && (
+            <View className="items-start">
+              <StatusBadge status={order.status} />
+            </View>
+          )}
           {isOpen && !isSelecting && <NextStepButton order={order} compact />}
         </Row>
       </View>

@@ -36,7 +36,9 @@ export function OrderCardPreview(): ReactNode {
         <Text variant="secondary" color="text-muted" className="shrink">
           {t(`service.${lineOfWork}`)}
         </Text>
-        <StatusBadge status="approved" />
+        <View className="items-start">
+          <StatusBadge status="approved" />
+        </View>
       </Row>
     </Card>
   );
