@@ -1,4 +1,4 @@
-import { expect, pressButton, test } from './support/fixtures';
+import { chooseFile, expect, pressButton, test } from './support/fixtures';
 import { getVisibleText, openOrder } from './support/orders';
 import { openSettingsRow } from './support/settings';
 import {
@@ -12,12 +12,6 @@ import {
   signInByEmail,
 } from './support/signIn';
 import { startAsGuest, startInDemoShop, startWithSession } from './support/startApp';
-
-async function chooseImage(page, buttonName) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, buttonName);
-  await (await fileChooser).setFiles('assets/icon.png');
-}
 
 function expectLoadedImage(image) {
   return expect.poll(() => image.evaluate((element) => element.naturalWidth)).toBeGreaterThan(0);
@@ -62,7 +56,7 @@ test("a guest's business profile and logo reach their account", async ({
   const email = generateEmail();
   await startAsGuest(page);
   await openSettingsRow(page, t, 'BusinessProfile');
-  await chooseImage(page, 'Choose logo');
+  await chooseFile(page, 'Choose logo', 'assets/icon.png');
   await expect(page.getByLabel('Remove logo')).toBeVisible();
   await page.getByLabel('CPF or CNPJ').fill('11222333000181');
   await pressButton(page, 'Save');
@@ -166,7 +160,7 @@ test('acceptance 9: an order with a photo made offline syncs and uploads after r
   await pressButton(page, 'New order');
   await addVehicle(page, t, 'Kombi');
   await pressButton(page, 'Add photos or files');
-  await chooseImage(page, 'Choose from gallery');
+  await chooseFile(page, 'Choose from gallery', 'assets/icon.png');
   await expect(page.getByRole('button', { name: /^Photo 1/ })).toBeVisible();
   await pressButton(page, 'Save');
   await expect(page.getByRole('heading', { name: 'Number pending' })).toBeVisible();

@@ -1,8 +1,9 @@
 import { buildPayment } from '@/store/testing/buildMutation';
 
 import { API_URL } from './support/environment';
-import { expect, pressButton, test } from './support/fixtures';
+import { chooseFile, expect, pressButton, test } from './support/fixtures';
 import { restartWithOutbox, syncFromAnotherPhone } from './support/outbox';
+import { buildSessionHeaders } from './support/server';
 import { startInDemoShop } from './support/startApp';
 
 test('acceptance 9: an order with a photo made offline syncs and uploads on reconnecting', async ({
@@ -14,9 +15,7 @@ test('acceptance 9: an order with a photo made offline syncs and uploads on reco
   await context.setOffline(true);
   await pressButton(page, t('orders:newOrder.label'));
   await pressButton(page, t('attachments:add.title'));
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, t('attachments:add.gallery'));
-  await (await fileChooser).setFiles('assets/icon.png');
+  await chooseFile(page, t('attachments:add.gallery'), 'assets/icon.png');
   await page.getByRole('button', { name: t('attachments:photo', { number: 1 }) }).waitFor();
   await pressButton(page, t('actions.save'));
   await expect(page.getByRole('heading', { name: t('orders:numberPending') })).toBeVisible();
@@ -31,7 +30,7 @@ test('acceptance 9: an order with a photo made offline syncs and uploads on reco
     .toMatchObject({ orders: [{ number: 1 }], attachments: [{ uploaded: true }] });
   const { attachments } = await syncFromAnotherPhone(page, owner);
   const photo = await page.request.get(API_URL + attachments[0].url, {
-    headers: { Authorization: `Bearer ${owner.access}` },
+    headers: buildSessionHeaders(owner),
   });
   expect(photo.headers()['content-type']).toBe('image/jpeg');
 });

@@ -1,5 +1,5 @@
 import { API_URL } from '../support/environment';
-import { expect, pressButton, test } from '../support/fixtures';
+import { chooseFile, expect, pressButton, test } from '../support/fixtures';
 import { openSettingsRow } from '../support/settings';
 import {
   createShop,
@@ -119,9 +119,7 @@ test('the business profile', async ({ page, t, capture }) => {
   await openSettingsRow(page, t, 'BusinessProfile');
   await capture('business-profile');
 
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, t('account:logo.choose'));
-  await (await fileChooser).setFiles('assets/icon.png');
+  await chooseFile(page, t('account:logo.choose'), 'assets/icon.png');
   await expect(page.getByText(t('account:logo.change'))).toBeVisible();
   await page.getByLabel(t('account:profile.taxId')).fill('11.222.333/0001-80');
   await pressButton(page, t('actions.save'));

@@ -1,6 +1,6 @@
 import { takePhoto } from '../support/editor';
 import { drawPlate, test } from '../support/fakeMedia';
-import { pressButton } from '../support/fixtures';
+import { chooseFile, pressButton } from '../support/fixtures';
 import { startInDemoShop } from '../support/startApp';
 
 test('photos and files', async ({ page, context, t, capture, setCameraScene }) => {
@@ -23,10 +23,8 @@ test('photos and files', async ({ page, context, t, capture, setCameraScene }) =
   await pressButton(page, t('actions.close'));
 
   await pressButton(page, t('attachments:add.title'));
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, t('attachments:add.file'));
   const file = { name: 'NF-4821.pdf', mimeType: 'application/pdf', buffer: Buffer.alloc(90_000) };
-  await (await fileChooser).setFiles(file);
+  await chooseFile(page, t('attachments:add.file'), file);
   await page.getByText(file.name).click();
   await capture('attachments-file');
   await pressButton(page, t('actions.close'));

@@ -3,14 +3,15 @@ import { buildPayment } from '@/store/testing/buildMutation';
 import { waitForSheetsToClose } from '../support/editor';
 import { fillPaymentAmount, openFinancial } from '../support/finance';
 import { pressButton, test } from '../support/fixtures';
-import { getVisibleText, openOrderByNumber, overrideFirstPull } from '../support/orders';
+import {
+  getVisibleText,
+  openOrderByNumber,
+  overrideFirstPull,
+  scrollToText,
+} from '../support/orders';
 import { restartWithOutbox, syncFromAnotherPhone } from '../support/outbox';
 import { openSettingsRow } from '../support/settings';
 import { startAsGuest, startInDemoShop } from '../support/startApp';
-
-function scrollToText(page, text: string) {
-  return getVisibleText(page, text).evaluate((element) => element.scrollIntoView());
-}
 
 test('Financial before the first order', async ({ page, t, capture }) => {
   await startAsGuest(page);

@@ -12,6 +12,7 @@ import {
   submitKeyForm,
   turnOnBoard,
 } from '../support/integrations';
+import { syncFromAnotherPhone } from '../support/outbox';
 import { openSettingsRow } from '../support/settings';
 import { startInDemoShop } from '../support/startApp';
 
@@ -85,12 +86,10 @@ test('a crowded board', async ({ page }) => {
   const mutations = ['Funilaria', 'Pintura', 'Polimento e higienização interna', 'Lavagem'].map(
     (name, index) => ({
       type: 'saveStage',
-      mutationId: randomUUID(),
-      createdAt: new Date().toISOString(),
       patch: { id: randomUUID(), name, position: 10 + index },
     }),
   );
-  await createServerCaller(page, owner.access)('POST', '/sync', { cursor: null, mutations });
+  await syncFromAnotherPhone(page, owner, mutations);
   const callApi = await createApiCaller(page, owner.access);
   const { stages, members } = await callApi('GET', '/api/v1/workspace');
   const { results: orders } = await callApi('GET', '/api/v1/orders');

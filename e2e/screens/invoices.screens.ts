@@ -15,20 +15,20 @@ import {
   searchMunicipality,
   submitPassword,
 } from '../support/invoices';
-import { getVisibleText, openOrderByNumber, overrideFirstPull } from '../support/orders';
+import {
+  getVisibleText,
+  openOrderByNumber,
+  overrideFirstPull,
+  scrollToText,
+} from '../support/orders';
+import { buildSessionHeaders } from '../support/server';
 import { openSettingsRow } from '../support/settings';
 import { startInDemoShop } from '../support/startApp';
 
 const ORDER_NUMBER = 8;
 
-function scrollToText(page: Page, text: string | RegExp) {
-  return getVisibleText(page, text)
-    .first()
-    .evaluate((element) => element.scrollIntoView());
-}
-
 async function saveIssuer(page: Page, session, fields: object) {
-  const headers = { Authorization: `Bearer ${session.access}` };
+  const headers = buildSessionHeaders(session);
   const buffer = await (await page.request.get(`${API_URL}/dev/certificate`)).body();
   const file = { name: 'a1.pfx', mimeType: 'application/x-pkcs12', buffer };
   const upload = await page.request.put(`${API_URL}/invoice-setup/certificate`, {

@@ -1,4 +1,4 @@
-import { test as base, expect, type Page } from '@playwright/test';
+import { test as base, expect, type FileChooser, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { i18n } from '@/locales/i18n';
@@ -62,6 +62,19 @@ export function getFakeCalls(page: Page, name: string) {
 export function pressButton(page: Page, name: string | RegExp) {
   // Sheets and dialogs come last in the document, above the screen that opened them.
   return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+/** Presses `buttonName`, and answers the file picker that it opens with `file`. */
+export async function chooseFile(
+  page: Page,
+  buttonName: string | RegExp,
+  file: Parameters<FileChooser['setFiles']>[0],
+) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, buttonName),
+  ]);
+  await chooser.setFiles(file);
 }
 
 export { expect };

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { pressButton } from './fixtures';
+import { chooseFile } from './fixtures';
 
 export const CUSTOMERS_CSV = [
   'Clientes da oficina;;;;',
@@ -13,11 +13,7 @@ export const CUSTOMERS_CSV = [
 
 /** Presses `buttonName` and picks `text` as a file in the encoding of Brazilian Excel. */
 export async function chooseCsvFile(page: Page, buttonName: string | RegExp, text: string) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton(page, buttonName),
-  ]);
-  await chooser.setFiles({
+  await chooseFile(page, buttonName, {
     name: 'planilha.csv',
     mimeType: 'text/csv',
     buffer: Buffer.from(text, 'latin1'),

@@ -6,6 +6,7 @@ import type { TFunction } from 'i18next';
 import { API_URL } from './environment';
 import { expect, getFakeCalls, pressButton } from './fixtures';
 import { syncFromAnotherPhone } from './outbox';
+import { postAsMember } from './server';
 
 /** An APP1 segment with one tag: orientation 6, as a phone held upright writes it. */
 const EXIF_ROTATION = 'ffe100224578696600004d4d002a00000008000101120003000000010006000000000000';
@@ -44,11 +45,9 @@ export async function createPhoto(page: Page, index = 0) {
 }
 
 export async function uploadImage(page: Page, session, buffer: Buffer, fields: object) {
-  const response = await page.request.post(`${API_URL}/media`, {
-    headers: { Authorization: `Bearer ${session.access}` },
+  await postAsMember(page, session, '/media', {
     multipart: { ...fields, file: { name: 'photo.jpg', mimeType: 'image/jpeg', buffer } },
   });
-  await expect(response).toBeOK();
 }
 
 /** Creates a quote for a new customer from another phone, and returns the server's record. */

@@ -1,13 +1,18 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { API_URL } from './environment';
+import { pushMutation, syncFromAnotherPhone } from './outbox';
 
 /** Text on the top screen. The screens below it in the stack stay in the document, hidden. */
 export function getVisibleText(page: Page, text: string | RegExp) {
   return page.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+export function scrollToText(page: Page, text: string | RegExp) {
+  return getVisibleText(page, text)
+    .first()
+    .evaluate((element) => element.scrollIntoView());
 }
 
 /** Opens the open order of `customerName`, which must be among Home's rendered rows. */
@@ -30,19 +35,9 @@ export async function pushOrderMutation(
   orderNumber: number,
   mutation: object,
 ) {
-  async function postSync(mutations: object[]) {
-    const response = await page.request.post(`${API_URL}/sync`, {
-      headers: { Authorization: `Bearer ${session.access}` },
-      data: { cursor: null, mutations },
-    });
-    return response.json();
-  }
-
-  const { changes } = await postSync([]);
-  const orderId = changes.orders.find(({ number }) => number === orderNumber).id;
-  const header = { mutationId: randomUUID(), createdAt: new Date().toISOString() };
-  const { results } = await postSync([{ ...header, ...mutation, orderId }]);
-  expect(results).toMatchObject([{ status: 'applied' }]);
+  const { orders } = await syncFromAnotherPhone(page, session);
+  const orderId = orders.find(({ number }) => number === orderNumber).id;
+  await pushMutation(page, session, { ...mutation, orderId });
 }
 
 /** For screenshots of states that the demo shop lacks: `override` edits the pulled records. */

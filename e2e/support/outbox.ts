@@ -6,11 +6,16 @@ import type { MutationInput } from '@/domain/mutations';
 import { getNamespace } from '@/store/identity';
 import type { SignIn } from '@/sync/DataLayer';
 
-import { API_URL } from './environment';
 import { expect } from './fixtures';
+import { postAsMember } from './server';
 
 function buildMutation(input: MutationInput) {
   return { ...input, mutationId: randomUUID(), createdAt: new Date().toISOString() };
+}
+
+async function postSync(page: Page, session: SignIn, inputs: MutationInput[]) {
+  const data = { cursor: null, mutations: inputs.map(buildMutation) };
+  return (await postAsMember(page, session, '/sync', { data })).json();
 }
 
 /** Acts as another phone: pushes `inputs`, and returns every record of the workspace. */
@@ -19,12 +24,13 @@ export async function syncFromAnotherPhone(
   session: SignIn,
   inputs: MutationInput[] = [],
 ) {
-  const response = await page.request.post(`${API_URL}/sync`, {
-    headers: { Authorization: `Bearer ${session.access}` },
-    data: { cursor: null, mutations: inputs.map(buildMutation) },
-  });
-  await expect(response).toBeOK();
-  return (await response.json()).changes;
+  return (await postSync(page, session, inputs)).changes;
+}
+
+/** Acts as another phone: pushes `input`, and expects the server to apply it. */
+export async function pushMutation(page: Page, session: SignIn, input: MutationInput) {
+  const { results } = await postSync(page, session, [input]);
+  expect(results).toMatchObject([{ status: 'applied' }]);
 }
 
 /** Restarts the app with `inputs` in its outbox, as if they had been made offline. */

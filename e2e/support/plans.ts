@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 
 import { API_URL } from './environment';
+import { syncFromAnotherPhone } from './outbox';
 import { startInDemoShop } from './startApp';
 
 /** Starts on the Home of a Free shop that has created `orderCount` orders this month. */
@@ -11,16 +12,10 @@ export async function startWithOrders(page: Page, orderCount: number) {
   const createdAt = new Date().toISOString();
   const mutations = Array.from({ length: orderCount }, () => ({
     type: 'saveOrder',
-    mutationId: randomUUID(),
-    createdAt,
     order: { id: randomUUID(), createdAt },
     items: [{ id: randomUUID(), name: 'Troca de óleo', unitPriceCents: 12000 }],
   }));
-  const response = await page.request.post(`${API_URL}/sync`, {
-    headers: { Authorization: `Bearer ${owner.access}` },
-    data: { cursor: null, mutations },
-  });
-  await expect(response).toBeOK();
+  await syncFromAnotherPhone(page, owner, mutations);
   await page.reload();
   await expect(page.getByRole('searchbox')).toBeVisible();
 }

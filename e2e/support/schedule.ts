@@ -1,10 +1,11 @@
-import { expect, type Page } from '@playwright/test';
-import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
-import type { TFunction } from 'i18next';
 import { randomUUID } from 'node:crypto';
 
-import { API_URL } from './environment';
+import type { Page } from '@playwright/test';
+import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+import type { TFunction } from 'i18next';
+
 import { pressButton } from './fixtures';
+import { pushMutation } from './outbox';
 
 const TIME_ZONE = 'America/Sao_Paulo';
 
@@ -33,11 +34,6 @@ export function pressSlot(page: Page, t: TFunction, hour: number) {
 /** Saves a record as another phone with `session` would, and returns its id. */
 export async function pushRecord(page: Page, session, type: string, fields: object) {
   const patch = { id: randomUUID(), ...fields };
-  const mutation = { type, patch, mutationId: randomUUID(), createdAt: new Date().toISOString() };
-  const response = await page.request.post(`${API_URL}/sync`, {
-    headers: { Authorization: `Bearer ${session.access}` },
-    data: { cursor: null, mutations: [mutation] },
-  });
-  expect((await response.json()).results).toMatchObject([{ status: 'applied' }]);
+  await pushMutation(page, session, { type, patch });
   return patch.id;
 }

@@ -6,6 +6,7 @@ import type { TFunction } from 'i18next';
 import { getRow, waitForSheetsToClose } from './editor';
 import { API_URL, APP_URL } from './environment';
 import { pressButton } from './fixtures';
+import { createDemoShop, postAsMember } from './server';
 import { startAsGuest } from './startApp';
 
 /** Returns an address that no other test uses. */
@@ -72,15 +73,10 @@ export async function addVehicle(page: Page, t: TFunction, label: string) {
 }
 
 /** Creates a demo shop on the server only, and returns its members' sessions by role. */
-export async function createShop(page: Page, { isEmpty = true } = {}) {
-  const data = { locale: 'pt-BR', isEmpty };
-  return (await page.request.post(`${API_URL}/dev/demo-shop`, { data })).json();
+export function createShop(page: Page, { isEmpty = true } = {}) {
+  return createDemoShop(page, { locale: 'pt-BR', isEmpty });
 }
 
 export async function inviteMember(page: Page, ownerSession, name: string, email: string) {
-  const response = await page.request.post(`${API_URL}/team/invitations`, {
-    headers: { Authorization: `Bearer ${ownerSession.access}` },
-    data: { name, email },
-  });
-  await expect(response).toBeOK();
+  await postAsMember(page, ownerSession, '/team/invitations', { data: { name, email } });
 }

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-import { API_URL, APP_URL } from './environment';
+import { APP_URL } from './environment';
+import { createDemoShop } from './server';
 
 interface DemoShopOptions {
   plan?: 'free' | 'starter' | 'pro' | 'business';
@@ -53,12 +54,7 @@ export async function startInDemoShop(
   { role = 'owner', ...options }: DemoShopOptions = {},
 ) {
   const locale = await page.evaluate(() => (navigator.language === 'pt-BR' ? 'pt-BR' : 'en'));
-  const response = await page.request.post(`${API_URL}/dev/demo-shop`, {
-    data: { locale, ...options },
-  });
-  await expect(response).toBeOK();
-
-  const sessions = await response.json();
+  const sessions = await createDemoShop(page, { locale, ...options });
   await startWithSession(page, sessions[role]);
   return sessions;
 }

@@ -5,6 +5,8 @@ import { ptBR } from 'date-fns/locale/pt-BR';
 import { parseISO } from 'date-fns/parseISO';
 import { formatInTimeZone } from 'date-fns-tz';
 
+import { capitalizeFirstLetter } from '@/domain/text';
+
 import type { Locale } from './i18n';
 
 const DATE_LOCALES: Record<Locale, DateLocale> = { en: enUS, 'pt-BR': ptBR };
@@ -26,6 +28,8 @@ export interface Formatters extends FormatSettings {
   formatDate: (instant: Date | string, pattern?: string) => string;
   /** Formats a `YYYY-MM-DD` day or a `YYYY-MM` month, to which no time zone applies. */
   formatDay: (day: string, pattern?: string) => string;
+  /** `formatDay` with an initial capital, which Portuguese weekdays and months lack. */
+  formatDayTitle: (day: string, pattern: string) => string;
 }
 
 export function createFormatters(settings: FormatSettings): Formatters {
@@ -34,6 +38,10 @@ export function createFormatters(settings: FormatSettings): Formatters {
   const moneyFormat = new Intl.NumberFormat(locale, { style: 'currency', currency });
   const amountFormat = new Intl.NumberFormat(locale, { minimumFractionDigits: 2 });
   const quantityFormat = new Intl.NumberFormat(locale, { useGrouping: false });
+
+  function formatDay(day: string, pattern = 'P'): string {
+    return format(parseISO(day), pattern, { locale: dateLocale });
+  }
 
   return {
     ...settings,
@@ -45,6 +53,7 @@ export function createFormatters(settings: FormatSettings): Formatters {
     formatQuantity: (quantity) => quantityFormat.format(Number(quantity)),
     formatDate: (instant, pattern = 'P') =>
       formatInTimeZone(instant, timeZone, pattern, { locale: dateLocale }),
-    formatDay: (day, pattern = 'P') => format(parseISO(day), pattern, { locale: dateLocale }),
+    formatDay,
+    formatDayTitle: (day, pattern) => capitalizeFirstLetter(formatDay(day, pattern)),
   };
 }

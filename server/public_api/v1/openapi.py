@@ -12,16 +12,16 @@ from drf_spectacular.utils import (
 )
 from rest_framework import serializers
 
-from core.serializers import ErrorSerializer
+from core.serializers import ErrorSerializer, declare_errors
 from public_api.v1.resources import IDEMPOTENCY_HEADER, Resource
 from public_api.v1.validation import SerializerClass
 
 ResourceClass = TypeVar("ResourceClass", bound=type[Resource])
 Handler = TypeVar("Handler", bound=Callable[..., Any])
 
-ACCESS_ERRORS = dict.fromkeys([401, 403, 429], ErrorSerializer)
+ACCESS_ERRORS = declare_errors(401, 403, 429)
 RECORD_ERRORS = ACCESS_ERRORS | {404: ErrorSerializer}
-WRITE_ERRORS = RECORD_ERRORS | dict.fromkeys([400, 409, 415], ErrorSerializer)
+WRITE_ERRORS = RECORD_ERRORS | declare_errors(400, 409, 415)
 IDEMPOTENCY_PARAMETER = OpenApiParameter(
     IDEMPOTENCY_HEADER,
     location=OpenApiParameter.HEADER,

@@ -20,6 +20,6 @@ export const contractSchema = z
     error: () => t('contracts:form.endBeforeStart'),
   });
 
-export type ContractValues = z.input<typeof contractSchema>;
+type ContractValues = z.input<typeof contractSchema>;
 export type ContractFields = z.output<typeof contractSchema>;
 export type ContractControl = Control<ContractValues, unknown, ContractFields>;

@@ -12,7 +12,7 @@ export interface Spreadsheet extends FormFile {
   size: number;
 }
 
-export interface ImportRequest {
+interface ImportRequest {
   kind: ImportKind;
   file: Spreadsheet;
   dryRun: boolean;

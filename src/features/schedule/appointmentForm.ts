@@ -4,7 +4,7 @@ import { t } from 'i18next';
 
 import type { ChoiceOption } from '@/components/ui/choice';
 import type { Appointment } from '@/domain/records';
-import { type Store } from '@/store/Store';
+import type { Store } from '@/store/Store';
 
 import { getDay, getDefaultStart } from './calendar';
 

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import type { Appointment, Customer, Member } from '@/domain/records';
 import { formatOrderNumber, summarizeItems } from '@/features/orders/orderLabels';
 import type { Formatters } from '@/locales/formatters';
-import { type Store } from '@/store/Store';
+import type { Store } from '@/store/Store';
 import type { RecordReader } from '@/store/records/RecordSet';
 import type { Tone } from '@/theme/tokens';
 
@@ -26,7 +26,7 @@ export function getMemberName({ name, email }: Member): string {
   return name || email;
 }
 
-export function getMemberTone(records: RecordReader, memberId: string | null): Tone {
+function getMemberTone(records: RecordReader, memberId: string | null): Tone {
   const index = records.list('members').findIndex(({ id }) => id === memberId);
   return MEMBER_TONES[index % MEMBER_TONES.length] ?? 'neutral';
 }

@@ -1,11 +1,11 @@
 import { hasFeature } from '@/domain/plans';
 import type { Appointment } from '@/domain/records';
-import { type Store } from '@/store/Store';
+import type { Store } from '@/store/Store';
 
 import { type Day, getInstant, shiftDay } from './calendar';
 
 /** Who looks at the schedule. Without `hasMemberSchedules` the team shares one. */
-export interface Viewer {
+interface Viewer {
   memberId: string;
   hasMemberSchedules: boolean;
 }

@@ -6,7 +6,6 @@ import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { endOfWeek } from 'date-fns/endOfWeek';
-import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
 import type { Locale } from 'date-fns/locale';
 import { parseISO } from 'date-fns/parseISO';
@@ -74,9 +73,4 @@ export function listCalendarDays(day: Day, period: 'week' | 'month', locale: Loc
     start: startOfWeek(period === 'month' ? startOfMonth(date) : date, { locale }),
     end: endOfWeek(period === 'month' ? endOfMonth(date) : date, { locale }),
   }).map(convertToDay);
-}
-
-/** Formats by a date-fns pattern, with an initial capital. */
-export function formatDay(day: Day, pattern: string, locale: Locale): string {
-  return format(parseISO(day), pattern, { locale }).replace(/^./, (letter) => letter.toUpperCase());
 }

@@ -4,7 +4,7 @@ import { formatPhone, getPhoneCountry } from '@/domain/phone';
 import type { Appointment, Customer } from '@/domain/records';
 import type { Message } from '@/features/documents/messages';
 import type { Formatters } from '@/locales/formatters';
-import { type Store } from '@/store/Store';
+import type { Store } from '@/store/Store';
 
 import { formatDateTime, summarizeAppointment } from './appointmentSummary';
 

@@ -5,7 +5,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { ITEM_TYPES } from '@/domain/records';
 
-import { type CatalogFilter } from '../catalogList';
+import type { CatalogFilter } from '../catalogList';
 
 interface CatalogFiltersProps {
   filter: CatalogFilter;

@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Money } from '@/components/common/Money';
-import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Contract } from '@/domain/records';
-import { type Day, formatDay } from '@/features/schedule/calendar';
+import type { Day } from '@/features/schedule/calendar';
 import { useFormatters } from '@/locales/FormatProvider';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useRecord } from '@/store/hooks';
 
+import { ContractBadge } from './ContractBadge';
 import { getNextOrderDay, hasEnded } from '../contractRules';
 
 interface ContractRowProps {
@@ -24,7 +24,7 @@ interface ContractRowProps {
 export function ContractRow({ contract, today, showsCustomer }: ContractRowProps): ReactNode {
   const { t } = useTranslation('contracts');
   const navigation = useAppNavigation();
-  const { dateLocale } = useFormatters();
+  const { formatDay } = useFormatters();
   const customer = useRecord('customers', contract.customerId);
   const isEnded = hasEnded(contract, today) || Boolean(customer?.deletedAt);
   const nextOrderDay = isEnded ? null : getNextOrderDay(contract, today);
@@ -49,28 +49,10 @@ export function ContractRow({ contract, today, showsCustomer }: ContractRowProps
         <ContractBadge contract={contract} isEnded={isEnded} />
         {nextOrderDay !== null && (
           <Text variant="secondary" color="text-muted">
-            {t('nextOrderOn', { date: formatDay(nextOrderDay, 'P', dateLocale) })}
+            {t('nextOrderOn', { date: formatDay(nextOrderDay, 'P') })}
           </Text>
         )}
       </View>
     </Touchable>
-  );
-}
-
-export function ContractBadge({
-  contract: { recurrence },
-  isEnded,
-}: {
-  contract: Contract;
-  isEnded: boolean;
-}): ReactNode {
-  const { t } = useTranslation('contracts');
-  if (isEnded) return <Badge label={t('ended')} />;
-  return (
-    <Badge
-      tone="info"
-      icon={recurrence ? 'repeat' : undefined}
-      label={t(`recurrence.${recurrence ?? 'none'}`)}
-    />
   );
 }

@@ -10,19 +10,18 @@ import { Divider } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import type { Contract } from '@/domain/records';
-import { formatDay } from '@/features/schedule/calendar';
 import { useFormatters } from '@/locales/FormatProvider';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useRecord } from '@/store/hooks';
 
+import { ContractBadge } from './ContractBadge';
 import { getNextOrderDay, hasEnded } from '../contractRules';
-import { ContractBadge } from './ContractRow';
 import { useToday } from '../hooks/useToday';
 
 export function ContractSummary({ contract }: { contract: Contract }): ReactNode {
   const { t } = useTranslation('contracts');
   const navigation = useAppNavigation();
-  const { dateLocale } = useFormatters();
+  const { formatDay } = useFormatters();
   const today = useToday();
   const customer = useRecord('customers', contract.customerId);
   const isEnded = hasEnded(contract, today) || Boolean(customer?.deletedAt);
@@ -47,7 +46,7 @@ export function ContractSummary({ contract }: { contract: Contract }): ReactNode
           ({ label, day }) =>
             day !== null && (
               <LabeledValue key={label} label={label}>
-                <Text weight="medium">{formatDay(day, 'P', dateLocale)}</Text>
+                <Text weight="medium">{formatDay(day, 'P')}</Text>
               </LabeledValue>
             ),
         )}

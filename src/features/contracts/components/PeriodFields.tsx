@@ -10,13 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Field, type FieldProps } from '@/components/ui/Field';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import {
-  type Day,
-  convertToDay,
-  formatDay,
-  getDay,
-  getInstant,
-} from '@/features/schedule/calendar';
+import { type Day, convertToDay, getDay, getInstant } from '@/features/schedule/calendar';
 import { useFormatters } from '@/locales/FormatProvider';
 
 import type { ContractControl } from '../contractForm';
@@ -51,7 +45,7 @@ interface PeriodFieldsProps {
 /** The recurrence and the term, with the day of the next order that they give. */
 export function PeriodFields({ control, lastPeriod }: PeriodFieldsProps): ReactNode {
   const { t } = useTranslation('contracts');
-  const { dateLocale } = useFormatters();
+  const { formatDay } = useFormatters();
   const today = useToday();
   const { field: recurrence } = useController({ control, name: 'recurrence' });
   const { field: start } = useController({ control, name: 'startDate' });
@@ -69,7 +63,7 @@ export function PeriodFields({ control, lastPeriod }: PeriodFieldsProps): ReactN
     if (day === null) return t('form.noOrder');
     return day === today
       ? t('form.orderToday')
-      : t('form.orderOn', { date: formatDay(day, 'PPP', dateLocale) });
+      : t('form.orderOn', { date: formatDay(day, 'PPP') });
   }
 
   return (

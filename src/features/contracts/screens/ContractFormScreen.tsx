@@ -12,6 +12,7 @@ import { useFormExit } from '@/components/common/useFormExit';
 import { Card } from '@/components/ui/Card';
 import { StackHeader } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
+import { MAX_LENGTHS } from '@/domain/fieldLimits';
 import { pickChangedFields } from '@/domain/patches';
 import { CustomerPickerField } from '@/features/schedule/components/form/CustomerPickerField';
 import { useFormatters } from '@/locales/FormatProvider';
@@ -20,8 +21,6 @@ import { useDispatch, useGenerateId, usePermission, useRecord } from '@/store/ho
 import { PeriodFields } from '../components/PeriodFields';
 import { type ContractFields, contractSchema } from '../contractForm';
 import { useToday } from '../hooks/useToday';
-
-const MAX_TITLE_LENGTH = 200;
 
 type ContractFormParams = {
   /** Edits that contract. Without it the form creates one. */
@@ -83,7 +82,7 @@ export function ContractFormScreen({
           name="title"
           label={t('form.title')}
           placeholder={t('form.titlePlaceholder')}
-          maxLength={MAX_TITLE_LENGTH}
+          maxLength={MAX_LENGTHS.title}
         />
         <FormMoneyField
           control={control}

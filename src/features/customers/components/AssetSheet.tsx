@@ -9,7 +9,8 @@ import { pickChangedFields } from '@/domain/patches';
 import { formatPlate } from '@/domain/plate';
 import type { Asset } from '@/domain/records';
 import { joinDetails } from '@/domain/text';
-import { AssetFields, useAssetForm } from '@/features/order-editor/components/parties/AssetFields';
+import { AssetFields } from '@/features/order-editor/components/parties/AssetFields';
+import { useAssetForm } from '@/features/order-editor/hooks/useAssetForm';
 import { usePermission, useStore, useWorkspace } from '@/store/hooks';
 
 import { findDuplicateAsset } from '../duplicates';

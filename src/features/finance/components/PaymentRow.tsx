@@ -1,24 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Money } from '@/components/common/Money';
 import { ListRow } from '@/components/ui/ListRow';
-import { Text, type TextProps } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import type { Payment } from '@/domain/records';
 import { useFormatters } from '@/locales/FormatProvider';
 
+import { PaymentAmount } from './PaymentAmount';
 import { TrailingColumn } from './TrailingColumn';
 import { useOrderLabels } from '../hooks/useOrderLabels';
 import { METHOD_ICONS } from '../paymentMethods';
-
-const VOIDED_PROPS: TextProps = {
-  color: 'text-muted',
-  style: { textDecorationLine: 'line-through' },
-};
-
-export function PaymentAmount({ payment, ...props }: TextProps & { payment: Payment }): ReactNode {
-  return <Money cents={payment.amountCents} {...props} {...(payment.voidedAt && VOIDED_PROPS)} />;
-}
 
 interface PaymentRowProps {
   payment: Payment;

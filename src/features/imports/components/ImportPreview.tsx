@@ -11,6 +11,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { formatPhone, getPhoneCountry } from '@/domain/phone';
 import { formatPlate } from '@/domain/plate';
+import { joinDetails } from '@/domain/text';
 import { useFormatters } from '@/locales/FormatProvider';
 
 import type { ImportReport } from '../importApi';
@@ -36,7 +37,7 @@ function ChangeRow({ change }: { change: ImportReport['changes'][number] }): Rea
   return (
     <ListRow
       title={name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       trailing={priceCents ? <Money cents={priceCents} /> : null}
     />
   );

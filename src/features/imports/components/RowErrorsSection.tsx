@@ -6,6 +6,7 @@ import { AddRow } from '@/components/ui/AddRow';
 import { ListCard } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { joinDetails } from '@/domain/text';
 
 import type { ImportReport } from '../importApi';
 import { HiddenRowCount } from './HiddenRowCount';
@@ -25,7 +26,7 @@ export function RowErrorsSection({ report }: { report: ImportReport }): ReactNod
         {errors.map(({ row, code, value }) => (
           <View key={row} className="px-4 py-3">
             <Text variant="secondary" weight="semibold" color="danger">
-              {[t('row', { row }), value].filter(Boolean).join(' · ')}
+              {joinDetails([t('row', { row }), value])}
             </Text>
             <Text variant="secondary">{t(`rowErrors.${code}`)}</Text>
           </View>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StackHeader } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { SignInRequired } from '@/features/account/components/SignInRequired';
-import { useSession } from '@/sync/hooks';
+import { useIsSignedIn } from '@/sync/hooks';
 
 import { ImportForm } from '../components/ImportForm';
 import type { ImportKind } from '../importApi';
@@ -14,8 +14,7 @@ export function ImportScreen({
   route,
 }: StaticScreenProps<{ kind?: ImportKind } | undefined>): ReactNode {
   const { t } = useTranslation('imports');
-  if (useSession()?.status === 'active')
-    return <ImportForm initialKind={route.params?.kind ?? 'customers'} />;
+  if (useIsSignedIn()) return <ImportForm initialKind={route.params?.kind ?? 'customers'} />;
 
   return (
     <ScrollScreen header={<StackHeader title={t('title')} />}>

@@ -10,14 +10,15 @@ import { ScrollScreen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { getMinimumPlan } from '@/domain/plans';
-import { FeatureGate, PlanLockedState } from '@/features/plans/components/FeatureGate';
+import { OwnerGate } from '@/features/account/components/OwnerGate';
+import { FeatureGate } from '@/features/plans/components/FeatureGate';
+import { PlanLockedState } from '@/features/plans/components/PlanLockedState';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useFeature } from '@/store/hooks';
 import { useSession } from '@/sync/hooks';
 
 import { ApiKeyRow } from '../components/ApiKeyRow';
 import { ConnectionGuides } from '../components/ConnectionGuides';
-import { OwnerGate } from '../components/OwnerGate';
 import { useApiKeys } from '../hooks/useApiKeys';
 
 /** After a downgrade the keys are still listed, so that the owner can revoke them. */

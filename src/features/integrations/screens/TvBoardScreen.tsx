@@ -5,11 +5,11 @@ import { ErrorBanner } from '@/components/common/ErrorBanner';
 import { StackHeader } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/SkeletonList';
+import { OwnerGate } from '@/features/account/components/OwnerGate';
 import { FeatureGate } from '@/features/plans/components/FeatureGate';
 
 import { BoardIntroduction } from '../components/BoardIntroduction';
 import { BoardSetup } from '../components/BoardSetup';
-import { OwnerGate } from '../components/OwnerGate';
 import { useBoardCode } from '../hooks/useBoardCode';
 
 function BoardContent(): ReactNode {

@@ -2,30 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/common/EmptyState';
-import { StackHeader } from '@/components/ui/Header';
-import { ScrollScreen } from '@/components/ui/Screen';
 import { SignInRequired } from '@/features/account/components/SignInRequired';
 import { FeatureGate } from '@/features/plans/components/FeatureGate';
 import { useFeature, useWorkspace } from '@/store/hooks';
 import { useIsSignedIn } from '@/sync/hooks';
 
+import { InvoiceFrame } from './InvoiceFrame';
 import { INVOICE_CURRENCY } from '../invoiceRules';
-
-export function InvoiceFrame({
-  footer,
-  children,
-}: {
-  footer?: ReactNode;
-  children: ReactNode;
-}): ReactNode {
-  const { t } = useTranslation('invoices');
-
-  return (
-    <ScrollScreen header={<StackHeader title={t('title')} />} footer={footer}>
-      {children}
-    </ScrollScreen>
-  );
-}
 
 /** Renders the screen in `children`, or what stands in the way: country, plan or session. */
 export function InvoiceAccessGate({ children }: { children: ReactNode }): ReactNode {

@@ -5,7 +5,8 @@ import { SkeletonList } from '@/components/ui/SkeletonList';
 import { OwnerRequired } from '@/features/account/components/OwnerRequired';
 import { useIsOwner } from '@/store/hooks';
 
-import { InvoiceAccessGate, InvoiceFrame } from '../components/InvoiceAccessGate';
+import { InvoiceAccessGate } from '../components/InvoiceAccessGate';
+import { InvoiceFrame } from '../components/InvoiceFrame';
 import { SetupFlow } from '../components/setup/SetupFlow';
 import { useInvoiceSetup } from '../hooks/useInvoiceSetup';
 

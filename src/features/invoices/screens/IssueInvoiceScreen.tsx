@@ -4,7 +4,8 @@ import type { ReactNode } from 'react';
 import { isConnectionError } from '@/api/ApiError';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 
-import { InvoiceAccessGate, InvoiceFrame } from '../components/InvoiceAccessGate';
+import { InvoiceAccessGate } from '../components/InvoiceAccessGate';
+import { InvoiceFrame } from '../components/InvoiceFrame';
 import { IssueForm } from '../components/issue/IssueForm';
 import { PreviewFailure } from '../components/issue/PreviewFailure';
 import { useInvoicePreview } from '../hooks/useInvoicePreview';

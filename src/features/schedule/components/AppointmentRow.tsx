@@ -7,13 +7,14 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Appointment } from '@/domain/records';
+import { joinDetails } from '@/domain/text';
 import { useFormatters } from '@/locales/FormatProvider';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useTheme } from '@/theme/ThemeProvider';
 import { TONES } from '@/theme/tokens';
 
 import { formatTimeRange } from '../appointmentSummary';
-import { formatDay, getDay } from '../calendar';
+import { getDay } from '../calendar';
 import { useAppointmentSummary } from '../hooks/useAppointmentSummary';
 
 interface AppointmentRowProps {
@@ -42,10 +43,10 @@ export function AppointmentRow({ appointment, isTitledByDate }: AppointmentRowPr
       />
       <View className="flex-1">
         <Text variant="secondary" weight="semibold" color={TONES[tone].text}>
-          {[formatTimeRange(appointment, formatters), memberName].filter(Boolean).join(' · ')}
+          {joinDetails([formatTimeRange(appointment, formatters), memberName])}
         </Text>
         <Text weight="medium">
-          {isTitledByDate ? formatDay(day, t('patterns.day'), formatters.dateLocale) : title}
+          {isTitledByDate ? formatters.formatDayTitle(day, t('patterns.day')) : title}
         </Text>
         {subtitle ? (
           <Text variant="secondary" color="text-muted">

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 
 import type { Appointment } from '@/domain/records';
 import type { Formatters } from '@/locales/formatters';
-import { type Store } from '@/store/Store';
+import type { Store } from '@/store/Store';
 
 import { isOrderCancelled } from '../appointmentSummary';
 import { getViewer, isOnSchedule } from '../appointments';

@@ -9,6 +9,7 @@ import { Field } from '@/components/ui/Field';
 import { StackHeader } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
+import { MAX_LENGTHS } from '@/domain/fieldLimits';
 import { usePermission } from '@/store/hooks';
 import { useTheme } from '@/theme/ThemeProvider';
 
@@ -19,8 +20,6 @@ import { SubjectFields } from '../components/form/SubjectFields';
 import { TimeFields } from '../components/form/TimeFields';
 import { type AppointmentParams, useAppointmentForm } from '../hooks/useAppointmentForm';
 import { useSchedulableMembers } from '../hooks/useSchedulableMembers';
-
-const MAX_NOTES_LENGTH = 20_000;
 
 export function AppointmentScreen({
   route,
@@ -71,7 +70,7 @@ export function AppointmentScreen({
         <TextField
           multiline
           label={t('form.notes')}
-          maxLength={MAX_NOTES_LENGTH}
+          maxLength={MAX_LENGTHS.notes}
           value={fields.notes}
           onChangeText={(notes) => changeFields({ notes })}
         />

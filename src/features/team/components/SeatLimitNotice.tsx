@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { PLAN_LIMITS } from '@/domain/plans';
-import { PlanLockedState } from '@/features/plans/components/FeatureGate';
+import { PlanLockedState } from '@/features/plans/components/PlanLockedState';
 
 import { useSeatUsage } from '../hooks/useSeatUsage';
 

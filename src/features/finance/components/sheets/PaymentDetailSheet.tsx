@@ -18,7 +18,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useDispatch, useRecord } from '@/store/hooks';
 
 import { useOrderLabels } from '../../hooks/useOrderLabels';
-import { PaymentAmount } from '../PaymentRow';
+import { PaymentAmount } from '../PaymentAmount';
 
 function PaymentDetails({ payment }: { payment: Payment }): ReactNode {
   const { t } = useTranslation('finance');

@@ -7,13 +7,13 @@ import { ErrorBanner } from '@/components/common/ErrorBanner';
 import { FormTextField } from '@/components/common/FormField';
 import { FormSheet, type SheetVisibilityProps } from '@/components/common/FormSheet';
 import { Button } from '@/components/ui/Button';
+import { RadioList } from '@/components/ui/RadioList';
 import { Text } from '@/components/ui/Text';
 import type { Invoice } from '@/domain/records';
 import { useServerChange } from '@/features/account/hooks/useServerChange';
 
 import { CANCELLATION_REASONS, cancellationSchema } from '../../invoiceForms';
 import type { Cancellation } from '../../invoiceTypes';
-import { RadioList } from '../RadioList';
 
 export function CancellationSheet({
   invoice,

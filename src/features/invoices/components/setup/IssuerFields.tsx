@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/common/FormField';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
+import { RadioList } from '@/components/ui/RadioList';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useWorkspace } from '@/store/hooks';
 
@@ -17,7 +18,6 @@ import {
   type ServicePreset,
 } from '../../servicePresets';
 import { MunicipalityField } from '../MunicipalityField';
-import { RadioList } from '../RadioList';
 
 const TAX_REGIMES = ['mei', 'simples'] as const;
 const ENVIRONMENTS = ['test', 'production'] as const;

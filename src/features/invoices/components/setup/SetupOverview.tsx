@@ -10,12 +10,12 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { formatTaxId } from '@/domain/taxId';
 
+import { CertificateRow } from './CertificateRow';
 import { formatMunicipality, getCertificateStatus, isSameCompany } from '../../invoiceRules';
 import type { Certificate, Issuer } from '../../invoiceTypes';
 import { findServicePreset, formatServiceCode } from '../../servicePresets';
 import type { SetupStep } from '../../setupSteps';
-import { InvoiceFrame } from '../InvoiceAccessGate';
-import { CertificateRow } from './CertificateRow';
+import { InvoiceFrame } from '../InvoiceFrame';
 
 const STATUS_APPEARANCES = {
   valid: { tone: 'success', icon: 'checkmark-circle' },

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { FormSheet, type SheetVisibilityProps } from '@/components/common/FormSheet';
 import { useWorkspace } from '@/store/hooks';
 
-import { AssetFields, useAssetForm } from './AssetFields';
+import { AssetFields } from './AssetFields';
 import { ProposalActions } from './ProposalActions';
 import type { DraftAsset } from '../../draft/orderDraft';
+import { useAssetForm } from '../../hooks/useAssetForm';
 
 interface AssetFormSheetProps extends SheetVisibilityProps {
   asset: DraftAsset;

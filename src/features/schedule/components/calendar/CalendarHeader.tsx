@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useFormatters } from '@/locales/FormatProvider';
 import { useTheme } from '@/theme/ThemeProvider';
 
-import { type CalendarView, type Day, formatDay } from '../../calendar';
+import type { CalendarView, Day } from '../../calendar';
 
 interface CalendarHeaderProps {
   view: CalendarView;
@@ -25,13 +25,13 @@ export function CalendarHeader({
   onShowToday,
 }: CalendarHeaderProps): ReactNode {
   const { t } = useTranslation('schedule');
-  const { dateLocale } = useFormatters();
+  const { formatDayTitle } = useFormatters();
   const { isLargeText } = useTheme();
 
   return (
     <TabHeader
-      title={formatDay(day, isLargeText ? 'LLL' : 'LLLL', dateLocale)}
-      subtitle={formatDay(day, 'yyyy', dateLocale)}
+      title={formatDayTitle(day, isLargeText ? 'LLL' : 'LLLL')}
+      subtitle={formatDayTitle(day, 'yyyy')}
       actions={
         <>
           {!isToday && (

@@ -9,7 +9,7 @@ import { useFormatters } from '@/locales/FormatProvider';
 import { AppointmentBlock } from './AppointmentBlock';
 import { HOUR_HEIGHT, convertMinutesToPoints } from './metrics';
 import type { DaySchedule } from '../../appointments';
-import { formatDay, getInstant } from '../../calendar';
+import { getInstant } from '../../calendar';
 import { layOutDay } from '../../dayLayout';
 
 interface DayColumnProps {
@@ -29,9 +29,9 @@ export function DayColumn({
   onCreate,
 }: DayColumnProps): ReactNode {
   const { t } = useTranslation('schedule');
-  const { timeZone, dateLocale } = useFormatters();
+  const { timeZone, formatDayTitle } = useFormatters();
   const blocks = useMemo(() => layOutDay(schedule, timeZone), [schedule, timeZone]);
-  const slotLabel = t('slot', { day: formatDay(schedule.day, t('patterns.day'), dateLocale) });
+  const slotLabel = t('slot', { day: formatDayTitle(schedule.day, t('patterns.day')) });
 
   return (
     <View className={twMerge('flex-1', isNarrow ? 'border-l border-border' : 'mr-2')}>

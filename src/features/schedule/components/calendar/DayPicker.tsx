@@ -14,7 +14,7 @@ import { TONES } from '@/theme/tokens';
 import { CALENDAR_TEXT_SCALE } from './metrics';
 import { summarizeAppointment } from '../../appointmentSummary';
 import type { DaySchedule } from '../../appointments';
-import { type Day, formatDay } from '../../calendar';
+import type { Day } from '../../calendar';
 
 const MAX_DOT_COUNT = 3;
 // date-fns's own short form of "sábado" has no accent.
@@ -35,7 +35,7 @@ interface DayCellProps {
 
 function DayCell({ schedule: { day, appointments }, state, onPress }: DayCellProps): ReactNode {
   const { t } = useTranslation('schedule');
-  const { dateLocale } = useFormatters();
+  const { formatDayTitle } = useFormatters();
   const { colors } = useTheme();
   const store = useStore();
   const { className, ...textProps } = DAY_STYLES[state];
@@ -46,7 +46,7 @@ function DayCell({ schedule: { day, appointments }, state, onPress }: DayCellPro
     <Touchable
       role="radio"
       aria-checked={state === 'selected'}
-      aria-label={`${formatDay(day, t('patterns.day'), dateLocale)}: ${countLabel}`}
+      aria-label={`${formatDayTitle(day, t('patterns.day'))}: ${countLabel}`}
       className="h-12 flex-1 items-center gap-[3px] pt-0.5"
       onPress={onPress}
     >
@@ -54,7 +54,7 @@ function DayCell({ schedule: { day, appointments }, state, onPress }: DayCellPro
         className={twMerge('h-[34px] w-[34px] items-center justify-center rounded-full', className)}
       >
         <Text {...textProps} maxScale={CALENDAR_TEXT_SCALE}>
-          {formatDay(day, 'd', dateLocale)}
+          {formatDayTitle(day, 'd')}
         </Text>
       </View>
       <View className="flex-row gap-[3px]">
@@ -83,7 +83,7 @@ interface DayPickerProps {
 /** A week or a month of days, with a dot for each appointment. */
 export function DayPicker({ schedules, today, selectedDay, onSelect }: DayPickerProps): ReactNode {
   const { t } = useTranslation('schedule');
-  const { dateLocale } = useFormatters();
+  const { formatDayTitle } = useFormatters();
   const weeks = Array.from({ length: schedules.length / daysInWeek }, (_, index) =>
     schedules.slice(index * daysInWeek, (index + 1) * daysInWeek),
   );
@@ -107,7 +107,7 @@ export function DayPicker({ schedules, today, selectedDay, onSelect }: DayPicker
             maxScale={CALENDAR_TEXT_SCALE}
             className="flex-1 text-center"
           >
-            {formatDay(day, 'EEEE', dateLocale).slice(0, WEEKDAY_LENGTH)}
+            {formatDayTitle(day, 'EEEE').slice(0, WEEKDAY_LENGTH)}
           </Text>
         ))}
       </View>

@@ -10,7 +10,7 @@ import { Section } from '@/components/ui/Section';
 import { useFormatters } from '@/locales/FormatProvider';
 
 import type { DaySchedule } from '../../appointments';
-import { type Day, formatDay, getDefaultStart } from '../../calendar';
+import { type Day, getDefaultStart } from '../../calendar';
 import { AppointmentRow } from '../AppointmentRow';
 import { DayPicker } from './DayPicker';
 
@@ -31,7 +31,7 @@ export function MonthView({
   ...pickerProps
 }: CalendarViewProps): ReactNode {
   const { t } = useTranslation('schedule');
-  const { dateLocale, timeZone } = useFormatters();
+  const { formatDayTitle, timeZone } = useFormatters();
   const { schedules, selectedDay } = pickerProps;
   const appointments = schedules.find(({ day }) => day === selectedDay)?.appointments ?? [];
 
@@ -45,7 +45,7 @@ export function MonthView({
         <Card className="px-1 pb-1 pt-3">
           <DayPicker {...pickerProps} />
         </Card>
-        <Section title={formatDay(selectedDay, t('patterns.day'), dateLocale)}>
+        <Section title={formatDayTitle(selectedDay, t('patterns.day'))}>
           <ListCard>
             {appointments.map((appointment) => (
               <AppointmentRow key={appointment.id} appointment={appointment} />

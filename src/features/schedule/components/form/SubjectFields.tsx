@@ -6,14 +6,14 @@ import { Card } from '@/components/ui/Card';
 import { PressableField } from '@/components/ui/PressableField';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
+import { MAX_LENGTHS } from '@/domain/fieldLimits';
+import { joinDetails } from '@/domain/text';
 import { formatOrderNumber, summarizeItems } from '@/features/orders/orderLabels';
 import { OrderPicker } from '@/features/share-intake/components/OrderPicker';
 import { useRecord, useRecords, useRecordsBy, useStore } from '@/store/hooks';
 
 import { CustomerPickerField } from './CustomerPickerField';
 import type { AppointmentFields } from '../../appointmentForm';
-
-const MAX_TITLE_LENGTH = 200;
 
 export interface FieldGroupProps {
   fields: AppointmentFields;
@@ -44,9 +44,7 @@ export function SubjectFields({ fields, onChange }: FieldGroupProps): ReactNode 
         <PressableField
           label={t('form.order')}
           icon="document-text-outline"
-          value={[order && formatOrderNumber(order), orderCustomer?.name]
-            .filter(Boolean)
-            .join(' · ')}
+          value={joinDetails([order && formatOrderNumber(order), orderCustomer?.name])}
           placeholder={t('form.chooseOrder')}
           hint={orderCustomer?.address}
           onPress={() => setIsPickingOrder(true)}
@@ -61,7 +59,7 @@ export function SubjectFields({ fields, onChange }: FieldGroupProps): ReactNode 
       <TextField
         label={t('form.title')}
         placeholder={items.length > 0 ? summarizeItems(items) : t('form.titlePlaceholder')}
-        maxLength={MAX_TITLE_LENGTH}
+        maxLength={MAX_LENGTHS.title}
         value={fields.title}
         onChangeText={(title) => onChange({ title })}
       />

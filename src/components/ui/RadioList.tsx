@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ListCard } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import type { ChoiceOption, ChoiceProps } from '@/components/ui/choice';
+import { ListCard } from './Card';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import type { ChoiceOption, ChoiceProps } from './choice';
 
 interface RadioListProps<Value> extends ChoiceProps<Value> {
   options: readonly (ChoiceOption<Value> & { description?: string })[];
