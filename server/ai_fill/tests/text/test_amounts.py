@@ -64,3 +64,9 @@ def test_sets_the_discount(text, expected_cents):
     fill = OFICINA.fill(text, draft)
     assert fill.get_operation("setDiscount").discount_cents == expected_cents
     assert fill.lines == {"Geometria": (1, 95), "Troca de óleo": (1, 70)}
+
+
+def test_timestamps_of_pasted_messages_reach_neither_lines_nor_notes():
+    fill = NEW_OFICINA.fill("[08/01 09:12] Rita: meu Gol\n[08/01 09:13] Rita: troca de óleo")
+    assert fill.lines == {"Troca de óleo": (1, 0)}
+    assert fill.list_operations("appendNote") == []

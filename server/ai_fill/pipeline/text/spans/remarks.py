@@ -26,7 +26,8 @@ MIN_PASSCODE_DIGITS = 4
 
 _REMARK_PATTERN = re.compile(
     r"""
-    \b\d{1,2}:\d\d(?::\d\d)?\b                                 # time
+    (?P<timestamp>\[[\d/,\ ]{1,14}:\d\d[\d/:,\ ]{0,14}(?:[ap]m)?\])  # of a pasted chat message
+    | \b\d{1,2}:\d\d(?::\d\d)?\b                               # time
     | (?<![\d/-])(?:\d\d?/\d\d?/\d{2,4}|[0-3]\d/(?:0\d|1[0-2]))(?![\d/])  # date
     | \b\d{2,3}\.\d{3}\.\d{3}(?:/\d{4})?-\d\d\b                # CPF or CNPJ
     | \b[\w.]{1,64}@\w+\.[\w.]+ | \bhttps?://\S+               # email or web address
@@ -56,7 +57,9 @@ def find_remark_spans(utterance: Utterance) -> Iterator[Span]:
     offsets = [token.start for token in tokens]
     for match in _REMARK_PATTERN.finditer(utterance.text):
         start, end = bisect_left(offsets, match.start()), bisect_left(offsets, match.end())
-        if start < end:
+        if start < end and match["timestamp"]:
+            yield _build_filler(start, end)
+        elif start < end:
             yield _build_remark(start, end)
     yield from _find_list_numbers(tokens)
     for start, token in enumerate(tokens):
@@ -71,6 +74,10 @@ def find_remark_spans(utterance: Utterance) -> Iterator[Span]:
 
 def _build_remark(start: int, end: int, *tags: Tag) -> Span:
     return Span(Kind.REMARK, start, end, PATTERN_TOKEN_SCORE * (end - start), frozenset(tags))
+
+
+def _build_filler(start: int, end: int) -> Span:
+    return Span(Kind.WORD, start, end, PATTERN_TOKEN_SCORE * (end - start), frozenset({Tag.FILLER}))
 
 
 def _find_tire_size_end(tokens: Tokens, start: int) -> int | None:
@@ -112,7 +119,7 @@ def _find_list_numbers(tokens: Tokens) -> Iterator[Span]:
         is_line_start = token.boundary is Boundary.LINE and not token.is_spoken_number
         if is_line_start and token.value == expected and tokens.get(index + 1).boundary:
             expected += 1
-            yield Span(Kind.WORD, index, index + 1, PATTERN_TOKEN_SCORE, frozenset({Tag.FILLER}))
+            yield _build_filler(index, index + 1)
 
 
 def _is_labeled_number(tokens: Tokens, start: int) -> bool:
