@@ -63,7 +63,7 @@ test('recording a payment', async ({ page, t, capture }) => {
   await capture('finance-order');
   await scrollToText(page, t('finance:payments.title'));
   await capture('finance-order-payments');
-  await pressButton(page, t('finance:request.title'));
+  await page.getByRole('button', { name: t('finance:request.title') }).click();
   await capture('finance-request-locked');
   await pressButton(page, t('actions.close'));
   await pressButton(page, t('finance:complete.title'));

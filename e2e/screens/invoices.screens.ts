@@ -155,7 +155,7 @@ test('a test invoice for construction work', async ({ page, t, capture }) => {
 test('the Free plan', async ({ page, t, capture }) => {
   await startInDemoShop(page, { plan: 'free' });
   await openOrderByNumber(page, t, ORDER_NUMBER);
-  await scrollToText(page, t('invoices:title'));
+  await scrollToText(page, t('invoices:issue.title'));
   await capture('invoice-order-locked');
   await pressRow(page, t('invoices:issue.title'));
   await capture('invoice-issue-locked');
@@ -167,7 +167,7 @@ test('an order of parts alone', async ({ page, t, capture }) => {
   );
   await startInDemoShop(page);
   await openOrderByNumber(page, t, ORDER_NUMBER);
-  await scrollToText(page, t('invoices:title'));
+  await scrollToText(page, t('invoices:order.noServices'));
   await capture('invoice-order-no-services');
 });
 
