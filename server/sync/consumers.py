@@ -3,6 +3,7 @@
 import asyncio
 import json
 import logging
+from contextlib import suppress
 from typing import Any
 
 from channels.db import database_sync_to_async
@@ -58,7 +59,9 @@ class LiveConsumer(AsyncWebsocketConsumer):  # type: ignore[misc]
     async def send_version(self, event: dict[str, Any]) -> None:
         # A member's removal is a write too, so its own broadcast closes that member's sockets.
         if await database_sync_to_async(_is_active)(self.member):
-            await self.send(json.dumps({"version": event["version"]}))
+            # uvicorn raises this if its ping timeout closed the socket during the query.
+            with suppress(RuntimeError):
+                await self.send(json.dumps({"version": event["version"]}))
         else:
             await self.close(UNAUTHENTICATED_CLOSE_CODE)
 

@@ -126,6 +126,8 @@ def test_invoice_of_a_killed_worker_is_resumed_by_the_periodic_job(api, order, s
     api.issue_invoice(order)
     assert killed.wait(TIMEOUT_SECONDS)
     assert (order.invoices.get().status, sefin.count_nfse()) == ("sent", 1)
+    # Until the process has exited, Redis would deliver the next task to its pending BRPOP.
+    worker.wait()
 
     start_worker()
     order.invoices.update(updated_at=timezone.now() - STALLED_AFTER)

@@ -93,9 +93,9 @@ def test_mutation_succeeds_after_a_transient_server_error(phone, monkeypatch):
 def test_database_outage_is_not_counted_against_the_mutation(phone, monkeypatch):
     monkeypatch.setitem(MUTATION_SERVICES, "removeLogo", Mock(side_effect=OperationalError))
 
-    with pytest.raises(OperationalError):
-        phone.push(build_mutation("removeLogo"))
+    body = {"cursor": None, "mutations": [build_mutation("removeLogo")]}
 
+    assert phone.client.post("/sync", body).status_code == 503
     assert not MutationResult.objects.exists()
 
 
