@@ -142,7 +142,7 @@ class Write:
         return self.build(model, patch)
 
     def save(self, record: VersionedModel) -> None:
-        self._stamp(record)
+        self._stamp_version(record)
         if isinstance(record, Workspace):
             record.save(update_fields=WORKSPACE_DATA_FIELDS)
         else:
@@ -152,7 +152,7 @@ class Write:
         """Saves records of one model, inserting the new ones in bulk."""
         new_records = [record for record in records if is_new(record)]
         for record in records:
-            self._stamp(record)
+            self._stamp_version(record)
             if not is_new(record):
                 record.save()
         if new_records:
@@ -193,7 +193,7 @@ class Write:
             elif relation.on_delete is models.SET_NULL:
                 self.update(dependents, **{field_name: None})
 
-    def _stamp(self, record: VersionedModel) -> None:
+    def _stamp_version(self, record: VersionedModel) -> None:
         record.version = self.workspace.sync_version
         record.updated_at = timezone.now()
         validate_fields(record)
