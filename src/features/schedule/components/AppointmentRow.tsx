@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
 
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
@@ -21,9 +22,15 @@ interface AppointmentRowProps {
   appointment: Appointment;
   /** On an order's page, where the customer and the job are already shown. */
   isTitledByDate?: boolean;
+  /** Without side padding and the chevron, for a narrow column. */
+  isCompact?: boolean;
 }
 
-export function AppointmentRow({ appointment, isTitledByDate }: AppointmentRowProps): ReactNode {
+export function AppointmentRow({
+  appointment,
+  isTitledByDate,
+  isCompact,
+}: AppointmentRowProps): ReactNode {
   const { t } = useTranslation('schedule');
   const navigation = useAppNavigation();
   const formatters = useFormatters();
@@ -34,7 +41,7 @@ export function AppointmentRow({ appointment, isTitledByDate }: AppointmentRowPr
 
   return (
     <Touchable
-      className="flex-row items-center gap-3 px-4 py-3"
+      className={twMerge('flex-row items-center', isCompact ? 'gap-2 py-2' : 'gap-3 px-4 py-3')}
       onPress={() => navigation.navigate('Appointment', { appointmentId: appointment.id })}
     >
       <View
@@ -55,7 +62,7 @@ export function AppointmentRow({ appointment, isTitledByDate }: AppointmentRowPr
         ) : null}
         {isCancelled && <Badge tone="danger" label={t('cancelled')} className="mt-1 self-start" />}
       </View>
-      <Icon name="chevron-forward" size={18} />
+      {!isCompact && <Icon name="chevron-forward" size={18} />}
     </Touchable>
   );
 }

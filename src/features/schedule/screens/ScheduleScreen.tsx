@@ -18,9 +18,10 @@ import { CALENDAR_VIEWS, type CalendarView, type Day, getDay, shiftDay } from '.
 import { PermissionNotice } from '../components/PermissionNotice';
 import { MemberFilter, ViewSelector } from '../components/calendar/CalendarFilters';
 import { CalendarHeader } from '../components/calendar/CalendarHeader';
-import { HoursView } from '../components/calendar/HoursView';
+import { DayView } from '../components/calendar/DayView';
 import { type CalendarViewProps, MonthView } from '../components/calendar/MonthView';
 import { SwipeArea } from '../components/calendar/SwipeArea';
+import { WeekView } from '../components/calendar/WeekView';
 import { useDaySchedules } from '../hooks/useDaySchedules';
 import { useSchedulableMembers } from '../hooks/useSchedulableMembers';
 
@@ -75,11 +76,9 @@ export function ScheduleScreen(): ReactNode {
       </View>
       {isHistoryLoaded && storedView !== undefined ? (
         <SwipeArea onSwipe={shiftPeriod}>
-          {view === 'month' ? (
-            <MonthView {...viewProps} />
-          ) : (
-            <HoursView view={view} {...viewProps} />
-          )}
+          {view === 'day' && <DayView {...viewProps} />}
+          {view === 'week' && <WeekView {...viewProps} />}
+          {view === 'month' && <MonthView {...viewProps} />}
         </SwipeArea>
       ) : (
         <View className="px-4">

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { twMerge } from 'tailwind-merge';
 
 import { Text } from '@/components/ui/Text';
 import { TintedView } from '@/components/ui/TintedView';
@@ -19,13 +18,7 @@ import { useAppointmentSummary } from '../../hooks/useAppointmentSummary';
 const BLOCK_GAP = 2;
 const VERTICAL_PADDING = 3;
 
-interface AppointmentBlockProps {
-  block: Block;
-  /** In a week's column, which has room for the title only. */
-  isNarrow: boolean;
-}
-
-export function AppointmentBlock({ block, isNarrow }: AppointmentBlockProps): ReactNode {
+export function AppointmentBlock({ block }: { block: Block }): ReactNode {
   const { appointment, startMinute, endMinute, columnIndex, columnCount } = block;
   const { t } = useTranslation('schedule');
   const navigation = useAppNavigation();
@@ -37,11 +30,10 @@ export function AppointmentBlock({ block, isNarrow }: AppointmentBlockProps): Re
   );
 
   const color = TONES[tone].text;
-  const maxScale = isNarrow ? 1 : CALENDAR_TEXT_SCALE;
   const height = convertMinutesToPoints(endMinute - startMinute) - BLOCK_GAP;
-  const lineHeight = TEXT_VARIANTS.caption.lineHeight * Math.min(textScale, maxScale);
+  const lineHeight = TEXT_VARIANTS.caption.lineHeight * Math.min(textScale, CALENDAR_TEXT_SCALE);
   const lineCount = Math.floor((height - 2 * VERTICAL_PADDING) / lineHeight);
-  const lines = (isNarrow ? title.split(' ') : allLines).slice(0, lineCount);
+  const lines = allLines.slice(0, lineCount);
 
   return (
     <Touchable
@@ -55,24 +47,17 @@ export function AppointmentBlock({ block, isNarrow }: AppointmentBlockProps): Re
       }}
       onPress={() => navigation.navigate('Appointment', { appointmentId: appointment.id })}
     >
-      <TintedView
-        tone={tone}
-        className={twMerge('flex-1 flex-row overflow-hidden', isNarrow ? 'rounded' : 'rounded-lg')}
-      >
-        <View className={isNarrow ? 'w-0.5' : 'w-1'} style={{ backgroundColor: colors[color] }} />
-        {/* A narrow block clips each word, since an ellipsis would take most of its width. */}
-        <View
-          className={isNarrow ? 'w-40 pl-0.5' : 'flex-1 px-2'}
-          style={{ paddingVertical: VERTICAL_PADDING }}
-        >
+      <TintedView tone={tone} className="flex-1 flex-row overflow-hidden rounded-lg">
+        <View className="w-1" style={{ backgroundColor: colors[color] }} />
+        <View className="flex-1 px-2" style={{ paddingVertical: VERTICAL_PADDING }}>
           {lines.map((line, index) => (
             <Text
               key={index}
               numberOfLines={1}
-              variant={index === 0 && !isNarrow ? 'secondary' : 'caption'}
+              variant={index === 0 ? 'secondary' : 'caption'}
               weight={index === 0 ? 'semibold' : 'regular'}
               color={color}
-              maxScale={maxScale}
+              maxScale={CALENDAR_TEXT_SCALE}
               style={isCancelled && index === 0 && { textDecorationLine: 'line-through' }}
             >
               {line}

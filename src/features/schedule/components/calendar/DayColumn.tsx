@@ -1,7 +1,6 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { twMerge } from 'tailwind-merge';
 
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatters } from '@/locales/FormatProvider';
@@ -15,7 +14,6 @@ import { layOutDay } from '../../dayLayout';
 interface DayColumnProps {
   schedule: DaySchedule;
   hourLabels: string[];
-  isNarrow: boolean;
   /** Set for today's column. */
   currentMinute: number | null;
   onCreate: (start: Date) => void;
@@ -24,7 +22,6 @@ interface DayColumnProps {
 export function DayColumn({
   schedule,
   hourLabels,
-  isNarrow,
   currentMinute,
   onCreate,
 }: DayColumnProps): ReactNode {
@@ -34,7 +31,7 @@ export function DayColumn({
   const slotLabel = t('slot', { day: formatDayTitle(schedule.day, t('patterns.day')) });
 
   return (
-    <View className={twMerge('flex-1', isNarrow ? 'border-l border-border' : 'mr-2')}>
+    <View className="mr-2 flex-1">
       {hourLabels.map((hourLabel, hour) => (
         <Touchable
           key={hour}
@@ -43,9 +40,6 @@ export function DayColumn({
           style={{ height: HOUR_HEIGHT }}
           onPress={() => onCreate(getInstant(schedule.day, hour, timeZone))}
         />
-      ))}
-      {blocks.map((block) => (
-        <AppointmentBlock key={block.appointment.id} block={block} isNarrow={isNarrow} />
       ))}
       {currentMinute !== null && (
         <View
@@ -56,6 +50,9 @@ export function DayColumn({
           <View className="h-0.5 flex-1 bg-primary" />
         </View>
       )}
+      {blocks.map((block) => (
+        <AppointmentBlock key={block.appointment.id} block={block} />
+      ))}
     </View>
   );
 }

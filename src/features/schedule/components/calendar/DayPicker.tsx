@@ -33,7 +33,11 @@ interface DayCellProps {
   onPress: () => void;
 }
 
-function DayCell({ schedule: { day, appointments }, state, onPress }: DayCellProps): ReactNode {
+export function DayCell({
+  schedule: { day, appointments },
+  state,
+  onPress,
+}: DayCellProps): ReactNode {
   const { t } = useTranslation('schedule');
   const { formatDayTitle } = useFormatters();
   const { colors } = useTheme();
@@ -72,6 +76,22 @@ function DayCell({ schedule: { day, appointments }, state, onPress }: DayCellPro
   );
 }
 
+export function WeekdayLabel({ day }: { day: Day }): ReactNode {
+  const { formatDayTitle } = useFormatters();
+
+  return (
+    <Text
+      aria-hidden
+      variant="caption"
+      color="text-muted"
+      maxScale={CALENDAR_TEXT_SCALE}
+      className="text-center"
+    >
+      {formatDayTitle(day, 'EEEE').slice(0, WEEKDAY_LENGTH)}
+    </Text>
+  );
+}
+
 interface DayPickerProps {
   /** Whole weeks. */
   schedules: DaySchedule[];
@@ -83,7 +103,6 @@ interface DayPickerProps {
 /** A week or a month of days, with a dot for each appointment. */
 export function DayPicker({ schedules, today, selectedDay, onSelect }: DayPickerProps): ReactNode {
   const { t } = useTranslation('schedule');
-  const { formatDayTitle } = useFormatters();
   const weeks = Array.from({ length: schedules.length / daysInWeek }, (_, index) =>
     schedules.slice(index * daysInWeek, (index + 1) * daysInWeek),
   );
@@ -100,15 +119,9 @@ export function DayPicker({ schedules, today, selectedDay, onSelect }: DayPicker
     <View role="radiogroup" aria-label={t('form.date')}>
       <View aria-hidden className="flex-row pb-1">
         {weeks[0]?.map(({ day }) => (
-          <Text
-            key={day}
-            variant="caption"
-            color="text-muted"
-            maxScale={CALENDAR_TEXT_SCALE}
-            className="flex-1 text-center"
-          >
-            {formatDayTitle(day, 'EEEE').slice(0, WEEKDAY_LENGTH)}
-          </Text>
+          <View key={day} className="flex-1">
+            <WeekdayLabel day={day} />
+          </View>
         ))}
       </View>
       {weeks.map((week, weekIndex) => (

@@ -12,36 +12,38 @@ import { DayColumn } from './DayColumn';
 import { HOUR_AXIS_WIDTH, HOUR_HEIGHT, convertMinutesToPoints } from './metrics';
 import type { DaySchedule } from '../../appointments';
 import { HOURS, WORKDAY_START_HOUR, getDay, getMinuteOfDay } from '../../calendar';
+import { useDragScrollProps } from '../../hooks/useDragScrollProps';
 
 const SCROLL_MARGIN_MINUTES = 15;
 const VISIBLE_PAST_MINUTES = 90;
 
 interface TimeGridProps extends Pick<ScrollViewProps, 'onScroll'> {
-  schedules: DaySchedule[];
+  schedule: DaySchedule;
   currentTime: number;
   onCreate: (start: Date) => void;
 }
 
 /** Today's grid opens near the current time, and any other at its first appointment. */
-function getInitialMinute(schedules: DaySchedule[], currentTime: number, timeZone: string): number {
-  if (schedules.every(({ day }) => day === getDay(currentTime, timeZone))) {
+function getInitialMinute(
+  { day, appointments }: DaySchedule,
+  currentTime: number,
+  timeZone: string,
+): number {
+  if (day === getDay(currentTime, timeZone)) {
     return getMinuteOfDay(currentTime, timeZone) - VISIBLE_PAST_MINUTES;
   }
-  const startMinutes = schedules
-    .flatMap(({ appointments }) => appointments)
-    .map(({ start }) => getMinuteOfDay(start, timeZone));
+  const startMinutes = appointments.map(({ start }) => getMinuteOfDay(start, timeZone));
   return startMinutes.length > 0 ? Math.min(...startMinutes) : WORKDAY_START_HOUR * minutesInHour;
 }
 
-/** The hours of one day or of a week. */
-export function TimeGrid({ schedules, currentTime, onCreate, onScroll }: TimeGridProps): ReactNode {
+/** The hours of one day. */
+export function TimeGrid({ schedule, currentTime, onCreate, onScroll }: TimeGridProps): ReactNode {
   const { t } = useTranslation('schedule');
   const { timeZone } = useFormatters();
   const scrollRef = useRef<ScrollView>(null);
   const [isLaidOut, setIsLaidOut] = useState(false);
-  const [isDragged, setIsDragged] = useState(false);
+  const scrollProps = useDragScrollProps(onScroll);
   const today = getDay(currentTime, timeZone);
-  const firstDay = schedules[0]?.day;
   const hourLabels = useMemo(
     () =>
       HOURS.map((hour) => formatInTimeZone(Date.UTC(1970, 0, 1, hour), 'UTC', t('patterns.hour'))),
@@ -49,7 +51,7 @@ export function TimeGrid({ schedules, currentTime, onCreate, onScroll }: TimeGri
   );
 
   const scrollToInitialMinute = useEffectEvent(() => {
-    const minute = getInitialMinute(schedules, currentTime, timeZone) - SCROLL_MARGIN_MINUTES;
+    const minute = getInitialMinute(schedule, currentTime, timeZone) - SCROLL_MARGIN_MINUTES;
     scrollRef.current?.scrollTo({
       y: convertMinutesToPoints(Math.max(minute, 0)),
       animated: false,
@@ -57,7 +59,7 @@ export function TimeGrid({ schedules, currentTime, onCreate, onScroll }: TimeGri
   });
   useEffect(() => {
     if (isLaidOut) scrollToInitialMinute();
-  }, [isLaidOut, firstDay, schedules.length]);
+  }, [isLaidOut, schedule.day]);
 
   return (
     <ScrollView
@@ -65,9 +67,7 @@ export function TimeGrid({ schedules, currentTime, onCreate, onScroll }: TimeGri
       className="flex-1"
       contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_CLEARANCE }}
       onContentSizeChange={() => setIsLaidOut(true)}
-      onScrollBeginDrag={() => setIsDragged(true)}
-      // The initial scroll must not collapse the floating button.
-      onScroll={isDragged ? onScroll : undefined}
+      {...scrollProps}
     >
       <View className="flex-row pt-3">
         <View aria-hidden className="-mt-2" style={{ width: HOUR_AXIS_WIDTH }}>
@@ -84,16 +84,12 @@ export function TimeGrid({ schedules, currentTime, onCreate, onScroll }: TimeGri
             </Text>
           ))}
         </View>
-        {schedules.map((schedule, index) => (
-          <DayColumn
-            key={index}
-            schedule={schedule}
-            hourLabels={hourLabels}
-            isNarrow={schedules.length > 1}
-            currentMinute={schedule.day === today ? getMinuteOfDay(currentTime, timeZone) : null}
-            onCreate={onCreate}
-          />
-        ))}
+        <DayColumn
+          schedule={schedule}
+          hourLabels={hourLabels}
+          currentMinute={schedule.day === today ? getMinuteOfDay(currentTime, timeZone) : null}
+          onCreate={onCreate}
+        />
       </View>
     </ScrollView>
   );

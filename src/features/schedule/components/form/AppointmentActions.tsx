@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ButtonGrid } from '@/components/ui/ButtonGrid';
+import { ActionTiles } from '@/components/ui/ActionTiles';
 import type { Appointment } from '@/domain/records';
 import { useSendMessage } from '@/features/documents/hooks/useSendMessage';
 import { useFormatters } from '@/locales/FormatProvider';
@@ -23,7 +23,7 @@ export function AppointmentActions({ appointment }: { appointment: Appointment }
   const { customer } = useAppointmentSummary(appointment);
 
   return (
-    <ButtonGrid
+    <ActionTiles
       actions={[
         order !== undefined && {
           label: t('actions.openOrder'),

@@ -9,36 +9,31 @@ import type { CalendarViewProps } from './MonthView';
 import { TimeGrid } from './TimeGrid';
 import { CALENDAR_TEXT_SCALE, HOUR_AXIS_WIDTH } from './metrics';
 
-/** The day view and the week view: a week of days above their hours. */
-export function HoursView({
-  view,
+/** A week of days above the hours of the selected one. */
+export function DayView({
   schedules,
   today,
   selectedDay,
   onSelect,
   ...gridProps
-}: CalendarViewProps & { view: 'day' | 'week' }): ReactNode {
+}: CalendarViewProps): ReactNode {
   const { t } = useTranslation('schedule');
-  const isWeek = view === 'week';
-  const visibleSchedules = isWeek ? schedules : schedules.filter(({ day }) => day === selectedDay);
-  const isEmpty = visibleSchedules.every(({ appointments }) => appointments.length === 0);
+  const schedule = schedules.find(({ day }) => day === selectedDay);
+  if (!schedule) return null;
 
   return (
     <View className="flex-1 overflow-hidden rounded-t-3xl bg-surface">
-      <View
-        className="border-b border-border pt-2.5"
-        style={isWeek ? { paddingLeft: HOUR_AXIS_WIDTH } : { paddingHorizontal: 8 }}
-      >
+      <View className="border-b border-border px-2 pt-2.5">
         <DayPicker
           schedules={schedules}
           today={today}
-          selectedDay={isWeek ? undefined : selectedDay}
+          selectedDay={selectedDay}
           onSelect={onSelect}
         />
       </View>
       <View className="flex-1">
-        <TimeGrid schedules={visibleSchedules} {...gridProps} />
-        {isEmpty && (
+        <TimeGrid schedule={schedule} {...gridProps} />
+        {schedule.appointments.length === 0 && (
           <View
             className="pointer-events-none absolute right-0 top-10 items-center px-3"
             style={{ left: HOUR_AXIS_WIDTH }}
