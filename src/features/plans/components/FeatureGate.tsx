@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getMinimumPlan, type Feature } from '@/domain/plans';
 import { useFeature } from '@/store/hooks';
 
+import { FEATURE_ICONS } from '../featureIcons';
 import { PlanLockedState, type PlanLockedStateProps } from './PlanLockedState';
 
 interface FeatureGateProps extends Pick<PlanLockedStateProps, 'compact'> {
@@ -20,6 +21,7 @@ export function FeatureGate({ feature, compact, children }: FeatureGateProps): R
     <PlanLockedState
       plan={getMinimumPlan(feature)}
       message={t(`features.${feature}.benefit`)}
+      icon={FEATURE_ICONS[feature]}
       compact={compact}
     />
   );

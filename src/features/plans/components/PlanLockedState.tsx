@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import { Banner } from '@/components/ui/Banner';
+import type { IconName } from '@/components/ui/Icon';
 import type { Plan } from '@/domain/records';
 
 import { useUpgradeAction } from '../hooks/useUpgradeAction';
@@ -10,11 +11,18 @@ import { useUpgradeAction } from '../hooks/useUpgradeAction';
 export interface PlanLockedStateProps {
   plan: Plan;
   message: string;
+  /** The locked feature's icon, for a whole screen's state. */
+  icon?: IconName;
   /** A banner among other content, in place of a whole screen's state. */
   compact?: boolean;
 }
 
-export function PlanLockedState({ plan, message, compact }: PlanLockedStateProps): ReactNode {
+export function PlanLockedState({
+  plan,
+  message,
+  icon = 'lock-closed',
+  compact,
+}: PlanLockedStateProps): ReactNode {
   const { t } = useTranslation('plans');
   const title = t('locked.title', { plan: t(`names.${plan}`) });
   const action = useUpgradeAction(plan);
@@ -22,6 +30,11 @@ export function PlanLockedState({ plan, message, compact }: PlanLockedStateProps
   return compact ? (
     <Banner tone="primary" icon="lock-closed" title={title} message={message} actions={[action]} />
   ) : (
-    <EmptyState icon="lock-closed" title={title} message={message} action={action} />
+    <EmptyState
+      icon={icon}
+      title={title}
+      message={message}
+      action={{ ...action, icon: 'lock-open-outline' }}
+    />
   );
 }

@@ -4,10 +4,12 @@ import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import type { PaidPlan, Price } from '@/adapters/billing';
+import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { PLAN_LIMITS } from '@/domain/plans';
+import { useTheme } from '@/theme/ThemeProvider';
 
 interface PlanOptionProps {
   plan: PaidPlan;
@@ -25,6 +27,7 @@ export function PlanOption({
   onSelect,
 }: PlanOptionProps): ReactNode {
   const { t } = useTranslation('plans');
+  const { isLargeText } = useTheme();
 
   return (
     <Touchable
@@ -32,35 +35,39 @@ export function PlanOption({
       aria-checked={isSelected}
       onPress={onSelect}
       className={twMerge(
-        'flex-row items-center gap-3 rounded-2xl border-2 px-3.5 py-3',
+        'gap-1 rounded-2xl border-2 px-3.5 py-3',
         isSelected ? 'border-primary bg-primary-fill' : 'border-border bg-surface',
       )}
     >
-      <Icon
-        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        size={24}
-        color={isSelected ? 'primary-text' : 'border-strong'}
-      />
-      <View className="flex-1 gap-0.5">
-        {isCurrent && (
-          <Text variant="caption" weight="semibold" color="success">
-            {t('current.badge')}
-          </Text>
-        )}
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <View className="flex-row items-center gap-2">
+          <Icon
+            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+            size={24}
+            color={isSelected ? 'primary-text' : 'border-strong'}
+          />
           <Text variant="heading">{t(`names.${plan}`)}</Text>
-          {price && (
-            <Text weight="semibold">
-              {price.displayPrice}
-              <Text variant="caption" color="text-muted">
-                {t(`periods.${price.period}.suffix`)}
-              </Text>
-            </Text>
-          )}
         </View>
-        <Text variant="secondary" color="text-muted">
+        {price && (
+          <View className="max-w-full flex-row flex-wrap items-baseline">
+            <Text weight="bold">{price.displayPrice}</Text>
+            <Text variant="caption" color="text-muted">
+              {t(`periods.${price.period}.suffix`)}
+            </Text>
+          </View>
+        )}
+      </View>
+      <View className={twMerge('gap-0.5', !isLargeText && 'pl-8')}>
+        <Text variant="secondary" weight="medium">
           {t('limits', PLAN_LIMITS[plan])}
         </Text>
+        {isCurrent ? (
+          <Badge tone="success" label={t('current.badge')} className="mt-1 self-start" />
+        ) : (
+          <Text variant="secondary" color="text-muted">
+            {t(`summaries.${plan}`)}
+          </Text>
+        )}
       </View>
     </Touchable>
   );

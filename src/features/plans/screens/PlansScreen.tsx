@@ -14,6 +14,7 @@ import { FooterNotice } from '../components/FooterNotice';
 import { OfferPicker } from '../components/OfferPicker';
 import { PaymentNotice } from '../components/PaymentNotice';
 import { PlanFeatures } from '../components/PlanFeatures';
+import { PlansIntroduction } from '../components/PlansIntroduction';
 import { PurchaseFooter } from '../components/PurchaseFooter';
 import { PurchaseResult } from '../components/PurchaseResult';
 import { SubscriptionSection } from '../components/SubscriptionSection';
@@ -77,7 +78,11 @@ export function PlansScreen({ route }: PlansScreenProps): ReactNode {
       }
     >
       {subscription && <PaymentNotice {...subscription} />}
-      <CurrentPlanCard subscription={subscription} />
+      {workspace.plan === 'free' && !subscription ? (
+        <PlansIntroduction />
+      ) : (
+        <CurrentPlanCard subscription={subscription} />
+      )}
       <OfferPicker prices={prices.data ?? []} value={offer} onChange={selectOffer} />
       <PlanFeatures plan={offer.plan} />
       {isOwner && <SubscriptionSection subscription={subscription} />}

@@ -19,5 +19,5 @@ export function SeatLimitNotice({ compact }: { compact?: boolean }): ReactNode {
   }
 
   const message = t('seats.benefit', { seatCount: PLAN_LIMITS[plan].seats });
-  return <PlanLockedState plan={plan} message={message} compact={compact} />;
+  return <PlanLockedState plan={plan} message={message} icon="people-outline" compact={compact} />;
 }
