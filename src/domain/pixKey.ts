@@ -1,6 +1,6 @@
-import { parsePhone } from './phone';
+import { formatPhone, parsePhone } from './phone';
 import type { PixKeyType } from './records';
-import { parseTaxId } from './taxId';
+import { formatTaxId, parseTaxId } from './taxId';
 
 const TAX_ID_LENGTHS = { cpf: 11, cnpj: 14 };
 const EMAIL_PATTERN = /^[a-z0-9.!#$&'*+/=?^_`{|}~-]+@[a-z0-9-]+(\.[a-z0-9-]+)+$/;
@@ -22,4 +22,10 @@ export function parsePixKey(text: string, keyType: PixKeyType): string | null {
     case 'random':
       return UUID_PATTERN.exec(key)?.slice(1).join('-') ?? null;
   }
+}
+
+/** Formats a stored key for display. `parsePixKey` reverses it. */
+export function formatPixKey(key: string, keyType: PixKeyType | null): string {
+  if (keyType === 'cpf' || keyType === 'cnpj') return formatTaxId(key);
+  return keyType === 'phone' ? formatPhone(key) : key;
 }

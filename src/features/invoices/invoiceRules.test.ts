@@ -1,5 +1,6 @@
 import {
   findRejectionHint,
+  formatRejectionMessage,
   getCertificateStatus,
   groupInvoices,
   isInvoiceable,
@@ -20,6 +21,12 @@ test('a rejection is shown only while it is the latest attempt', () => {
 
   expect(groupInvoices([cancelled, rejected])).toEqual({ rejected, cancelled: [cancelled] });
   expect(groupInvoices([rejected, cancelled])).toEqual({ cancelled: [cancelled] });
+});
+
+test('each line of a rejection gives the reason before its code', () => {
+  expect(formatRejectionMessage('E0116: Informe a IM.\nSem código.')).toBe(
+    'Informe a IM. (E0116)\nSem código.',
+  );
 });
 
 test('a hint is found for a known code on any line of the message', () => {

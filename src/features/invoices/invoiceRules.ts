@@ -51,6 +51,11 @@ export function findRejectionHint(message: string): RejectionHint | undefined {
   return REJECTION_HINTS.find(({ pattern }) => pattern.test(message))?.hint;
 }
 
+/** Moves the rule code that starts each line of Sefin's message to the line's end. */
+export function formatRejectionMessage(message: string): string {
+  return message.replace(/^(E\d+): (.+)$/gm, '$2 ($1)');
+}
+
 export function getCertificateStatus(
   { expiresAt }: Pick<Certificate, 'expiresAt'>,
   now: Date | number,

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/theme/ThemeProvider';
 
 interface StepHeadingProps {
   picture?: ReactNode;
@@ -10,9 +11,11 @@ interface StepHeadingProps {
 }
 
 export function StepHeading({ picture, title, children }: StepHeadingProps): ReactNode {
+  const { isLargeText } = useTheme();
+
   return (
     <View className="items-center gap-2 pb-3">
-      {picture}
+      {!isLargeText && picture}
       <Text role="heading" variant="title" className="mt-2 text-center">
         {title}
       </Text>

@@ -9,7 +9,7 @@ import { showErrorToast } from '@/components/common/showErrorToast';
 import { useFormExit } from '@/components/common/useFormExit';
 import { confirmAction } from '@/components/ui/ConfirmDialog';
 import { showToast } from '@/components/ui/Toast';
-import { parsePixKey } from '@/domain/pixKey';
+import { formatPixKey, parsePixKey } from '@/domain/pixKey';
 import type { Workspace } from '@/domain/records';
 import { useDispatch, useWorkspace } from '@/store/hooks';
 
@@ -36,7 +36,11 @@ export function usePixKeyForm(): PixKeyForm {
   const [isSaved, setIsSaved] = useState(false);
   const form = useForm({
     resolver: zodResolver(pixKeySchema),
-    defaultValues: { pixKeyType: pixKeyType ?? 'cnpj', pixKey: pixKey ?? '', city },
+    defaultValues: {
+      pixKeyType: pixKeyType ?? 'cnpj',
+      pixKey: pixKey ? formatPixKey(pixKey, pixKeyType) : '',
+      city,
+    },
   });
   useFormExit({ isDirty: form.formState.isDirty, isSaved });
 

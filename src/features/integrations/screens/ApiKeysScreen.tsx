@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/common/EmptyState';
-import { ErrorBanner } from '@/components/common/ErrorBanner';
+import { ErrorState } from '@/components/common/ErrorState';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { StackHeader } from '@/components/ui/Header';
@@ -34,7 +34,7 @@ function ApiKeysContent(): ReactNode {
   };
 
   if (!hasApi && !data?.keys.length) return <FeatureGate feature="api" />;
-  if (!data) return error ? <ErrorBanner error={error} onRetry={refetch} /> : <SkeletonList />;
+  if (!data) return error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonList />;
 
   return (
     <>

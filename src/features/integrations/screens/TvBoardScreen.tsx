@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorBanner } from '@/components/common/ErrorBanner';
+import { ErrorState } from '@/components/common/ErrorState';
 import { StackHeader } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/SkeletonList';
@@ -15,7 +15,7 @@ import { useBoardCode } from '../hooks/useBoardCode';
 function BoardContent(): ReactNode {
   const { data, error, refetch } = useBoardCode();
   if (!data) {
-    return error ? <ErrorBanner error={error} onRetry={refetch} /> : <SkeletonList rowCount={2} />;
+    return error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonList rowCount={2} />;
   }
   return data.code ? <BoardSetup {...data} code={data.code} /> : <BoardIntroduction />;
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ErrorBanner } from '@/components/common/ErrorBanner';
+import { ErrorState } from '@/components/common/ErrorState';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { OwnerRequired } from '@/features/account/components/OwnerRequired';
 import { useIsOwner } from '@/store/hooks';
@@ -30,7 +30,7 @@ function SetupLoader(): ReactNode {
 
   return (
     <InvoiceFrame>
-      {error ? <ErrorBanner error={error} onRetry={refetch} /> : <SkeletonList />}
+      {error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonList />}
     </InvoiceFrame>
   );
 }

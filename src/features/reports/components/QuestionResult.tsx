@@ -4,11 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
 import { Banner } from '@/components/ui/Banner';
 import { ListCard } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { formatPhone, getPhoneCountry } from '@/domain/phone';
 import { useWorkspace } from '@/store/hooks';
 
@@ -61,27 +58,13 @@ function UnrecognizedNotice({ result }: { result: FinanceQueryResult }): ReactNo
 interface QuestionResultProps {
   result: FinanceQueryResult;
   onAsk: (question: Question) => void;
-  onEdit: (text: string) => void;
 }
 
-export function QuestionResult({ result, onAsk, onEdit }: QuestionResultProps): ReactNode {
-  const { t } = useTranslation('reports');
+export function QuestionResult({ result, onAsk }: QuestionResultProps): ReactNode {
   const { question: text, outcome, answer, candidates } = result;
 
   return (
     <>
-      {text ? (
-        <Touchable
-          accessibilityHint={t('question.edit')}
-          className="min-h-12 max-w-[90%] flex-row items-center gap-2.5 self-end rounded-2xl rounded-br-md bg-inverse px-4 py-2.5"
-          onPress={() => onEdit(text)}
-        >
-          <Text color="on-inverse" className="shrink">
-            {text}
-          </Text>
-          <Icon name="pencil" size={14} color="on-inverse" />
-        </Touchable>
-      ) : null}
       {outcome === 'unrecognized' && <UnrecognizedNotice result={result} />}
       {outcome === 'ambiguous_name' && (
         <CandidateList candidates={candidates} onChoose={(personId) => onAsk({ text, personId })} />

@@ -11,6 +11,8 @@ import { requestAnswer, type FinanceQueryResult, type Question } from '../financ
 interface FinanceQueryState {
   /** Null until the first question. */
   result: UseQueryResult<FinanceQueryResult> | null;
+  /** Empty until a spoken question is transcribed. */
+  questionText: string;
   askQuestion: (question: Question) => void;
 }
 
@@ -42,8 +44,10 @@ export function useFinanceQuery(): FinanceQueryState {
     if (isSuccess) return navigation.addListener('focus', () => void refetch());
   }, [isSuccess, navigation, refetch]);
 
+  const typedText = request && 'text' in request.question ? request.question.text : '';
   return {
     result: request && result,
+    questionText: result.data?.question ?? typedText,
     askQuestion: (question) => setRequest({ id: generateId(), question }),
   };
 }

@@ -1,7 +1,8 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { ErrorBanner } from '@/components/common/ErrorBanner';
 import { Illustration } from '@/components/common/Illustration';
@@ -48,25 +49,19 @@ function ExportProgress({ downloadedBytes, onCancel }: ExportProgressProps): Rea
   );
 }
 
-function ExportFooter({ includesFiles }: { includesFiles: boolean }): ReactNode {
-  const { t } = useTranslation('reports');
-  const { isRunning, downloadedBytes, error, startExport, cancelExport } =
-    useWorkspaceExport(includesFiles);
-  if (isRunning)
-    return <ExportProgress downloadedBytes={downloadedBytes} onCancel={cancelExport} />;
-  if (error) return <ErrorBanner error={error} onRetry={startExport} />;
-
-  return (
-    <Button label={t('export.submit')} icon="download-outline" size="large" onPress={startExport} />
-  );
-}
-
 export function ExportScreen(): ReactNode {
-  const { t } = useTranslation(['reports', 'settings']);
+  const { t } = useTranslation(['reports', 'settings', 'common']);
   const isSignedIn = useIsSignedIn();
   const isOwner = useIsOwner();
   const [includesFiles, setIncludesFiles] = useState(true);
+  const { isRunning, downloadedBytes, error, startExport, cancelExport } =
+    useWorkspaceExport(includesFiles);
   const header = <StackHeader title={t('settings:rows.Export')} />;
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  useEffect(() => {
+    if (error) scrollRef.current?.scrollTo({ y: 0 });
+  }, [error]);
 
   if (!isSignedIn || !isOwner) {
     return (
@@ -77,14 +72,29 @@ export function ExportScreen(): ReactNode {
       </ScrollScreen>
     );
   }
+
+  const footer = isRunning ? (
+    <ExportProgress downloadedBytes={downloadedBytes} onCancel={cancelExport} />
+  ) : (
+    <Button
+      label={t(error ? 'common:actions.retry' : 'export.submit')}
+      icon={error ? 'refresh' : 'download-outline'}
+      size="large"
+      onPress={startExport}
+    />
+  );
   return (
-    <ScrollScreen header={header} footer={<ExportFooter includesFiles={includesFiles} />}>
-      <View className="items-center gap-2 px-4 pb-2">
-        <Illustration icon="archive-outline" />
-        <Text color="text-muted" className="text-center">
-          {t('export.message')}
-        </Text>
-      </View>
+    <ScrollScreen ref={scrollRef} header={header} footer={footer}>
+      {error ? (
+        <ErrorBanner error={error} />
+      ) : (
+        <View className="items-center gap-2 px-4 py-2">
+          <Illustration icon="archive-outline" />
+          <Text color="text-muted" className="text-center">
+            {t('export.message')}
+          </Text>
+        </View>
+      )}
       <ListCard>
         <ListRow
           icon="grid-outline"

@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { RecordingSheet } from '@/features/ai-fill/components/RecordingSheet';
 
 import { FinanceFeatureScreen } from '../components/FinanceFeatureScreen';
+import { QuestionBubble } from '../components/QuestionBubble';
 import { QuestionInput } from '../components/QuestionInput';
 import { QuestionResult } from '../components/QuestionResult';
 import { QuestionSuggestions } from '../components/QuestionSuggestions';
@@ -26,7 +27,7 @@ interface FinanceQueryProps {
 
 function FinanceQuery({ header, startRecording = false }: FinanceQueryProps): ReactNode {
   const { t } = useTranslation('reports');
-  const { result, askQuestion } = useFinanceQuery();
+  const { result, questionText, askQuestion } = useFinanceQuery();
   const inputRef = useRef<TextInput>(null);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [draft, setDraft] = useState('');
@@ -63,10 +64,9 @@ function FinanceQuery({ header, startRecording = false }: FinanceQueryProps): Re
       {!result && (
         <Banner tone="ai" icon="sparkles" title={t('intro.title')} message={t('intro.message')} />
       )}
+      {questionText !== '' && <QuestionBubble text={questionText} onEdit={editQuestion} />}
       {result?.isError && <ErrorBanner error={result.error} onRetry={result.refetch} />}
-      {result?.data && (
-        <QuestionResult result={result.data} onAsk={submitQuestion} onEdit={editQuestion} />
-      )}
+      {result?.data && <QuestionResult result={result.data} onAsk={submitQuestion} />}
       {result?.isPending && <SkeletonList rowCount={3} />}
       {showsSuggestions && <QuestionSuggestions onAsk={(text) => submitQuestion({ text })} />}
       <RecordingSheet

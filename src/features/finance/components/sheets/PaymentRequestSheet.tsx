@@ -10,6 +10,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { calculateBalance } from '@/domain/balance';
+import { formatPixKey } from '@/domain/pixKey';
 import type { Order } from '@/domain/records';
 import { useSendLink } from '@/features/documents/hooks/useSendLink';
 import { FeatureGate } from '@/features/plans/components/FeatureGate';
@@ -54,7 +55,7 @@ export function PaymentRequestSheet({ order, visible }: PaymentRequestSheetProps
   const { t } = useTranslation('finance');
   const navigation = useAppNavigation();
   const formatters = useFormatters();
-  const { pixKey } = useWorkspace();
+  const { pixKey, pixKeyType } = useWorkspace();
   const dispatch = useDispatch();
   const generateId = useGenerateId();
   const { sendLink } = useSendLink();
@@ -96,7 +97,7 @@ export function PaymentRequestSheet({ order, visible }: PaymentRequestSheetProps
               onChange={field.onChange}
             />
             <Text variant="secondary" color="text-muted">
-              {t('request.explanation', { key: pixKey })}
+              {t('request.explanation', { key: formatPixKey(pixKey, pixKeyType) })}
             </Text>
             <Button
               label={t('request.submit')}

@@ -58,6 +58,7 @@ export function CancellationSheet({
       <Button
         label={t('cancel.confirm')}
         variant="danger"
+        size="large"
         loading={isPending}
         onPress={handleSubmit((cancellation) =>
           mutate(cancellation, { onSuccess: sheetProps.onClose }),

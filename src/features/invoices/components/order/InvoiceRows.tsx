@@ -13,7 +13,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 
 import { useOrderInvoices } from '../../hooks/useOrderInvoices';
 import { useShareInvoice } from '../../hooks/useShareInvoice';
-import { hasChargedService } from '../../invoiceRules';
+import { formatRejectionMessage, hasChargedService } from '../../invoiceRules';
 
 /** Renders nothing after a rejection, where `RejectedInvoice` has the action. */
 export function IssueInvoiceRow({ order }: { order: Order }): ReactNode {
@@ -54,7 +54,7 @@ export function PendingInvoiceRow({ invoice }: { invoice: Invoice }): ReactNode 
       icon="alert-circle-outline"
       tone="warning"
       title={t('order.unconfirmed')}
-      subtitle={invoice.errorMsg}
+      subtitle={formatRejectionMessage(invoice.errorMsg)}
       onPress={() => navigation.navigate('InvoiceSetup')}
     />
   ) : (

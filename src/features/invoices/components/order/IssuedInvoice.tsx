@@ -10,6 +10,7 @@ import type { Invoice } from '@/domain/records';
 import { useFormatters } from '@/locales/FormatProvider';
 
 import { useShareInvoice } from '../../hooks/useShareInvoice';
+import { formatRejectionMessage } from '../../invoiceRules';
 
 interface IssuedInvoiceProps {
   invoice: Invoice;
@@ -53,7 +54,7 @@ export function IssuedInvoice({
             tone="danger"
             icon="alert-circle"
             title={t('cancel.refused')}
-            message={invoice.errorMsg}
+            message={formatRejectionMessage(invoice.errorMsg)}
           />
         )}
         <ButtonGrid

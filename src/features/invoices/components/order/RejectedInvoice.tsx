@@ -10,7 +10,7 @@ import type { Invoice } from '@/domain/records';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useIsOwner } from '@/store/hooks';
 
-import { findRejectionHint } from '../../invoiceRules';
+import { findRejectionHint, formatRejectionMessage } from '../../invoiceRules';
 
 export function RejectedInvoice({
   invoice: { orderId, errorMsg },
@@ -32,7 +32,7 @@ export function RejectedInvoice({
       <View className="gap-3 px-4 pb-4">
         <TintedView tone="danger" className="rounded-xl p-3">
           <Text selectable variant="secondary">
-            {errorMsg}
+            {formatRejectionMessage(errorMsg)}
           </Text>
         </TintedView>
         <Text variant="secondary">

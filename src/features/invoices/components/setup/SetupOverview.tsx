@@ -39,7 +39,19 @@ export function SetupOverview({ issuer, certificate, onEdit }: SetupOverviewProp
   return (
     <InvoiceFrame
       footer={
-        <Button label={t('common:actions.done')} size="large" onPress={() => navigation.goBack()} />
+        certificateStatus === 'valid' ? (
+          <Button
+            label={t('common:actions.done')}
+            size="large"
+            onPress={() => navigation.goBack()}
+          />
+        ) : (
+          <Button
+            label={t('setup.certificate.renew')}
+            size="large"
+            onPress={() => onEdit('certificate')}
+          />
+        )
       }
     >
       <Banner
