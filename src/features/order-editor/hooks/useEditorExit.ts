@@ -57,12 +57,17 @@ async function confirmSave(editor: Editor, formatters: Formatters): Promise<bool
     : listQuoteWarnings(editor, formatters);
   if (!warnings[0]) return true;
 
-  return confirmAction({
+  const isConfirmed = await confirmAction({
     title: warnings[0].title,
     message: warnings.map(({ message }) => message).join('\n\n'),
     confirmLabel: t('editor:confirm.saveAnyway'),
     cancelLabel: t('discard.keepEditing'),
   });
+  if (!isConfirmed) return false;
+
+  // The customer can approve on the link while the dialog is open.
+  const hasNewWarning = listQuoteWarnings(editor, formatters).length > warnings.length;
+  return hasNewWarning ? confirmSave(editor, formatters) : true;
 }
 
 interface EditorExit {
