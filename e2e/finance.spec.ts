@@ -3,9 +3,9 @@ import type { Page } from '@playwright/test';
 import { buildNewOrder, buildPayment } from '@/store/testing/buildMutation';
 
 import { waitForSheetsToClose } from './support/editor';
-import { askQuestion, fillPaymentAmount, openFinancial, waitForFakeCall } from './support/finance';
+import { askQuestion, fillPaymentAmount, openFinancial } from './support/finance';
 import { expect, pressButton, test } from './support/fixtures';
-import { createQuote, SAMPLE_ITEMS } from './support/links';
+import { createQuote, SAMPLE_ITEMS, waitForFakeCall } from './support/links';
 import { getVisibleText, openOrder, openOrderByNumber } from './support/orders';
 import { restartWithOutbox, syncFromAnotherPhone } from './support/outbox';
 import { openSettingsRow } from './support/settings';

@@ -2,10 +2,8 @@
 
 import os
 import signal
-import socket
 import subprocess
 import sys
-import time
 from contextlib import suppress
 from threading import Event
 from urllib.parse import urlsplit
@@ -16,25 +14,17 @@ from celery import Celery
 from django.db import connection
 from django.utils import timezone
 
+from benchmarks.server_process import (
+    TIMEOUT_SECONDS,
+    find_free_port,
+    wait_until,
+    wait_until_listening,
+)
 from config.env import BASE_DIRECTORY, env
 from dev.invoices.server import get_local_server
 from invoices.tasks import STALLED_AFTER, resume_stalled_invoices, run_transmission
 
-TIMEOUT_SECONDS = 120
-
 pytestmark = pytest.mark.django_db(transaction=True)
-
-
-def wait_until(condition):
-    deadline = time.monotonic() + TIMEOUT_SECONDS
-    while not condition():
-        assert time.monotonic() < deadline, f"The condition was false for {TIMEOUT_SECONDS} s."
-        time.sleep(0.05)
-
-
-def is_port_open(port):
-    with socket.socket() as probe:
-        return probe.connect_ex(("127.0.0.1", port)) == 0
 
 
 def kill_process_group(process):
@@ -50,8 +40,7 @@ def kill_pool_processes(worker):
 @pytest.fixture
 def broker_url(tmp_path, monkeypatch):
     """Starts Redis, and makes this process queue transmissions on it."""
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        port = listener.getsockname()[1]
+    port = find_free_port()
     command = ["redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", ""]
     url = f"redis://127.0.0.1:{port}/0"
     monkeypatch.setenv("CELERY_BROKER_URL", url)
@@ -63,7 +52,7 @@ def broker_url(tmp_path, monkeypatch):
             run_transmission, "delay", lambda *args: producer.send_task(run_transmission.name, args)
         )
         try:
-            wait_until(lambda: is_port_open(port))
+            wait_until_listening(redis, port)
             yield url
         finally:
             redis.terminate()
