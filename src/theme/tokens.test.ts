@@ -7,6 +7,7 @@ const TEXT_PAIRS = [
   ['on-primary', 'primary'],
   ['on-inverse', 'inverse'],
   ['surface', 'danger'],
+  ['text', 'surface-selected'],
   ...tones.flatMap(({ text, fill }) => [fill, ...SURFACES].map((ground) => [text, ground])),
   ...[...SURFACES, ...tones.map(({ fill }) => fill)].flatMap((ground) => [
     ['text', ground],

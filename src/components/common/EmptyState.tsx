@@ -38,17 +38,19 @@ export function EmptyState({
     <View
       className={twMerge(
         'grow items-center justify-center gap-2 px-4',
-        isTallWindow ? 'py-10' : 'py-2',
+        isTallWindow ? 'py-10' : 'py-4',
       )}
     >
-      {!isLargeText && <Illustration icon={icon} tone={tone} />}
+      <Illustration icon={icon} tone={tone} />
       <Text role="heading" variant="heading" className="mt-2 text-center">
         {title}
       </Text>
       <Text color="text-muted" className="text-center">
         {message}
       </Text>
-      {action && <Button className="mt-3 px-6" {...action} />}
+      {action && (
+        <Button className={isLargeText ? 'mt-3 self-stretch px-1' : 'mt-3 px-6'} {...action} />
+      )}
       {secondaryAction && <Button variant="ghost" {...secondaryAction} />}
     </View>
   );

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, type ButtonProps } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 
-interface FormActionsProps extends Pick<ButtonProps, 'size'> {
+interface FormActionsProps {
   isSaving: boolean;
   onSave: () => void;
   /** Omit for a new record, and without the permission to delete. */
@@ -12,7 +12,7 @@ interface FormActionsProps extends Pick<ButtonProps, 'size'> {
 }
 
 /** The Delete and Save buttons at the end of a record's form. */
-export function FormActions({ isSaving, onSave, onDelete, size }: FormActionsProps): ReactNode {
+export function FormActions({ isSaving, onSave, onDelete }: FormActionsProps): ReactNode {
   const { t } = useTranslation();
 
   return (
@@ -22,13 +22,13 @@ export function FormActions({ isSaving, onSave, onDelete, size }: FormActionsPro
           label={t('actions.delete')}
           icon="trash-outline"
           variant="dangerOutline"
-          size={size}
+          size="large"
           onPress={onDelete}
         />
       )}
       <Button
         label={t('actions.save')}
-        size={size}
+        size="large"
         loading={isSaving}
         className="grow"
         onPress={onSave}

@@ -14,7 +14,10 @@ export function Illustration({
   icon: IconName;
   tone?: Tone;
 }): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
+  // Large text needs the space to keep the state's action on screen.
+  if (isLargeText) return null;
+
   const fill = colors[TONES[tone].fill];
   const sheet = {
     x: 46,

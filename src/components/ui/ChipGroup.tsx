@@ -1,11 +1,8 @@
-import { useRef, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 
 import { Chip } from './Chip';
 import type { ChoiceProps } from './choice';
-
-/** The width of the previous chip that stays visible after a selection scrolls the line. */
-const SCROLL_MARGIN = 48;
 
 interface ChipGroupProps<Value> extends ChoiceProps<Value> {
   /** One edge-to-edge scrolling line, in place of wrapping lines. */
@@ -20,13 +17,17 @@ export function ChipGroup<Value>({
   scrollable,
 }: ChipGroupProps<Value>): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
-  const chipOffsetsRef = useRef(new Map<Value, number>());
+  const chipLayoutsRef = useRef(new Map<string, LayoutRectangle>());
+  const windowWidth = useWindowDimensions().width;
 
-  function selectOption(selectedValue: Value): void {
-    const chipOffset = chipOffsetsRef.current.get(selectedValue) ?? 0;
-    scrollViewRef.current?.scrollTo({ x: Math.max(chipOffset - SCROLL_MARGIN, 0) });
-    onChange(selectedValue);
-  }
+  // Keeps the selected chip of a scrolling line near the centre.
+  useEffect(() => {
+    const layout = chipLayoutsRef.current.get(String(value));
+    if (!layout) return;
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(layout.x + (layout.width - windowWidth) / 2, 0),
+    });
+  }, [value, windowWidth]);
 
   const chips = (
     <View
@@ -41,8 +42,10 @@ export function ChipGroup<Value>({
           label={option.label}
           icon={option.icon}
           selected={option.value === value}
-          onLayout={(event) => chipOffsetsRef.current.set(option.value, event.nativeEvent.layout.x)}
-          onPress={() => selectOption(option.value)}
+          onLayout={(event) =>
+            chipLayoutsRef.current.set(String(option.value), event.nativeEvent.layout)
+          }
+          onPress={() => onChange(option.value)}
         />
       ))}
     </View>
@@ -51,6 +54,7 @@ export function ChipGroup<Value>({
 
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}

@@ -3,6 +3,7 @@ import { use, useRef, useState, type ReactNode } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { PinnedTextScale } from '@/theme/ThemeProvider';
 import { SHADOWS } from '@/theme/tokens';
 
 import { Icon, type IconName } from './Icon';
@@ -63,9 +64,11 @@ export function FloatingButton({
     >
       <Icon name={icon} size={24} color="on-primary" />
       {!collapsed && (
-        <Text weight="semibold" color="on-primary" maxScale={1.5} className="pr-1.5">
-          {label}
-        </Text>
+        <PinnedTextScale>
+          <Text weight="semibold" color="on-primary" className="pr-1.5">
+            {label}
+          </Text>
+        </PinnedTextScale>
       )}
     </Touchable>
   );

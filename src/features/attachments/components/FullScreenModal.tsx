@@ -33,7 +33,7 @@ export function FullScreenModal({ title, onClose, children }: FullScreenModalPro
           className="flex-1 bg-black"
           style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
         >
-          <View className="min-h-14 flex-row items-center gap-1 pl-1 pr-4">
+          <View className="min-h-16 flex-row items-center gap-1 pl-1 pr-4">
             <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
             <Text role="heading" variant="heading" maxScale={MAX_TITLE_SCALE} className="flex-1">
               {title}

@@ -69,10 +69,11 @@ export function PricingSheet({
         onSubmitEditing={savePrice}
       />
       <Row>
-        <Button label={t('pricing.skip')} variant="outline" onPress={showNextItem} />
+        <Button label={t('pricing.skip')} variant="outline" size="large" onPress={showNextItem} />
         <Button
           label={t(isLast ? 'common:actions.save' : 'pricing.saveAndContinue')}
           loading={formState.isSubmitting}
+          size="large"
           className="grow"
           onPress={savePrice}
         />

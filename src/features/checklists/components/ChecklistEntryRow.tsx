@@ -36,7 +36,7 @@ function StateButton({ state, isSelected, onPress }: StateButtonProps): ReactNod
       onPress={onPress}
     >
       {state === 'na' ? (
-        <Text variant="caption" weight="semibold" color={color}>
+        <Text variant="caption" weight="semibold" color={color} maxScale={1.5}>
           {t('notApplicableShort')}
         </Text>
       ) : (

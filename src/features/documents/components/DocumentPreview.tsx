@@ -2,7 +2,6 @@ import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAdapters } from '@/adapters/adapters';
 import { ErrorBanner } from '@/components/common/ErrorBanner';
@@ -11,13 +10,11 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { StackHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
-import { Screen } from '@/components/ui/Screen';
+import { Screen, ScreenFooter } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 
 import { MissingNameBanner } from './MissingNameBanner';
 import type { PrintableDocument } from '../pdf/prepareDocument';
-
-const FOOTER_PADDING = 12;
 
 interface DocumentPreviewProps {
   title: string;
@@ -29,7 +26,6 @@ interface DocumentPreviewProps {
 export function DocumentPreview({ title, query, onShared }: DocumentPreviewProps): ReactNode {
   const { t } = useTranslation(['documents', 'common']);
   const { HtmlView, printer, externalApps } = useAdapters();
-  const insets = useSafeAreaInsets();
   const document = query.isFetching || query.isError ? undefined : query.data;
 
   const sharing = useMutation({
@@ -69,28 +65,27 @@ export function DocumentPreview({ title, query, onShared }: DocumentPreviewProps
           )}
         </View>
       )}
-      <View
-        className="flex-row items-center gap-2 border-t border-border bg-surface-raised px-4 pt-3"
-        style={{ paddingBottom: insets.bottom + FOOTER_PADDING }}
-      >
-        <IconButton
-          icon="print-outline"
-          variant="outline"
-          className="h-14 w-14 rounded-2xl"
-          label={t('pdf.print')}
-          disabled={isDisabled}
-          onPress={() => document && printing.mutate(document)}
-        />
-        <Button
-          size="large"
-          icon="share-outline"
-          className="flex-1"
-          label={t('pdf.send')}
-          loading={sharing.isPending}
-          disabled={isDisabled}
-          onPress={() => document && sharing.mutate(document)}
-        />
-      </View>
+      <ScreenFooter>
+        <View className="flex-row items-center gap-2">
+          <IconButton
+            icon="print-outline"
+            variant="outline"
+            className="h-14 w-14 rounded-2xl"
+            label={t('pdf.print')}
+            disabled={isDisabled}
+            onPress={() => document && printing.mutate(document)}
+          />
+          <Button
+            size="large"
+            icon="share-outline"
+            className="flex-1"
+            label={t('pdf.send')}
+            loading={sharing.isPending}
+            disabled={isDisabled}
+            onPress={() => document && sharing.mutate(document)}
+          />
+        </View>
+      </ScreenFooter>
     </Screen>
   );
 }

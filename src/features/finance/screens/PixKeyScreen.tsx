@@ -51,12 +51,7 @@ function PixKeyForm({ header }: { header: ReactNode }): ReactNode {
     <ScrollScreen
       header={header}
       footer={
-        <FormActions
-          size="large"
-          isSaving={form.formState.isSubmitting}
-          onSave={saveKey}
-          onDelete={removeKey}
-        />
+        <FormActions isSaving={form.formState.isSubmitting} onSave={saveKey} onDelete={removeKey} />
       }
     >
       <Card className="gap-4">

@@ -38,7 +38,7 @@ export function HomeEmptyState({
   }
   if (!hasOrders) {
     return (
-      <View className="px-4 pt-8">
+      <View className="p-4">
         <EmptyState
           icon="mic"
           title={t('firstUse.title')}

@@ -34,7 +34,8 @@ export function QuantityField({
         icon={amount > 0 ? 'add' : 'remove'}
         label={t(amount > 0 ? 'items.increase' : 'items.decrease')}
         disabled={!quantity}
-        className="w-11"
+        className="h-11 w-11"
+        hitSlop={2}
         onPress={() => quantity && onChange(formatQuantity(quantity))}
       />
     );
