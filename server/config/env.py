@@ -5,7 +5,7 @@ from pathlib import Path
 import environ
 
 BASE_DIRECTORY = Path(__file__).resolve().parent.parent
-DATA_DIRECTORY = BASE_DIRECTORY / "var"
+VAR_DIRECTORY = BASE_DIRECTORY / "var"
 
 env = environ.Env()
 env.read_env(BASE_DIRECTORY / ".env")

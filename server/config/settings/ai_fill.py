@@ -3,7 +3,7 @@
 import os
 from pathlib import Path
 
-from config.env import DATA_DIRECTORY, env
+from config.env import VAR_DIRECTORY, env
 
 AI_FILL_GUEST_THROTTLE_RATE = env.str("AI_FILL_GUEST_THROTTLE_RATE", default="60/hour")
 
@@ -18,7 +18,7 @@ SPEECH_MODELS = {
     "pt-BR": env.str("SPEECH_MODEL_PT", default="whisper"),
 }
 SPEECH_MODEL_DIRECTORY = Path(
-    env.str("SPEECH_MODEL_DIRECTORY", default="") or DATA_DIRECTORY / "speech-model"
+    env.str("SPEECH_MODEL_DIRECTORY", default="") or VAR_DIRECTORY / "speech-model"
 )
 SPEECH_MODEL_URL = env.str(
     "SPEECH_MODEL_URL",

@@ -1,8 +1,8 @@
 """Media storage: an S3-compatible bucket when MEDIA_BUCKET is set, otherwise a directory."""
 
-from config.env import DATA_DIRECTORY, env
+from config.env import VAR_DIRECTORY, env
 
-MEDIA_ROOT = env.str("MEDIA_DIRECTORY", default="") or DATA_DIRECTORY / "media"
+MEDIA_ROOT = env.str("MEDIA_DIRECTORY", default="") or VAR_DIRECTORY / "media"
 MEDIA_BUCKET = env.str("MEDIA_BUCKET", default="")
 
 # A file's name derives from its record's id, so a repeated upload overwrites the same file.

@@ -10,7 +10,7 @@ from threading import Thread
 
 from cryptography import x509
 
-from config.env import DATA_DIRECTORY
+from config.env import VAR_DIRECTORY
 from dev.invoices.authority import get_authority_pem, issue_credentials
 from dev.invoices.fake_sefin import FakeSefin, Reply, Request
 from invoices.sefin import Endpoint
@@ -72,7 +72,7 @@ class ConnectionHandler(BaseHTTPRequestHandler):
 @cache
 def get_local_server() -> SefinServer:
     """Starts the process's server on first use."""
-    server = SefinServer(FakeSefin(DATA_DIRECTORY / "sefin").handle_request)
+    server = SefinServer(FakeSefin(VAR_DIRECTORY / "sefin").handle_request)
     server.start_thread()
     return server
 
