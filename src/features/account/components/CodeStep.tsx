@@ -18,6 +18,7 @@ import { useSecondsUntil } from '../hooks/useSecondsUntil';
 import { CODE_LENGTH, extractCode } from '../signInRules';
 import { CodeInput } from './CodeInput';
 import { StepHeading } from './StepHeading';
+import { formatEmail } from '../formatEmail';
 
 interface CodeStepProps {
   email: string;
@@ -71,7 +72,7 @@ export function CodeStep({ email, initialResendAt, onSignedIn }: CodeStepProps):
     <>
       <StepHeading title={t('code.title')}>
         {`${t('code.sentTo')}\n`}
-        <Text weight="semibold">{email}</Text>
+        <Text weight="semibold">{formatEmail(email)}</Text>
       </StepHeading>
       <CodeInput
         label={t('code.label')}

@@ -5,6 +5,8 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 
+import { formatEmail } from '../formatEmail';
+
 interface PersonCardProps {
   person: { name: string; email: string };
   children: ReactNode;
@@ -19,7 +21,7 @@ export function PersonCard({ person, children }: PersonCardProps): ReactNode {
           {person.name}
         </Text>
         <Text variant="secondary" color="text-muted" className="text-center">
-          {person.email}
+          {formatEmail(person.email)}
         </Text>
       </View>
       {children}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Money } from '@/components/common/Money';
+import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -12,6 +13,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { Receivable } from '@/domain/balance';
 import { useFormatters } from '@/locales/FormatProvider';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useTheme } from '@/theme/ThemeProvider';
 
 import { useOrderLabels } from '../hooks/useOrderLabels';
 import { useSendReminder } from '../hooks/useSendReminder';
@@ -28,6 +30,7 @@ export function ReceivableRow({ receivable, currentTime }: ReceivableRowProps): 
   const { t } = useTranslation('finance');
   const navigation = useAppNavigation();
   const { timeZone } = useFormatters();
+  const { isLargeText } = useTheme();
   const { customerId, orders, owedCents, owedSince } = receivable;
   const orderId = orders[0]?.id;
   const { customerName, orderNumber } = useOrderLabels(orderId);
@@ -36,6 +39,7 @@ export function ReceivableRow({ receivable, currentTime }: ReceivableRowProps): 
     toZonedTime(currentTime, timeZone),
     toZonedTime(owedSince, timeZone),
   );
+  const reminderLabel = t('reminder.label', { name: customerName });
   const isOverdue = dayCount > OVERDUE_DAY_COUNT;
 
   function openDetail(): void {
@@ -44,7 +48,7 @@ export function ReceivableRow({ receivable, currentTime }: ReceivableRowProps): 
   }
 
   return (
-    <View className="flex-row items-center pr-3">
+    <View className={isLargeText ? undefined : 'flex-row items-center pr-3'}>
       <Touchable className="min-h-[72px] flex-1 justify-center py-3 pl-4 pr-3" onPress={openDetail}>
         <Row className="items-start">
           <Text weight="medium" className="shrink">
@@ -64,16 +68,29 @@ export function ReceivableRow({ receivable, currentTime }: ReceivableRowProps): 
           {orders.length > 1 ? t('orderCount', { count: orders.length }) : orderNumber}
         </Text>
       </Touchable>
-      <View className="w-12">
-        {sendReminder && (
-          <IconButton
-            icon="logo-whatsapp"
-            label={t('reminder.label', { name: customerName })}
+      {isLargeText ? (
+        sendReminder && (
+          <Button
+            label={t('reminder.action')}
+            aria-label={reminderLabel}
             variant="tonal"
+            size="small"
+            className="mx-4 mb-3"
             onPress={sendReminder}
           />
-        )}
-      </View>
+        )
+      ) : (
+        <View className="w-12">
+          {sendReminder && (
+            <IconButton
+              icon="logo-whatsapp"
+              label={reminderLabel}
+              variant="tonal"
+              onPress={sendReminder}
+            />
+          )}
+        </View>
+      )}
     </View>
   );
 }

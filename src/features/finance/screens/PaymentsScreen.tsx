@@ -13,6 +13,7 @@ import { CardSegment, VirtualList } from '@/components/ui/VirtualList';
 import { useSheetState } from '@/components/ui/useSheetState';
 import { useFormatters } from '@/locales/FormatProvider';
 import { useRecords } from '@/store/hooks';
+import { PinnedTextScale } from '@/theme/ThemeProvider';
 
 import { FinancePermissionGate } from '../components/FinancePermissionGate';
 import { PaymentRow } from '../components/PaymentRow';
@@ -65,13 +66,15 @@ export function PaymentsScreen({
   return (
     <Screen header={<StackHeader title={t('payments.title')} />}>
       <FinancePermissionGate>
-        <ChipGroup
-          scrollable
-          label={t('record.method')}
-          options={[{ value: null, label: t('payments.allMethods') }, ...listMethodOptions()]}
-          value={method}
-          onChange={setMethod}
-        />
+        <PinnedTextScale>
+          <ChipGroup
+            scrollable
+            label={t('record.method')}
+            options={[{ value: null, label: t('payments.allMethods') }, ...listMethodOptions()]}
+            value={method}
+            onChange={setMethod}
+          />
+        </PinnedTextScale>
         <VirtualList
           data={entries}
           keyExtractor={(entry) => entry.key}

@@ -37,14 +37,6 @@ export function ReceivablesScreen(): ReactNode {
   return (
     <Screen header={<StackHeader title={t('receivables.title')} subtitle={total} />}>
       <FinancePermissionGate>
-        <View className="px-4 pb-3 pt-1">
-          <SegmentedControl
-            label={t('receivables.sort.label')}
-            options={SORT_ORDERS.map((value) => ({ value, label: t(`receivables.sort.${value}`) }))}
-            value={sortOrder}
-            onChange={setSortOrder}
-          />
-        </View>
         <VirtualList
           data={receivables}
           keyExtractor={getReceivableKey}
@@ -53,6 +45,19 @@ export function ReceivablesScreen(): ReactNode {
               <ReceivableRow receivable={item} currentTime={currentTime} />
             </CardSegment>
           )}
+          ListHeaderComponent={
+            <View className="px-4 pb-3 pt-1">
+              <SegmentedControl
+                label={t('receivables.sort.label')}
+                options={SORT_ORDERS.map((value) => ({
+                  value,
+                  label: t(`receivables.sort.${value}`),
+                }))}
+                value={sortOrder}
+                onChange={setSortOrder}
+              />
+            </View>
+          }
           ListEmptyComponent={
             <EmptyState
               icon="checkmark"

@@ -3,19 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
 import { confirmAction } from '@/components/ui/ConfirmDialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/locales/FormatProvider';
+import { useTheme } from '@/theme/ThemeProvider';
 
 import { useRevokeApiKey, type ApiKey } from '../hooks/useApiKeys';
 
 export function ApiKeyRow({ apiKey }: { apiKey: ApiKey }): ReactNode {
   const { t } = useTranslation('integrations');
   const { formatDate } = useFormatters();
+  const { isLargeText } = useTheme();
   const { mutate, isPending } = useRevokeApiKey();
   const { id, label, access, suffix, lastUsedAt } = apiKey;
+  const revokeLabel = t('keys.revoke.label', { label });
 
   async function revokeKey(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -44,12 +48,24 @@ export function ApiKeyRow({ apiKey }: { apiKey: ApiKey }): ReactNode {
             : t('keys.neverUsed')}
         </Text>
       </View>
-      <IconButton
-        icon="trash-outline"
-        label={t('keys.revoke.label', { label })}
-        disabled={isPending}
-        onPress={revokeKey}
-      />
+      {isLargeText ? (
+        <Button
+          label={t('keys.revoke.action')}
+          aria-label={revokeLabel}
+          variant="dangerOutline"
+          size="small"
+          className="mr-2"
+          disabled={isPending}
+          onPress={revokeKey}
+        />
+      ) : (
+        <IconButton
+          icon="trash-outline"
+          label={revokeLabel}
+          disabled={isPending}
+          onPress={revokeKey}
+        />
+      )}
     </Row>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/theme/ThemeProvider';
 
 import { BoardIllustration } from './BoardIllustration';
 import { useBoardCodeChange } from '../hooks/useBoardCode';
@@ -11,11 +12,12 @@ import { useBoardCodeChange } from '../hooks/useBoardCode';
 /** The state of a board that has no code. */
 export function BoardIntroduction(): ReactNode {
   const { t } = useTranslation('integrations');
+  const { isLargeText } = useTheme();
   const { mutate, isPending } = useBoardCodeChange('post');
 
   return (
     <View className="grow items-center justify-center gap-2 px-4 py-10">
-      <BoardIllustration />
+      {!isLargeText && <BoardIllustration />}
       <Text role="heading" variant="heading" className="mt-5 text-center">
         {t('board.intro.title')}
       </Text>

@@ -51,6 +51,7 @@ function ExportProgress({ downloadedBytes, onCancel }: ExportProgressProps): Rea
 
 export function ExportScreen(): ReactNode {
   const { t } = useTranslation(['reports', 'settings', 'common']);
+  const { isLargeText } = useTheme();
   const isSignedIn = useIsSignedIn();
   const isOwner = useIsOwner();
   const [includesFiles, setIncludesFiles] = useState(true);
@@ -89,7 +90,7 @@ export function ExportScreen(): ReactNode {
         <ErrorBanner error={error} />
       ) : (
         <View className="items-center gap-2 px-4 py-2">
-          <Illustration icon="archive-outline" />
+          {!isLargeText && <Illustration icon="archive-outline" />}
           <Text color="text-muted" className="text-center">
             {t('export.message')}
           </Text>

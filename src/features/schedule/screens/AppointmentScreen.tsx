@@ -40,6 +40,7 @@ export function AppointmentScreen({
         <>
           {!isLargeText && overlapWarning}
           <FormActions
+            size="large"
             isSaving={form.isSaving}
             onSave={form.saveAppointment}
             onDelete={original && canDelete ? form.deleteAppointment : undefined}

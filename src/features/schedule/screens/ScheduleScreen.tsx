@@ -13,6 +13,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useIsHistoryLoaded } from '@/store/hooks';
 import type { LocalSlot } from '@/store/storage/LocalValues';
 import { useLocalValue } from '@/store/useLocalValue';
+import { PinnedTextScale } from '@/theme/ThemeProvider';
 
 import { CALENDAR_VIEWS, type CalendarView, type Day, getDay, shiftDay } from '../calendar';
 import { PermissionNotice } from '../components/PermissionNotice';
@@ -70,8 +71,10 @@ export function ScheduleScreen(): ReactNode {
         onShowToday={() => setChosenDay(null)}
       />
       <View className="gap-1.5 pb-2.5">
-        <ViewSelector value={view} onChange={changeView} />
-        <MemberFilter members={members} value={memberId} onChange={setChosenMemberId} />
+        <PinnedTextScale>
+          <ViewSelector value={view} onChange={changeView} />
+          <MemberFilter members={members} value={memberId} onChange={setChosenMemberId} />
+        </PinnedTextScale>
         <PermissionNotice currentTime={currentTime} />
       </View>
       {isHistoryLoaded && storedView !== undefined ? (

@@ -11,6 +11,7 @@ import { Chip } from '@/components/ui/Chip';
 import { parseMoney } from '@/domain/money';
 import type { Order } from '@/domain/records';
 import { useRecordsBy } from '@/store/hooks';
+import { useTheme } from '@/theme/ThemeProvider';
 
 import { AmountFields } from './AmountFields';
 import { MethodPicker } from './MethodPicker';
@@ -26,6 +27,7 @@ interface RecordPaymentSheetProps {
 
 export function RecordPaymentSheet({ orders, mode, visible }: RecordPaymentSheetProps): ReactNode {
   const { t } = useTranslation('finance');
+  const { isLargeText } = useTheme();
   const completesOrder = mode === 'complete';
   const items = useRecordsBy('orderItems', 'orderId', orders[0]?.id);
   const { form, submitPayment, completeWithoutPayment } = usePaymentForm(orders, completesOrder);
@@ -55,7 +57,7 @@ export function RecordPaymentSheet({ orders, mode, visible }: RecordPaymentSheet
             icon="calendar-outline"
             label={t('record.today')}
             accessibilityHint={t('record.changeDate')}
-            className="ml-auto"
+            className={isLargeText ? undefined : 'ml-auto'}
             onPress={() => paidAt.field.onChange(new Date())}
           />
         )}

@@ -6,7 +6,6 @@ import { ChipGroup } from '@/components/ui/ChipGroup';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { ChoiceProps } from '@/components/ui/choice';
 import type { Member } from '@/domain/records';
-import { useTheme } from '@/theme/ThemeProvider';
 
 import { getMemberName } from '../../appointmentSummary';
 import { CALENDAR_VIEWS, type CalendarView } from '../../calendar';
@@ -16,14 +15,10 @@ type SelectorProps<Value> = Pick<ChoiceProps<Value>, 'value' | 'onChange'>;
 export function ViewSelector(props: SelectorProps<CalendarView>): ReactNode {
   const { t } = useTranslation('schedule');
   const options = CALENDAR_VIEWS.map((value) => ({ value, label: t(`views.${value}`) }));
-  const choiceProps = { ...props, label: t('views.label'), options };
 
-  // Wrapped lines of large chips would take the calendar's height.
-  return useTheme().isLargeText ? (
-    <ChipGroup scrollable {...choiceProps} />
-  ) : (
+  return (
     <View className="px-4">
-      <SegmentedControl {...choiceProps} />
+      <SegmentedControl label={t('views.label')} options={options} {...props} />
     </View>
   );
 }

@@ -43,7 +43,7 @@ export function DayColumn({
       ))}
       {currentMinute !== null && (
         <View
-          className="pointer-events-none absolute -left-1 right-0 -mt-1 flex-row items-center"
+          className="pointer-events-none absolute -left-1.5 right-0 -mt-1 flex-row items-center"
           style={{ top: convertMinutesToPoints(currentMinute) }}
         >
           <View className="h-2 w-2 rounded-full bg-primary" />

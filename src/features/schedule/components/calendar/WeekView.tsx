@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatters } from '@/locales/FormatProvider';
+import { PinnedTextScale } from '@/theme/ThemeProvider';
 
 import { DayCell, WeekdayLabel } from './DayPicker';
 import type { CalendarViewProps } from './MonthView';
@@ -40,9 +41,11 @@ function DayRow({ schedule, isToday, onSelect, onCreate, onLayout }: DayRowProps
       </View>
       {!isEmpty && (
         <View className="flex-1 justify-center py-1">
-          {appointments.map((appointment) => (
-            <AppointmentRow key={appointment.id} appointment={appointment} isCompact />
-          ))}
+          <PinnedTextScale>
+            {appointments.map((appointment) => (
+              <AppointmentRow key={appointment.id} appointment={appointment} isCompact />
+            ))}
+          </PinnedTextScale>
         </View>
       )}
       <Touchable
