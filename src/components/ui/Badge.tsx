@@ -21,7 +21,7 @@ export function Badge({ label, tone = 'neutral', icon, className }: BadgeProps):
     <TintedView
       tone={tone}
       className={twMerge(
-        'max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-1',
+        'max-w-full flex-row items-center gap-1 rounded-2xl px-2.5 py-1',
         className,
       )}
     >

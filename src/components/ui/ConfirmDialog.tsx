@@ -63,19 +63,18 @@ function ConfirmDialog({ request }: { request: ConfirmRequest }): ReactNode {
             </Text>
             {request.message ? <Text color="text-muted">{request.message}</Text> : null}
           </ScrollView>
-          <PinnedTextScale>
-            <Button
-              label={request.confirmLabel}
-              variant={request.destructive ? 'danger' : 'primary'}
-              className="mt-3"
-              onPress={() => answerRequest(true)}
-            />
-            <Button
-              label={request.cancelLabel ?? t('actions.cancel')}
-              variant="outline"
-              onPress={() => answerRequest(false)}
-            />
-          </PinnedTextScale>
+
+          <Button
+            label={request.confirmLabel}
+            variant={request.destructive ? 'danger' : 'primary'}
+            className="mt-3"
+            onPress={() => answerRequest(true)}
+          />
+          <Button
+            label={request.cancelLabel ?? t('actions.cancel')}
+            variant="outline"
+            onPress={() => answerRequest(false)}
+          />
         </View>
       </View>
     </Animated.View>
@@ -89,7 +88,7 @@ export function ConfirmDialogHost({ children }: { children: ReactNode }): ReactN
   return (
     <>
       <CoveredContent isCovered={request !== null}>{children}</CoveredContent>
-      {request && <ConfirmDialog request={request} />}
+      <PinnedTextScale>{request && <ConfirmDialog request={request} />}</PinnedTextScale>
     </>
   );
 }

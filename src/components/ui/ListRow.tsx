@@ -43,7 +43,7 @@ export function ListRow({
   const content = (
     <>
       {!isLargeText && (icon ? <IconTile icon={icon} tone={tone} /> : leading)}
-      <Row className="flex-1">
+      <Row className="flex-1 gap-y-1">
         <View className="shrink">
           <Text weight="medium" color={tone === 'danger' ? 'danger' : 'text'}>
             {title}

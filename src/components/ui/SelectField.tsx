@@ -7,6 +7,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 import { Field, INPUT_FRAME_CLASS_NAME } from './Field';
 import { PressableField } from './PressableField';
 import { useTextStyle } from './Text';
+import { SINGLE_LINE_MAX_TEXT_SCALE } from './TextInput';
 import type { ChoiceProps } from './choice';
 
 /** The platform's picker: a dropdown on Android, and a wheel under the field on iOS. */
@@ -17,7 +18,7 @@ export function SelectField<Value>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   const { colors } = useTheme();
-  const { color, fontFamily, fontSize } = useTextStyle({});
+  const { color, fontFamily, fontSize } = useTextStyle({ maxScale: SINGLE_LINE_MAX_TEXT_SCALE });
   const [isWheelVisible, setIsWheelVisible] = useState(false);
   const selectedIndex = options.findIndex((option) => option.value === value);
 

@@ -6,7 +6,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 
 import { Field, INPUT_FRAME_CLASS_NAME, type FieldProps } from './Field';
 import { Text } from './Text';
-import { TextInput, type TextInputProps } from './TextInput';
+import { SINGLE_LINE_MAX_TEXT_SCALE, TextInput, type TextInputProps } from './TextInput';
 
 export interface TextFieldProps extends TextInputProps, FieldProps {
   /** Fixed text before the value, such as a currency symbol. */
@@ -38,7 +38,7 @@ export function TextField({
         }
       >
         {prefix ? (
-          <Text weight="medium" color="text-muted">
+          <Text weight="medium" color="text-muted" maxScale={SINGLE_LINE_MAX_TEXT_SCALE}>
             {prefix}
           </Text>
         ) : null}

@@ -10,6 +10,9 @@ import type { TextVariant } from '@/theme/tokens';
 
 import { useTextStyle } from './Text';
 
+/** A single line cannot wrap. At this scale a CNPJ still fits a 320-point screen. */
+export const SINGLE_LINE_MAX_TEXT_SCALE = 1.4;
+
 const MULTILINE_MIN_HEIGHT = 96;
 
 export interface TextInputProps extends Omit<NativeTextInputProps, 'style'> {
@@ -48,7 +51,10 @@ export function TextInput({
   ...props
 }: TextInputProps): ReactNode {
   const { colors, scheme } = useTheme();
-  const { color, fontFamily, fontSize } = useTextStyle({ variant });
+  const { color, fontFamily, fontSize } = useTextStyle({
+    variant,
+    maxScale: props.multiline ? undefined : SINGLE_LINE_MAX_TEXT_SCALE,
+  });
   const isInSheet = Boolean(useBottomSheetInternal(true));
   const Input = isInSheet ? SheetTextInput : NativeTextInput;
 
