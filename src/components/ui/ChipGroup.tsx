@@ -1,5 +1,5 @@
-import { useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 
 import { Chip } from './Chip';
 import type { ChoiceProps } from './choice';
@@ -16,19 +16,6 @@ export function ChipGroup<Value>({
   onChange,
   scrollable,
 }: ChipGroupProps<Value>): ReactNode {
-  const scrollViewRef = useRef<ScrollView>(null);
-  const chipLayoutsRef = useRef(new Map<string, LayoutRectangle>());
-  const windowWidth = useWindowDimensions().width;
-
-  // Keeps the selected chip of a scrolling line near the centre.
-  useEffect(() => {
-    const layout = chipLayoutsRef.current.get(String(value));
-    if (!layout) return;
-    scrollViewRef.current?.scrollTo({
-      x: Math.max(layout.x + (layout.width - windowWidth) / 2, 0),
-    });
-  }, [value, windowWidth]);
-
   const chips = (
     <View
       role="radiogroup"
@@ -42,9 +29,6 @@ export function ChipGroup<Value>({
           label={option.label}
           icon={option.icon}
           selected={option.value === value}
-          onLayout={(event) =>
-            chipLayoutsRef.current.set(String(option.value), event.nativeEvent.layout)
-          }
           onPress={() => onChange(option.value)}
         />
       ))}
@@ -54,7 +38,6 @@ export function ChipGroup<Value>({
 
   return (
     <ScrollView
-      ref={scrollViewRef}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
