@@ -41,7 +41,7 @@ test('acceptance 7: Financial lists what is owed, and an overpayment is rejected
   await fillPaymentAmount(page, t, '250');
   await pressButton(page, 'Confirm payment');
 
-  await expect(page.getByRole('alert')).toHaveText(/The most is R\$200\.00/);
+  await expect(page.getByRole('alert')).toHaveText(/The maximum is R\$200\.00/);
   await page.reload();
   await openFinancial(page, t);
   await expect(page.getByRole('button', { name: /^Ana Souza R\$200\.00/ })).toBeVisible();

@@ -8,7 +8,6 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Appointment } from '@/domain/records';
-import { joinDetails } from '@/domain/text';
 import { useFormatters } from '@/locales/FormatProvider';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -36,6 +35,7 @@ export function AppointmentRow({
   const formatters = useFormatters();
   const { colors } = useTheme();
   const { title, details, memberName, tone, isCancelled } = useAppointmentSummary(appointment);
+  const color = TONES[tone].text;
   const day = getDay(appointment.start, formatters.timeZone);
   const subtitle = isTitledByDate ? appointment.title : details;
 
@@ -44,14 +44,18 @@ export function AppointmentRow({
       className={twMerge('flex-row items-center', isCompact ? 'gap-2 py-2' : 'gap-3 px-4 py-3')}
       onPress={() => navigation.navigate('Appointment', { appointmentId: appointment.id })}
     >
-      <View
-        className="w-1 self-stretch rounded-full"
-        style={{ backgroundColor: colors[TONES[tone].text] }}
-      />
+      <View className="w-1 self-stretch rounded-full" style={{ backgroundColor: colors[color] }} />
       <View className="flex-1">
-        <Text variant="secondary" weight="semibold" color={TONES[tone].text}>
-          {joinDetails([formatTimeRange(appointment, formatters), memberName])}
-        </Text>
+        <View className="flex-row flex-wrap gap-x-2">
+          <Text variant="secondary" weight="semibold" color={color}>
+            {formatTimeRange(appointment, formatters)}
+          </Text>
+          {memberName ? (
+            <Text variant="secondary" color={color}>
+              {memberName}
+            </Text>
+          ) : null}
+        </View>
         <Text weight="medium">
           {isTitledByDate ? formatters.formatDayTitle(day, t('patterns.day')) : title}
         </Text>
