@@ -66,7 +66,6 @@ export function ContractFormScreen({
       header={<StackHeader title={t(original ? 'edit' : 'new')} dismissAction="close" />}
       footer={
         <FormActions
-          size="large"
           isSaving={isPending || isSuccess}
           onSave={handleSubmit((fields) => mutate(fields))}
         />

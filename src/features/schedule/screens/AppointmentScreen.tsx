@@ -40,7 +40,6 @@ export function AppointmentScreen({
         <>
           {!isLargeText && overlapWarning}
           <FormActions
-            size="large"
             isSaving={form.isSaving}
             onSave={form.saveAppointment}
             onDelete={original && canDelete ? form.deleteAppointment : undefined}
