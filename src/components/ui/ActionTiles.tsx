@@ -24,7 +24,7 @@ function ActionTile({ icon, label, loading = false, onPress }: TileAction): Reac
     <Touchable
       aria-busy={loading}
       disabled={loading}
-      className="grow items-center gap-1 rounded-2xl border border-border bg-surface px-1 py-2.5"
+      className="grow items-center gap-1 rounded-2xl border border-border bg-surface px-2 py-2.5"
       style={{ flexBasis: MIN_TILE_WIDTH * textScale }}
       onPress={onPress}
     >

@@ -10,7 +10,6 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { calculateLineTotal } from '@/domain/money';
-import { DEFAULT_UNIT } from '@/domain/records';
 import { AiChip, AiHighlight } from '@/features/ai-fill/components/AiMark';
 import { useFormatters } from '@/locales/FormatProvider';
 import { useStore } from '@/store/hooks';
@@ -43,8 +42,7 @@ function ItemDetails({ item, isAiFilled }: { item: DraftItem; isAiFilled: boolea
   const { t } = useTranslation('editor');
   const { formatMoney, formatQuantity } = useFormatters();
   const { unit, priceMissing, previousUnitPriceCents } = item;
-  const hasUnit = priceMissing || unit !== DEFAULT_UNIT;
-  const quantityText = [formatQuantity(item.qty), hasUnit && unit, !priceMissing && '×']
+  const quantityText = [formatQuantity(item.qty), unit, !priceMissing && '×']
     .filter(Boolean)
     .join(' ');
   const textProps = { variant: 'secondary', weight: 'regular', color: 'text-muted' } as const;
