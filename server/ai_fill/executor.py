@@ -1,6 +1,7 @@
 """Runs CPU-bound work on a fixed number of threads, behind a bounded queue."""
 
 import contextvars
+import os
 import threading
 from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
@@ -12,13 +13,20 @@ from rest_framework.exceptions import Throttled
 from core.database import release_database_connection
 
 RETRY_AFTER_SECONDS = 2
+# On Linux niceness is per thread, so short requests such as /sync get the CPU before fills.
+WORKER_NICENESS = 5
 
 Result = TypeVar("Result")
 
 
 class BoundedExecutor:
     def __init__(self, *, worker_count: int, queue_size: int) -> None:
-        self._pool = ThreadPoolExecutor(worker_count, thread_name_prefix="ai-fill")
+        self._pool = ThreadPoolExecutor(
+            worker_count,
+            thread_name_prefix="ai-fill",
+            initializer=os.nice,
+            initargs=(WORKER_NICENESS,),
+        )
         self._capacity = threading.BoundedSemaphore(worker_count + queue_size)
 
     def run_task(self, task: Callable[[], Result]) -> Result:
