@@ -149,7 +149,7 @@ test('deleting the account erases it from the phone and the server', async ({ pa
   ).toBeVisible();
 });
 
-test('acceptance 9: an order with a photo made offline syncs and uploads after reconnecting', async ({
+test("a photo taken offline reaches a teammate's phone", async ({
   page,
   context,
   secondPhone,
