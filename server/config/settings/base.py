@@ -1,6 +1,6 @@
 """Settings common to production, development and tests."""
 
-from config.env import VAR_DIRECTORY, env
+from config.env import env
 from config.settings.accounts import *
 from config.settings.ai_fill import *
 from config.settings.api import *
@@ -70,7 +70,6 @@ DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
 
 STATIC_URL = "/static/"
-STATIC_ROOT = VAR_DIRECTORY / "static"
 
 LANGUAGE_CODE = "en"
 LANGUAGES = [("pt-br", "Português"), ("en", "English")]
